@@ -1,0 +1,41 @@
+import { inTransaction } from '../db/pool.js';
+import { Refusal } from '../errors.js';
+import { findOrganisation, insertOrganisation } from '../organisations/queries.js';
+import { createUser } from '../users/saveUser.js';
+import { findLogin } from '../users/queries.js';
+import { passwordMatches } from './passwords.js';
+import { insertToken } from './queries.js';
+import { hashSecret, newSecret } from './secrets.js';
+
+/** Signs in a user who has proved who they are, by whatever method. */
+export async function openSession(db, user, now) {
+  if (user.status !== 'active') {
+    throw new Refusal(403, 'user_disabled', 'This account is disabled. Ask your administrator.');
+  }
+  const token = newSecret();
+  await insertToken(db, user.id, hashSecret(token));
+  return { token, user, organisation: await findOrganisation(db, user.orgId, now) };
+}
+
+export async function signInWithPassword(pool, { username, password }, now) {
+  const login = await findLogin(pool, username);
+  if (!(await passwordMatches(password, login?.passwordHash))) {
+    throw new Refusal(401, 'wrong_credentials', 'Wrong username or password.');
+  }
+  return openSession(pool, login.user, now);
+}
+
+export function register(pool, { organisationName, email, password, timeZone }, now) {
+  return inTransaction(pool, async (db) => {
+    const orgId = await insertOrganisation(db, organisationName, timeZone);
+    const admin = await createUser(db, orgId, {
+      username: email,
+      password,
+      displayName: '',
+      role: 'admin',
+      status: 'active',
+      serviceIds: [],
+    });
+    return openSession(db, admin, now);
+  });
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+const DEFAULT_PORT = 3000;
+const DEFAULT_POOL_SIZE = 10;
+
+const commaList = z
+  .string()
+  .default('')
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string("set it to PostgreSQL's address, such as postgres://user@host/scanstead")
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(DEFAULT_POOL_SIZE),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(DEFAULT_PORT),
+  HOST: z.string().default('0.0.0.0'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  OUTBOUND_ALLOW: commaList,
+  TRUST_PROXY: commaList,
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be a full web address' }).optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  ORDERS_EMAIL: z.email('must be an e-mail address').optional(),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+});
+
+/** Settings that are of no use without others. */
+const NEEDS = {
+  SMTP_URL: ['MAIL_FROM'],
+  ORDERS_EMAIL: ['SMTP_URL'],
+  GOOGLE_CLIENT_ID: ['GOOGLE_CLIENT_SECRET', 'PUBLIC_URL'],
+};
+
+/** Reads the server's settings from environment variables. Throws one line for each that is wrong. */
+export function readConfig(environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const parsed = settingsSchema.safeParse(given);
+  const problems = [
+    ...(parsed.error?.issues ?? []).map(({ path, message }) => `${path[0]}: ${message}.`),
+    ...missingCompanions(given),
+  ];
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+  return parsed.data;
+}
+
+function missingCompanions(given) {
+  return Object.entries(NEEDS)
+    .filter(([name]) => given[name])
+    .flatMap(([name, others]) =>
+      others.filter((other) => !given[other]).map((other) => `${other}: needed with ${name}.`),
+    );
+}

@@ -1,0 +1,47 @@
+import axios from 'axios';
+import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+
+/**
+ * Makes the one function through which the server calls addresses that customers give it. Private
+ * and loopback targets are refused unless `allowedAddresses` (IPs or CIDR ranges) lists them.
+ *
+ * The function resolves to `{ status, body }`, or to `{ problem }` when there was no usable reply.
+ */
+export function createCustomerCaller(allowedAddresses) {
+  const agentOptions = { allowIPAddressList: allowedAddresses };
+  const client = axios.create({
+    httpAgent: new RequestFilteringHttpAgent(agentOptions),
+    httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
+    proxy: false,
+    maxRedirects: 0,
+    responseType: 'text',
+    validateStatus: null,
+    headers: { 'user-agent': 'Scanstead' },
+  });
+
+  return async function callCustomer({ url, method = 'GET', headers, body, timeoutMs, maxBytes }) {
+    const signal = AbortSignal.timeout(timeoutMs);
+    try {
+      const reply = await client.request({
+        url,
+        method,
+        headers,
+        data: body,
+        signal,
+        maxContentLength: maxBytes,
+      });
+      return { status: reply.status, body: reply.data };
+    } catch (error) {
+      return { problem: describeFailure(error, { signal, timeoutMs, maxBytes }) };
+    }
+  };
+}
+
+function describeFailure({ message, code }, { signal, timeoutMs, maxBytes }) {
+  if (signal.aborted) return `There was no reply within ${timeoutMs / 1000} s.`;
+  if (message.includes('maxContentLength'))
+    return `The reply was larger than ${maxBytes / 1024} KB.`;
+  if (message.includes('is not allowed'))
+    return 'The address is on a private network, which is not allowed.';
+  return `The address could not be reached (${code ?? 'no connection'}).`;
+}

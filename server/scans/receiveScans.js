@@ -1,0 +1,66 @@
+import { historyWanted } from '@scanstead/core/history.js';
+import { takeInScans } from '@scanstead/core/intake.js';
+import { monthlyLimit, monthStartOf } from '@scanstead/core/quota.js';
+import { inTransaction } from '../db/pool.js';
+import { addUsage, countUsage } from '../organisations/queries.js';
+import { readArrivals } from './arrivals.js';
+import { findEarlierUses, findScans, insertScans, takeLocks, updateScans } from './queries.js';
+
+/** Decides and stores posted scans in one transaction, and answers for each in the order given. */
+export async function receiveScans(pool, sender, items, now) {
+  const all = await readArrivals(pool, sender.user, items, now);
+  const arrivals = all.filter(({ error }) => !error);
+  const monthStart = monthStartOf(now);
+
+  const { outcomes, usage } = await inTransaction(pool, async (db) => {
+    const known = await lockAndLoad(db, sender.organisation, arrivals, monthStart);
+    const outcomes = takeInScans(arrivals, known, sender);
+    const counted = outcomes.filter(({ newlyCounted }) => newlyCounted).length;
+    await Promise.all([
+      store(db, outcomes),
+      addUsage(db, sender.organisation.id, monthStart, counted),
+    ]);
+    const isLimited = known.scansThisMonth !== null;
+    const usage = isLimited ? { scansThisMonth: known.scansThisMonth + counted, monthStart } : null;
+    return { outcomes, usage };
+  });
+
+  const answers = new Map(
+    arrivals.map((arrival, index) => [arrival, answerFor(arrival, outcomes[index])]),
+  );
+  return { scans: all.map((arrival) => answers.get(arrival) ?? arrival), usage };
+}
+
+/**
+ * The statements run in the order sent, so the facts are read once the locks are held, and nobody
+ * can change them before the commit. Only a plan with a limit makes its scans take turns.
+ */
+async function lockAndLoad(db, organisation, arrivals, monthStart) {
+  const isLimited = monthlyLimit(organisation.plan) !== null;
+  const locks = arrivals.map(({ upload }) => `code ${upload.serviceId} ${upload.code}`);
+  if (isLimited) locks.push(`quota ${organisation.id}`);
+  const ids = arrivals.map(({ upload }) => upload.id);
+  const wanted = arrivals.map(({ service, upload }) => historyWanted(service, upload));
+
+  const [, stored, earlier, scansThisMonth] = await Promise.all([
+    takeLocks(db, locks),
+    findScans(db, organisation.id, ids),
+    findEarlierUses(db, wanted.filter(Boolean)),
+    isLimited ? countUsage(db, organisation.id, monthStart) : null,
+  ]);
+  return { stored, earlier, scansThisMonth };
+}
+
+/** One request may hold an id twice: it is inserted once, and its last change is what stays. */
+function store(db, outcomes) {
+  const changes = outcomes.filter(({ changed }) => changed);
+  const added = changes.filter(({ before }) => !before).map(({ scan }) => scan);
+  const updated = new Map(
+    changes.filter(({ before }) => before).map(({ scan }) => [scan.id, scan]),
+  );
+  return Promise.all([insertScans(db, added), updateScans(db, [...updated.values()])]);
+}
+
+function answerFor({ upload }, { scan, error }) {
+  return error ? { id: upload.id, error } : scan;
+}

@@ -1,0 +1,91 @@
+import { isEmailAddress } from '@scanstead/core/schemas/user.js';
+import { selectList } from '../db/columns.js';
+
+export const USER_COLUMNS = selectList('u', [
+  'id',
+  'orgId',
+  'username',
+  'isEmail',
+  'displayName',
+  'role',
+  'status',
+  'serviceIds',
+]);
+
+/** Usernames are unique whatever their letter case, and however a keyboard composes accents. */
+export function usernameKey(username) {
+  return username.normalize('NFC').toLowerCase();
+}
+
+function columnValues({ username, displayName, role, status, serviceIds }) {
+  return [
+    username,
+    usernameKey(username),
+    isEmailAddress(username),
+    displayName,
+    role,
+    status,
+    serviceIds,
+  ];
+}
+
+export async function insertUser(db, orgId, user, passwordHash) {
+  const { rows } = await db.query(
+    `insert into users as u (org_id, password_hash, username, username_key, is_email, display_name,
+                             role, status, service_ids)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     returning ${USER_COLUMNS}`,
+    [orgId, passwordHash, ...columnValues(user)],
+  );
+  return rows[0];
+}
+
+/** A null `passwordHash` keeps the password. A new username is no longer tied to a Google account. */
+export async function updateUser(db, user, passwordHash) {
+  const { rows } = await db.query(
+    `update users u
+     set password_hash = coalesce($2, password_hash), username = $3, username_key = $4,
+         is_email = $5, display_name = $6, role = $7, status = $8, service_ids = $9,
+         auth_subject = case when username_key = $4 then auth_subject end
+     where id = $1
+     returning ${USER_COLUMNS}`,
+    [user.id, passwordHash, ...columnValues(user)],
+  );
+  return rows[0];
+}
+
+export async function listUsers(db, orgId) {
+  const { rows } = await db.query(
+    `select ${USER_COLUMNS} from users u where org_id = $1 order by status, username_key`,
+    [orgId],
+  );
+  return rows;
+}
+
+export async function findUsers(db, orgId, ids) {
+  const { rows } = await db.query(
+    `select ${USER_COLUMNS} from users u where org_id = $1 and id = any($2)`,
+    [orgId, ids],
+  );
+  return rows;
+}
+
+export async function findLogin(db, username) {
+  const { rows } = await db.query(
+    `select ${USER_COLUMNS}, password_hash as "passwordHash" from users u where username_key = $1`,
+    [usernameKey(username)],
+  );
+  if (rows.length === 0) return undefined;
+  const { passwordHash, ...user } = rows[0];
+  return { user, passwordHash };
+}
+
+/** Locks them, so that two admins cannot each remove the other at the same moment. */
+export async function lockActiveAdminIds(db, orgId) {
+  const { rows } = await db.query(
+    `select id from users where org_id = $1 and role = 'admin' and status = 'active'
+     order by id for no key update`,
+    [orgId],
+  );
+  return rows.map(({ id }) => id);
+}
