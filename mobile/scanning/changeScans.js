@@ -1,0 +1,53 @@
+import { isUnanswered } from '@scanstead/core/questions.js';
+import { correctedNow } from '../state/clock.js';
+import { queueMedia } from '../storage/media.js';
+import { findScans, reviseScans } from '../storage/scans.js';
+import { workSaved } from '../sync/triggers.js';
+
+const UNDONE = 'Undone on the phone';
+
+export async function undoScan(phone, id, reason = UNDONE) {
+  const voided = { at: correctedNow(phone), reason, by: phone.account.getState().user.username };
+  const [scan] = await change(phone, [id], (saved) => ({
+    voided: saved.voided ?? voided,
+    unanswered: false,
+  }));
+  return scan;
+}
+
+export async function recordAnyway(phone, service, id) {
+  const [scan] = await change(phone, [id], (saved) => ({
+    recordedAnyway: true,
+    unanswered: isUnanswered(service, { ...saved, recordedAnyway: true }),
+  }));
+  return scan;
+}
+
+/** Gives each scan these answers to `questions`. Its answers to other questions stay. */
+export function answerScans(phone, ids, questions, answers) {
+  const isAsked = ({ questionId }) => questions.some(({ id }) => id === questionId);
+  return change(phone, ids, (saved) => ({
+    answers: [...saved.answers.filter((answer) => !isAsked(answer)), ...answers],
+    answeredAt: laterThan(saved.answeredAt, correctedNow(phone)),
+    unanswered: false,
+  }));
+}
+
+/** The server keeps the answers with the latest time, even if the clock was corrected in between. */
+function laterThan(last, now) {
+  return last && last >= now ? new Date(Date.parse(last) + 1).toISOString() : now;
+}
+
+async function change(phone, ids, changesFor) {
+  const scans = await phone.saveTurns(async () => {
+    const changed = (await findScans(phone.db, ids)).map((saved) => ({
+      ...saved,
+      ...changesFor(saved),
+    }));
+    await queueMedia(phone.db, 'scan', changed);
+    await reviseScans(phone.db, changed);
+    return changed;
+  });
+  await workSaved(phone);
+  return scans;
+}

@@ -1,0 +1,85 @@
+/** One entry for each version of the phone's database. A released entry is never edited. */
+export const MIGRATIONS = [
+  `
+  -- This phone's own work. Each table is also its upload queue: "body" is the record as it stands,
+  -- and "revision" grows with each change, so a reply to an older upload cannot mark it synced.
+  create table scans (
+    seq integer primary key,
+    id text not null unique,
+    org_id text not null,
+    user_id text not null,
+    service_id text not null,
+    run_id text,
+    code text not null,
+    value text not null,
+    scanned_at text not null,
+    counts_as_use integer not null,
+    revision integer not null default 1,
+    sync_state text not null default 'pending',
+    sync_error text not null default '',
+    synced_at text,
+    body text not null
+  );
+  create index scans_by_code on scans (service_id, code, scanned_at) where counts_as_use;
+  create index scans_by_service on scans (service_id, seq);
+  create index scans_by_run on scans (run_id) where run_id is not null;
+  create index unsent_scans on scans (sync_state, seq) where sync_state <> 'synced';
+
+  create table runs (
+    seq integer primary key,
+    id text not null unique,
+    org_id text not null,
+    user_id text not null,
+    service_id text not null,
+    is_open integer not null,
+    revision integer not null default 1,
+    sync_state text not null default 'pending',
+    sync_error text not null default '',
+    synced_at text,
+    body text not null
+  );
+  create index unsent_runs on runs (sync_state, seq) where sync_state <> 'synced';
+
+  -- Photos and signatures. The owner is a scan or a run.
+  create table media (
+    seq integer primary key,
+    owner_id text not null,
+    owner_kind text not null,
+    question_id text not null,
+    org_id text not null,
+    user_id text not null,
+    file_name text not null,
+    sync_state text not null default 'pending',
+    sync_error text not null default '',
+    unique (owner_id, question_id)
+  );
+  create index unsent_media on media (sync_state, seq) where sync_state <> 'synced';
+
+  -- Downloads. A feed's id is that of its database (for values) or service (for others' scans).
+  create table feeds (id text primary key, body text not null);
+
+  create table list_rows (
+    database_id text not null,
+    key text not null,
+    generation integer not null,
+    body text not null,
+    primary key (database_id, key)
+  ) without rowid;
+
+  create table others_scans (
+    service_id text not null,
+    code text not null,
+    id text not null,
+    run_id text,
+    scanned_at text not null,
+    generation integer not null,
+    body text not null,
+    primary key (service_id, code, id)
+  ) without rowid;
+
+  create trigger delete_download after delete on feeds begin
+    delete from list_rows where database_id = old.id;
+    delete from others_scans where service_id = old.id;
+  end;
+  `,
+];

@@ -1,0 +1,17 @@
+import { MIGRATIONS } from './migrations.js';
+
+/**
+ * Makes writes durable and brings the tables up to date.
+ *
+ * These are the only transactions. expo-sqlite shares one connection, on which two overlapping
+ * transactions both fail, so every other write is a single statement.
+ */
+export async function prepareDatabase(db, migrations = MIGRATIONS) {
+  await db.execAsync('pragma journal_mode = wal; pragma synchronous = full;');
+  const { user_version: current } = await db.getFirstAsync('pragma user_version');
+  for (let version = current; version < migrations.length; version += 1) {
+    await db.withTransactionAsync(() =>
+      db.execAsync(`${migrations[version]}; pragma user_version = ${version + 1};`),
+    );
+  }
+}

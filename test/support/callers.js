@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { createApi } from '@scanstead/client/api.js';
+import { updatePlan } from '../../server/organisations/queries.js';
+
+export const PASSWORD = 'correct horse battery';
+
+/** The API client of someone with this session, or of someone signed out. Refusals are thrown. */
+export function callerFor(server, session = {}) {
+  const api = createApi({
+    baseUrl: server.url,
+    adapter: server.adapter,
+    getToken: () => session.token,
+  });
+  const postScans = async (scans) => (await api.post('/scans', { scans })).scans;
+  return {
+    ...session,
+    ...api,
+    session,
+    postScans,
+    scan: async (service, value, fields) => (await postScans([scanOf(service, value, fields)]))[0],
+  };
+}
+
+export function scanOf(service, value, fields) {
+  const scannedAt = new Date().toISOString();
+  return {
+    id: randomUUID(),
+    serviceId: service.id,
+    value,
+    captureType: 'camera',
+    scannedAt,
+    ...fields,
+  };
+}
+
+export function newEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Registers an organisation and returns its administrator. */
+export async function newAdmin(server, { plan = 'paid', ...registration } = {}) {
+  const session = await callerFor(server).post('/auth/register', {
+    organisationName: 'Harbour Events',
+    email: newEmail(),
+    password: PASSWORD,
+    timeZone: 'Europe/Berlin',
+    ...registration,
+  });
+  if (plan !== 'free') await updatePlan(server.db, session.organisation.id, plan);
+  return callerFor(server, { ...session, organisation: { ...session.organisation, plan } });
+}
+
+export async function newOperator(server, admin, services, username = `operator-${randomUUID()}`) {
+  const serviceIds = services.map(({ id }) => id);
+  await admin.post('/users', { username, password: PASSWORD, serviceIds });
+  const session = await callerFor(server).post('/auth/login', { username, password: PASSWORD });
+  return callerFor(server, session);
+}
+
+/** A service that checks a new database. A row may be given as just its value. */
+export async function serviceWithRows(admin, rows, fields) {
+  const database = await admin.post('/databases', { name: 'Tickets' });
+  const values = rows.map((row) => (typeof row === 'string' ? { value: row } : row));
+  await admin.post(`/databases/${database.id}/values`, { values });
+  return newService(admin, { validation: 'database', databaseId: database.id, ...fields });
+}
+
+export function newService(admin, fields) {
+  return admin.post('/services', { name: 'Main gate', validation: 'record', ...fields });
+}
