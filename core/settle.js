@@ -4,6 +4,19 @@ import { decideScan } from './verdict.js';
 
 const NO_CONFLICT = { conflict: false, conflictReason: '' };
 
+/** Adds what the server knows and never takes from a request's body. */
+export function stampUpload(upload, author, receivedAt) {
+  return {
+    ...upload,
+    orgId: author.orgId,
+    userId: author.id,
+    username: author.username,
+    receivedAt,
+    answeredAt: upload.answeredAt ?? (upload.answers.length > 0 ? upload.scannedAt : null),
+    voided: upload.voided && { ...upload.voided, by: author.username },
+  };
+}
+
 /**
  * What the server should hold once it has seen this upload. `stored` is what it holds now, if
  * anything, and `facts` are those of `decideScan`. Settling the same upload again changes nothing.

@@ -1,11 +1,26 @@
 import { authenticate } from './auth/authenticate.js';
+import { resetRoutes } from './auth/resetRoutes.js';
 import { authRoutes } from './auth/routes.js';
 import { databaseRoutes } from './databases/routes.js';
 import { valueRoutes } from './databases/valueRoutes.js';
+import { developerRoutes } from './developer/routes.js';
 import { deviceRoutes } from './devices/routes.js';
+import { diagnosticRoutes } from './diagnostics/routes.js';
+import { exportRoutes } from './exports/routes.js';
+import { googleRoutes } from './google/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { importRoutes } from './imports/routes.js';
+import { mediaRoutes } from './media/routes.js';
+import { organisationRoutes } from './organisations/routes.js';
+import { overviewRoutes } from './overview/routes.js';
+import { planRoutes } from './plans/routes.js';
+import { postbackRoutes } from './postbacks/routes.js';
+import { reportRoutes } from './reports/routes.js';
+import { runRoutes } from './runs/routes.js';
+import { scanReviewRoutes } from './scans/reviewRoutes.js';
 import { scanRoutes } from './scans/routes.js';
 import { serviceRoutes } from './services/routes.js';
+import { ssoRoutes } from './sso/routes.js';
 import { userRoutes } from './users/routes.js';
 
 const FEATURES = [
@@ -17,6 +32,21 @@ const FEATURES = [
   valueRoutes,
   scanRoutes,
   deviceRoutes,
+  resetRoutes,
+  googleRoutes,
+  ssoRoutes,
+  organisationRoutes,
+  diagnosticRoutes,
+  importRoutes,
+  scanReviewRoutes,
+  runRoutes,
+  mediaRoutes,
+  exportRoutes,
+  reportRoutes,
+  overviewRoutes,
+  postbackRoutes,
+  developerRoutes,
+  planRoutes,
 ];
 
 /** Every route of the API. Callers are authenticated before their request's body is read. */

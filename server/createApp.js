@@ -11,6 +11,7 @@ const MAX_JSON_BYTES = 16 * 1024 * 1024;
  * @param {import('pg').Pool} parts.pool
  * @param {() => Date} parts.now
  * @param {Function} parts.callCustomer from `createCustomerCaller`
+ * @param {Function[]} [parts.plugins] Fastify plugins that the entry point adds ahead of the API
  */
 export function createApp(parts) {
   const { LOG_LEVEL, TRUST_PROXY } = parts.config;
@@ -29,6 +30,7 @@ export function createApp(parts) {
   });
 
   app.register(helmet);
+  for (const plugin of parts.plugins ?? []) app.register(plugin, parts);
   app.register(api, parts);
   return app;
 }

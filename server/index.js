@@ -1,9 +1,10 @@
 import { readConfig } from './config.js';
 import { openServer } from './openServer.js';
+import { realWorld } from './realWorld.js';
 
 try {
   const config = readConfig(process.env);
-  const app = await openServer(config, { now: () => new Date() });
+  const app = await openServer(config, realWorld(config));
   await app.listen({ port: config.PORT, host: config.HOST });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
 } catch (error) {

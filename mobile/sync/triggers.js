@@ -36,6 +36,14 @@ export async function syncIfDue(phone) {
   else if (unsent.media > 0) await requestSync(phone, DEPTH.upload);
 }
 
+/** Keeps this service's lists fresh on every tick, until the returned function is called. */
+export function watchService(phone, serviceId) {
+  phone.openServiceId = serviceId;
+  return () => {
+    if (phone.openServiceId === serviceId) phone.openServiceId = null;
+  };
+}
+
 export async function connectionChanged(phone, connected) {
   phone.status.setState({ connected });
   if (connected) await syncNow(phone);

@@ -2,6 +2,7 @@ import { identifyValues } from '@scanstead/core/matching.js';
 import { isAdmin } from '@scanstead/core/roles.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 import { scanUploadSchema } from '@scanstead/core/schemas/scan.js';
+import { stampUpload } from '@scanstead/core/settle.js';
 import { findRows } from '../databases/valueQueries.js';
 import { findServices } from '../services/queries.js';
 import { findUsers } from '../users/queries.js';
@@ -21,13 +22,14 @@ export async function readArrivals(db, user, items, now) {
   const services = await findServices(db, user.orgId, serviceIds);
   const authorOf = await loadAuthors(db, user, uploads);
 
+  const receivedAt = now.toISOString();
   const arrivals = checks.map(({ data, error }, index) => {
     if (error) return { id: items[index]?.id ?? null, error: describeIssues(error.issues) };
     const service = services.find(({ id }) => id === data.serviceId);
     if (!service) return { id: data.id, error: UNKNOWN_SERVICE };
     const author = authorOf(data);
     if (!author) return { id: data.id, error: UNKNOWN_AUTHOR };
-    return { upload: stamped(data, { user, author, now }), service, row: null };
+    return { upload: stampUpload(data, author, receivedAt), service, row: null };
   });
 
   for (const service of services) {
@@ -46,18 +48,6 @@ export async function loadAuthors(db, user, uploads) {
   const ids = uploads.filter(namesAnother).map(({ userId }) => userId);
   const others = ids.length > 0 ? await findUsers(db, user.orgId, ids) : [];
   return (upload) => (namesAnother(upload) ? others.find(({ id }) => id === upload.userId) : user);
-}
-
-function stamped(upload, { user, author, now }) {
-  return {
-    ...upload,
-    orgId: user.orgId,
-    userId: author.id,
-    username: author.username,
-    receivedAt: now.toISOString(),
-    answeredAt: upload.answeredAt ?? (upload.answers.length > 0 ? upload.scannedAt : null),
-    voided: upload.voided && { ...upload.voided, by: author.username },
-  };
 }
 
 async function identify(db, service, arrivals) {

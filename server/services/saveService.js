@@ -1,10 +1,8 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { isHashedPin, serviceInputSchema } from '@scanstead/core/schemas/service.js';
+import { serviceInputSchema } from '@scanstead/core/schemas/service.js';
 import { inTransaction } from '../db/pool.js';
 import { found, invalidField, parseOrRefuse } from '../errors.js';
+import { forStorage } from './forStorage.js';
 import { insertService, lockService, updateService } from './queries.js';
-
-const PIN_SALT_BYTES = 16;
 
 export function createService(db, orgId, input) {
   const service = { ...forStorage(input), archivedQuestions: [], archived: false };
@@ -24,22 +22,6 @@ export function changeService(pool, orgId, id, changes) {
       explainMissingDatabase,
     );
   });
-}
-
-function forStorage(input) {
-  const questions = input.questions.map((question, order) => ({
-    ...question,
-    id: question.id ?? randomUUID(),
-    order,
-  }));
-  return { ...input, questions, kioskPin: input.kioskPin && hashedPin(input.kioskPin) };
-}
-
-/** `salt:sha256(salt + pin)` in hex, which a phone can check offline with expo-crypto. */
-function hashedPin(pin) {
-  if (isHashedPin(pin)) return pin;
-  const salt = randomBytes(PIN_SALT_BYTES).toString('hex');
-  return `${salt}:${hash('sha256', salt + pin)}`;
 }
 
 function explainMissingDatabase(error) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@scanstead/client/api.js';
-import { updatePlan } from '../../server/organisations/queries.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -46,7 +45,7 @@ export async function newAdmin(server, { plan = 'paid', ...registration } = {}) 
     timeZone: 'Europe/Berlin',
     ...registration,
   });
-  if (plan !== 'free') await updatePlan(server.db, session.organisation.id, plan);
+  if (plan !== 'free') await server.setPlan(session.organisation.id, plan);
   return callerFor(server, { ...session, organisation: { ...session.organisation, plan } });
 }
 

@@ -1,0 +1,3 @@
+import { GuestLayout } from '../../screens/GuestLayout.js';
+
+export default GuestLayout;

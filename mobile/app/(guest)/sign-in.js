@@ -1,0 +1,3 @@
+import { SignInScreen } from '../../screens/SignInScreen.js';
+
+export default SignInScreen;

@@ -1,0 +1,3 @@
+import { AdminScreen } from '../../../screens/AdminScreen.js';
+
+export default AdminScreen;

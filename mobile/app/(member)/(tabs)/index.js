@@ -1,0 +1,3 @@
+import { ServicesScreen } from '../../../screens/ServicesScreen.js';
+
+export default ServicesScreen;

@@ -1,0 +1,3 @@
+import { SettingsScreen } from '../../../screens/SettingsScreen.js';
+
+export default SettingsScreen;

@@ -1,0 +1,3 @@
+import { MemberLayout } from '../../screens/MemberLayout.js';
+
+export default MemberLayout;

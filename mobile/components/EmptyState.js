@@ -1,0 +1,65 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/metrics.js';
+import { usePalette } from '../contexts/PaletteContext.js';
+import { strings } from '../locales/index.js';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+/** Fills a screen that has nothing to list. `action` holds the props of the next step's Button. */
+export function EmptyState({ icon, title, message, action }) {
+  return (
+    <View style={styles.centred}>
+      <Icon name={icon} size={52} />
+      <Text kind="heading" role="heading" style={styles.words}>
+        {title}
+      </Text>
+      <Text muted style={styles.words}>
+        {message}
+      </Text>
+      {action ? <Button {...action} style={styles.action} /> : null}
+    </View>
+  );
+}
+
+export function LoadingState() {
+  return (
+    <View style={styles.centred}>
+      <ActivityIndicator
+        size="large"
+        color={usePalette().accent.ink}
+        aria-label={strings.common.loading}
+      />
+    </View>
+  );
+}
+
+export function FailedState({ error, onRetry }) {
+  return (
+    <EmptyState
+      icon={error.kind === 'unavailable' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={strings.common.couldNotLoad}
+      message={error.message}
+      action={{ label: strings.common.tryAgain, onPress: onRetry }}
+    />
+  );
+}
+
+/** Shows a TanStack query's loading or failed state, and `children(data)` once there is data. */
+export function Loaded({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <FailedState error={query.error} onRetry={query.refetch} />;
+  return <LoadingState />;
+}
+
+const styles = StyleSheet.create({
+  centred: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gap,
+    padding: spacing.inCard,
+  },
+  words: { textAlign: 'center', maxWidth: 320 },
+  action: { marginTop: spacing.betweenSections, paddingHorizontal: 24 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { heights, spacing } from '../constants/metrics.js';
+import { Icon, IconTile } from './Icon.js';
+import { Tappable } from './Tappable.js';
+import { Text } from './Text.js';
+
+/**
+ * Icon tile, label and description, with `children` under them. At the end come `value` and
+ * `trailing`, which is a chevron by default when the row has `onPress`.
+ */
+export function ListRow(props) {
+  const { icon, tone, label, labelKind, description, value, trailing, onPress, children, ...rest } =
+    props;
+  const Row = onPress ? Tappable : View;
+  const chevron = onPress ? <Icon name="chevron-forward" size={18} /> : null;
+  return (
+    <Row onPress={onPress} style={[styles.row, description && styles.twoLines]} {...rest}>
+      {icon ? <IconTile name={icon} tone={tone} /> : null}
+      <View style={styles.words}>
+        <Text kind={labelKind} numberOfLines={3}>
+          {label}
+        </Text>
+        {description ? (
+          <Text kind="detail" muted>
+            {description}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value ? (
+        <Text muted style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </Row>
+  );
+}
+
+export function SwitchRow({ value, onChange, ...row }) {
+  const toggle = <Switch aria-label={row.label} value={value} onValueChange={onChange} />;
+  return <ListRow {...row} trailing={toggle} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.betweenSections,
+    minHeight: heights.row,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  twoLines: { minHeight: heights.twoLineRow },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '58%', textAlign: 'right' },
+});

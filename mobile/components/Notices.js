@@ -1,0 +1,33 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { corners, spacing } from '../constants/metrics.js';
+import { Banner } from './Banner.js';
+
+const config = {
+  notice: ({ text1, props }) => (
+    <View style={styles.notice}>
+      <Banner tone={props.tone} message={text1} />
+    </View>
+  ),
+};
+
+/** A light notice that goes away by itself. */
+export function showNotice(message, tone = 'good') {
+  Toast.show({ type: 'notice', text1: message, props: { tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Where notices appear. The root layout holds the only one. */
+export function Notices() {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + spacing.gap} />;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.gutter,
+    borderRadius: corners.input,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+  },
+});

@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+
+export const corners = {
+  card: 24,
+  rowGroup: 20,
+  button: 16,
+  input: 14,
+  chip: 18,
+  tile: 12,
+  tag: 8,
+};
+
+export const spacing = { gutter: 16, inCard: 20, gap: 8, betweenSections: 12 };
+
+export const heights = { mainButton: 52, button: 48, row: 56, twoLineRow: 64, chip: 36, touch: 44 };
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semiBold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  code: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+};
+
+export const textStyles = {
+  tabTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  heading: { fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  title: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
+  strong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
+  section: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  code: { fontFamily: fonts.code, fontSize: 15, lineHeight: 21 },
+};

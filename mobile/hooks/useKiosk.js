@@ -1,0 +1,3 @@
+export function useKiosk(service) {
+  return service.kiosk;
+}

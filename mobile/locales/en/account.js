@@ -1,0 +1,5 @@
+export default {
+  signIn: 'Sign in',
+  username: 'E-mail or username',
+  password: 'Password',
+};

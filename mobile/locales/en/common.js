@@ -1,0 +1,23 @@
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  choose: 'Choose…',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  couldNotLoad: 'Could not load this',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  hideTyping: 'Hide what I type',
+  loading: 'Loading',
+  retry: 'Retry',
+  save: 'Save',
+  showTyping: 'Show what I type',
+  tryAgain: 'Try again',
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  tabs: { services: 'Services', history: 'History', admin: 'Admin', settings: 'Settings' },
+};

@@ -1,0 +1,6 @@
+import { Screen } from '../components/Screen.js';
+import { strings } from '../locales/index.js';
+
+export function HistoryScreen() {
+  return <Screen tab title={strings.common.tabs.history} />;
+}
