@@ -38,6 +38,7 @@ export const MIGRATIONS = [
     synced_at text,
     body text not null
   );
+  create index open_runs on runs (service_id, user_id) where is_open;
   create index unsent_runs on runs (sync_state, seq) where sync_state <> 'synced';
 
   -- Photos and signatures. The owner is a scan or a run.

@@ -1,0 +1,20 @@
+import { searchRows } from '../storage/searchRows.js';
+
+export const MOST_ROWS_FOUND = 30;
+const MOST_WORDS = 8;
+
+/** Rows of the phone's list whose value, name or cells hold every word typed. */
+export async function findByName(phone, service, text) {
+  const words = text
+    .normalize()
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .slice(0, MOST_WORDS);
+  if (words.length === 0) return [];
+  return searchRows(phone.db, service.databaseId, words, MOST_ROWS_FOUND);
+}
+
+/** The read that stands for a row whose code would not scan. */
+export function readOfRow({ value }) {
+  return { value, captureType: 'manual' };
+}
