@@ -1,0 +1,142 @@
+/** A scan in people's words, for phone and console. Times are on the organisation's clock. */
+
+import { dayOf, localTime } from '@scanstead/core/days.js';
+import { REASONS } from '@scanstead/core/results.js';
+
+/** Five decimals of a degree are about a metre. */
+const DEGREE_DECIMALS = 5;
+
+/** Names of Ionicons. */
+export const RESULT_ICONS = {
+  valid: 'checkmark-circle',
+  invalid: 'close-circle',
+  duplicate: 'copy',
+  recorded: 'document-text',
+};
+
+const CHECKERS = {
+  server: 'Checked by the server',
+  'third-party': 'Checked by your own server',
+  mask: 'Checked against the pattern',
+};
+
+/** "18:00". */
+export function clockText(instant, timeZone) {
+  return localTime(instant, timeZone).toFormat('HH:mm');
+}
+
+/** "10 Jul 2027, 18:00:05". */
+export function momentText(instant, timeZone) {
+  return localTime(instant, timeZone).toFormat('d MMM yyyy, HH:mm:ss');
+}
+
+/** Who gave the verdict. The phone that made the scan passes "this phone". */
+export function checkedText({ result, reason, validatedBy }, phoneName = 'the phone') {
+  if (result === 'recorded') {
+    const wasMeantToCheck = [REASONS.validatedOffline, REASONS.listDownloading].includes(reason);
+    return wasMeantToCheck ? `Recorded on ${phoneName} only` : 'Recorded without a check';
+  }
+  return CHECKERS[validatedBy] ?? `Checked on ${phoneName}`;
+}
+
+export function hasPlace({ lat, lng }) {
+  return Number.isFinite(lat) && Number.isFinite(lng);
+}
+
+/** "52.52000, 13.40500 (±12 m)", or "No location". */
+export function placeText({ lat, lng, accuracyM }) {
+  if (!hasPlace({ lat, lng })) return 'No location';
+  const degrees = `${lat.toFixed(DEGREE_DECIMALS)}, ${lng.toFixed(DEGREE_DECIMALS)}`;
+  return accuracyM ? `${degrees} (±${Math.ceil(accuracyM)} m)` : degrees;
+}
+
+/** "Used 18:00 at North gate by anna", with the date if that was another day. Otherwise ''. */
+export function lastUseText({ lastUse, scannedAt }, timeZone) {
+  if (!lastUse) return '';
+  const isSameDay = dayOf(lastUse.scannedAt, timeZone) === dayOf(scannedAt, timeZone);
+  const format = isSameDay ? 'HH:mm' : 'd MMM yyyy, HH:mm';
+  const when = localTime(lastUse.scannedAt, timeZone).toFormat(format);
+  const where = lastUse.station ? ` at ${lastUse.station}` : '';
+  return `Used ${when}${where} by ${lastUse.username}`;
+}
+
+const MARKS = [
+  {
+    id: 'voided',
+    label: 'Voided',
+    tone: 'neutral',
+    icon: 'arrow-undo',
+    appliesTo: (scan) => Boolean(scan.voided),
+    explain: ({ voided }) => withReason(`Voided by ${voided.by}`, voided.reason),
+  },
+  {
+    id: 'conflict',
+    label: 'Conflict',
+    tone: 'bad',
+    icon: 'warning',
+    appliesTo: (scan) => scan.conflict,
+    explain: (scan) =>
+      withReason(
+        'Accepted on the phone, but the server would have refused it',
+        scan.conflictReason,
+      ),
+  },
+  {
+    id: 'overLimit',
+    label: 'Over limit',
+    tone: 'caution',
+    icon: 'speedometer',
+    appliesTo: (scan) => scan.overLimit,
+    explain: () => 'Stored after the monthly scan limit was reached.',
+  },
+  {
+    id: 'recordedAnyway',
+    label: 'Recorded anyway',
+    tone: 'caution',
+    icon: 'checkmark-done',
+    appliesTo: (scan) => scan.recordedAnyway,
+    explain: () => 'The operator saw that it was a duplicate and accepted it.',
+  },
+  {
+    id: 'unanswered',
+    label: 'Unanswered',
+    tone: 'caution',
+    icon: 'help-circle',
+    appliesTo: (scan) => scan.unanswered && !scan.voided,
+    explain: () => 'Its questions have not been answered.',
+  },
+  {
+    id: 'noLocation',
+    label: 'No location',
+    tone: 'neutral',
+    icon: 'location-outline',
+    appliesTo: (scan) => !hasPlace(scan),
+    explain: () => 'Location was off or not yet known.',
+  },
+];
+
+/** What is worth knowing beside the result, gravest first: `{ id, label, tone, icon, explanation }`. */
+export function marksOf(scan) {
+  return MARKS.filter(({ appliesTo }) => appliesTo(scan)).map(
+    ({ appliesTo, explain, ...mark }) => ({ ...mark, explanation: explain(scan) }),
+  );
+}
+
+/** The marks for a list, where "No location" would stand on every row of a phone without GPS. */
+export function notableMarksOf(scan) {
+  return marksOf(scan).filter(({ id }) => id !== 'noLocation');
+}
+
+function withReason(sentence, reason) {
+  return reason ? `${sentence}: ${reason}` : `${sentence}.`;
+}
+
+/** Each answer with the `prompt` and `type` of its question, which may since have been removed. */
+export function describeAnswers(answers, service) {
+  const questions = [...(service?.questions ?? []), ...(service?.archivedQuestions ?? [])];
+  return answers.map((answer) => {
+    const question = questions.find(({ id }) => id === answer.questionId);
+    const type = question?.type ?? (answer.mediaPath ? 'photo' : 'text');
+    return { ...answer, prompt: question?.prompt ?? 'A question since removed', type };
+  });
+}
