@@ -1,0 +1,3 @@
+import { ManageLayout } from '../../../screens/admin/ManageLayout.js';
+
+export default ManageLayout;

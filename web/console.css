@@ -1,0 +1,69 @@
+body {
+  background: var(--ground);
+}
+
+h1 {
+  letter-spacing: -0.02em;
+}
+
+.mantine-Card-root {
+  background: var(--card);
+}
+
+.mantine-Input-wrapper,
+.mantine-Button-root {
+  --input-height-sm: 40px;
+  --button-height-sm: 40px;
+
+  @media (pointer: coarse) {
+    --input-height-sm: 44px;
+    --button-height-sm: 44px;
+    --button-height-xs: 44px;
+  }
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: 0.8125rem;
+  line-height: 1.4;
+}
+
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--outline);
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font-size: 1.0625rem;
+  font-weight: 600;
+  line-height: 1.3;
+}
+
+.mantine-Title-root,
+.mantine-Modal-title,
+.mantine-Alert-message {
+  overflow-wrap: anywhere;
+}
+
+.mantine-Table-thead .mantine-Table-th {
+  color: var(--mantine-color-dimmed);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.mantine-NavLink-root {
+  min-height: 44px;
+  border-radius: var(--mantine-radius-md);
+  font-weight: 500;
+}
+
+a.mantine-Card-root:hover {
+  border-color: var(--mantine-color-accent-text);
+}
