@@ -9,9 +9,8 @@ import { decideOnPhone, needsServer } from './decideOnPhone.js';
 
 /** Whether the network could know better than the phone's own verdict. */
 export function wantsConfirming(service, { scan, row }) {
-  return (
-    wantsOnlineAnswer(service, row) || service.duplicates !== 'allow' || lacksVerdict(service, scan)
-  );
+  const lacksOnlineAnswer = wantsOnlineAnswer(service, row) && !scan.onlineAnswer;
+  return lacksOnlineAnswer || service.duplicates !== 'allow' || lacksVerdict(service, scan);
 }
 
 function lacksVerdict(service, scan) {
@@ -19,9 +18,10 @@ function lacksVerdict(service, scan) {
   return listIsMissing || needsServer(service, scan);
 }
 
-/** The phone's verdict as it is shown when the network's word was wanted and not had. */
-export function asValidatedOffline(scan) {
-  return { ...scan, reason: scan.reason || REASONS.validatedOffline };
+/** The scan as it is shown without the network's word, saying so if that word was wanted. */
+export function asShownAlone(service, { scan, row }) {
+  if (scan.reason || !wantsConfirming(service, { scan, row })) return scan;
+  return { ...scan, reason: REASONS.validatedOffline };
 }
 
 /**
@@ -99,8 +99,7 @@ function fallBack(phone, setting, scans) {
       { ...setting, ignoredIds: phone.unconfirmed },
       scans,
     );
-    const isSettled = ({ onlineAnswer }) => onlineAnswer && setting.service.duplicates === 'allow';
-    const shown = entries.map(({ scan }) => (isSettled(scan) ? scan : asValidatedOffline(scan)));
+    const shown = entries.map((entry) => asShownAlone(setting.service, entry));
     // A scan that may be asked again stays as first saved, which is what the server's answer replaces.
     await reviseScans(
       phone.db,

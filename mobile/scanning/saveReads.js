@@ -4,7 +4,7 @@ import { formatCount, storableText } from '@scanstead/core/text.js';
 import { correctedNow } from '../state/clock.js';
 import { insertScans } from '../storage/scans.js';
 import { workSaved } from '../sync/triggers.js';
-import { asValidatedOffline, confirmScans, wantsConfirming } from './confirmScans.js';
+import { asShownAlone, confirmScans, wantsConfirming } from './confirmScans.js';
 import { decideOnPhone, identifyOnPhone, needsServer } from './decideOnPhone.js';
 
 const TOO_LONG = {
@@ -68,9 +68,7 @@ async function saveAndConfirm(phone, setting, scans) {
 async function decideAndSave(phone, setting, scans) {
   const { service } = setting;
   const decided = await decideOnPhone(phone, setting, scans);
-  const entries = decided.map((entry) =>
-    wantsConfirming(service, entry) ? { ...entry, scan: asValidatedOffline(entry.scan) } : entry,
-  );
+  const entries = decided.map((entry) => ({ ...entry, scan: asShownAlone(service, entry) }));
   const confirms = phone.status.getState().connected
     ? decided.some((entry) => wantsConfirming(service, entry))
     : decided.some(({ scan }) => needsServer(service, scan));

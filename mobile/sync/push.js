@@ -1,4 +1,6 @@
 import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/limits.js';
+import { isAdmin } from '@scanstead/core/roles.js';
+import { accountSchema } from '@scanstead/core/schemas/auth.js';
 import { runsReplySchema } from '@scanstead/core/schemas/run.js';
 import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
@@ -18,7 +20,7 @@ export async function pushWork(phone, user) {
 async function pushQueue(phone, user, table, post) {
   while (phone.status.getState().unsent[table] > 0) {
     const batch = await nextBatch(phone, user, table);
-    if (batch.length === 0) return;
+    if (batch.length === 0 || !(await maySend(phone, user, batch))) return;
 
     const answers = await post(phone, batch).catch((error) => refuseAll(batch, error));
     const refusals = batch
@@ -44,6 +46,12 @@ async function nextBatch(phone, user, table) {
     if (characters >= MAX_BATCH_CHARACTERS) break;
   }
   return batch;
+}
+
+/** An admin demoted since the last sync would have colleagues' work stored as their own. */
+async function maySend({ api }, user, batch) {
+  if (batch.every(({ record }) => record.userId === user.id)) return true;
+  return isAdmin((await api.get('/account', { schema: accountSchema })).user);
 }
 
 function heldIds({ unconfirmed, awaitingRetry }) {

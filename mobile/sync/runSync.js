@@ -1,4 +1,5 @@
 import { correctedNow } from '../state/clock.js';
+import { storageChanged } from '../state/storageChanged.js';
 import { pullAccount } from './pullAccount.js';
 import { dropUnusedFeeds, pullFeeds } from './pullFeeds.js';
 import { pushWork } from './push.js';
@@ -48,6 +49,8 @@ async function attempt(phone, depth) {
 }
 
 async function sync(phone, user, depth) {
+  // Uploads go by the count of unsent work, so a full sync makes sure of it.
+  if (depth === DEPTH.everything) await storageChanged(phone);
   await pushWork(phone, user);
   if (depth === DEPTH.openService) await pullFeeds(phone, user, openServices(phone));
   if (depth === DEPTH.everything) await pullEverything(phone, user);

@@ -1,0 +1,93 @@
+import { HOUR_MS, SECOND_MS } from '@scanstead/core/days.js';
+import { expect, test, vi } from 'vitest';
+import { syncIfDue, watchService } from '../../mobile/sync/triggers.js';
+import { createFakeServer } from '../fakeApi/index.js';
+import { newAdmin, newService } from '../support/callers.js';
+import { recordTraffic, serverError } from '../support/networks.js';
+import { phoneFor } from '../support/phone.js';
+
+async function recordingPhone() {
+  const server = createFakeServer();
+  const admin = await newAdmin(server);
+  const service = await newService(admin);
+  const clock = { now: Date.now() };
+  return { server, service, clock, gate: await phoneFor(server, admin, { now: () => clock.now }) };
+}
+
+async function phoneAfterLongOutage() {
+  const { gate, clock, service } = await recordingPhone();
+  gate.network = serverError(503);
+  for (let tries = 0; tries < 20; tries += 1) {
+    clock.now += HOUR_MS;
+    await syncIfDue(gate.phone);
+  }
+  return { gate, clock, service, traffic: recordTraffic(gate) };
+}
+
+test('a saved scan goes up without being asked', async () => {
+  const { server, service, gate } = await recordingPhone();
+
+  await gate.scan(service, 'A');
+
+  await vi.waitFor(() => expect(server.data.scans).toHaveLength(1));
+});
+
+test('upload comes before download', async () => {
+  const { service, gate } = await recordingPhone();
+  await gate.goOffline();
+  await gate.scan(service, 'A');
+  const traffic = recordTraffic(gate);
+
+  await gate.sync();
+
+  expect(traffic.map(({ request }) => request.url)).toEqual([
+    '/scans',
+    '/devices/check-in',
+    '/services',
+  ]);
+});
+
+test('syncs that are asked for together run as one', async () => {
+  const { gate } = await recordingPhone();
+  const traffic = recordTraffic(gate);
+
+  await Promise.all([gate.sync(), gate.sync(), gate.sync()]);
+
+  expect(traffic.map(({ request }) => request.url)).toEqual(['/devices/check-in', '/services']);
+});
+
+test('after many failures the phone leaves the server alone for a long while', async () => {
+  const { gate, clock, traffic } = await phoneAfterLongOutage();
+  clock.now += HOUR_MS / 4;
+
+  await syncIfDue(gate.phone);
+
+  expect(traffic).toEqual([]);
+});
+
+test('the phone tries again within an hour', async () => {
+  const { gate, clock } = await phoneAfterLongOutage();
+  clock.now += HOUR_MS;
+
+  await syncIfDue(gate.phone);
+
+  expect(gate.status().syncProblem).toBeNull();
+});
+
+test('with Scan open the phone tries again within 15 s', async () => {
+  const { gate, clock, service } = await phoneAfterLongOutage();
+  watchService(gate.phone, service.id);
+  clock.now += 15 * SECOND_MS;
+
+  await syncIfDue(gate.phone);
+
+  expect(gate.status().reachable).toBe(true);
+});
+
+test('a reconnect does not wait out the backoff', async () => {
+  const { gate } = await phoneAfterLongOutage();
+
+  await gate.goOnline();
+
+  expect(gate.status().syncProblem).toBeNull();
+});
