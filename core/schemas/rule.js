@@ -1,14 +1,31 @@
 import { z } from 'zod';
-import { MAX_PATTERN_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_PATTERN_LENGTH } from '../limits.js';
+import { operatorsOf, RULE_FIELDS, ruleValueProblem, symbologyProblem } from '../rules.js';
+import { SYMBOLOGY_IDS, symbologyIdOf } from '../symbologies.js';
 import { text } from './common.js';
 
-export const RULE_FIELDS = ['symbology', 'prefix', 'regex', 'length'];
+export { RULE_FIELDS };
 export const RULE_OPERATORS = ['equals', 'startsWith', 'matches', 'between'];
 
-export const ruleSchema = z.object({
-  field: z.enum(RULE_FIELDS),
-  op: z.enum(RULE_OPERATORS),
-  value: text(MAX_PATTERN_LENGTH).min(1, 'Enter a value.'),
-});
+export const ruleSchema = z
+  .object({
+    field: z.enum(RULE_FIELDS),
+    op: z.enum(RULE_OPERATORS),
+    value: text(MAX_PATTERN_LENGTH).min(1, { error: 'Enter a value.', abort: true }),
+  })
+  .superRefine((rule, context) => {
+    const operators = operatorsOf(rule.field);
+    if (!operators.includes(rule.op)) {
+      const message = `A ${rule.field} rule takes ${operators.join(' or ')}.`;
+      context.addIssue({ code: 'custom', path: ['op'], message });
+      return;
+    }
+    const message = ruleValueProblem(rule);
+    if (message) context.addIssue({ code: 'custom', path: ['value'], message });
+  });
 
-export const symbologySchema = text(MAX_PATTERN_LENGTH);
+/** Takes an id or a name such as "EAN-13", and gives the id. */
+export const symbologySchema = text(MAX_NAME_LENGTH)
+  .refine(symbologyIdOf, { error: ({ input }) => symbologyProblem(input), abort: true })
+  .overwrite(symbologyIdOf)
+  .describe(`One of: ${SYMBOLOGY_IDS.join(', ')}.`);
