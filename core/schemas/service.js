@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_RULES } from '../limits.js';
+import { findUse, USES } from '../uses/index.js';
+import { readSettings } from '../useSetup.js';
 import { idSchema, orNull, patternSchema, requiredName, text, webAddressSchema } from './common.js';
 import { questionSchema, scriptSchema } from './question.js';
 import { ruleSchema, symbologySchema } from './rule.js';
@@ -29,6 +31,28 @@ const kioskPinSchema = z
   .refine((pin) => PIN.test(pin) || isHashedPin(pin), 'Use 4 to 8 digits.')
   .describe('Send 4 to 8 digits. It comes back salted and hashed.');
 
+const useIdSchema = z.enum(USES.map(({ id }) => id));
+
+const settingsSchema = z
+  .record(
+    text(MAX_NAME_LENGTH),
+    z.union([text(MAX_NAME_LENGTH), z.number(), z.boolean(), z.null()]),
+  )
+  .default({})
+  .describe("The use's own settings. One that is left out is at its default.");
+
+function checkSettings(service, context) {
+  const use = findUse(service);
+  for (const { name, problem } of use ? readSettings(use, service.settings).problems : []) {
+    context.addIssue({ code: 'custom', path: ['settings', name], message: problem });
+  }
+}
+
+function withReadSettings(service) {
+  const use = findUse(service);
+  return { ...service, settings: use ? readSettings(use, service.settings).settings : {} };
+}
+
 export const serviceFields = z.object({
   name: requiredName('Enter a name.'),
   validation: z.enum(VALIDATIONS),
@@ -51,8 +75,8 @@ export const serviceFields = z.object({
   kioskPin: orNull(kioskPinSchema),
   postbackUrl: orNull(webAddressSchema),
   questions: scriptSchema.default([]),
-  use: orNull(text(MAX_NAME_LENGTH)),
-  settings: z.record(z.string(), z.unknown()).default({}).describe("The use's own settings."),
+  use: orNull(useIdSchema),
+  settings: settingsSchema,
 });
 
 const needs = (field, error) => ({ path: [field], error });
@@ -71,10 +95,22 @@ export const serviceInputSchema = serviceFields
     needs('onlineUrl', 'Enter the address that checks each code.'),
   )
   .refine(({ kiosk, kioskPin }) => kioskPin || !kiosk, needs('kioskPin', 'A kiosk needs a PIN.'))
+  .superRefine(checkSettings)
+  .overwrite(withReadSettings)
   .overwrite((service) => ({
     ...service,
     duplicates: service.duplicates ?? defaultDuplicatePolicy(service.validation),
   }));
+
+export const fromUseSchema = z
+  .object({
+    use: useIdSchema,
+    name: requiredName('Enter a name.').optional().describe("By default the use's title."),
+    settings: settingsSchema,
+    limit: limitSchema.optional().describe('For tickets and coupons. Other uses keep their own.'),
+  })
+  .superRefine(checkSettings)
+  .overwrite(withReadSettings);
 
 export function defaultDuplicatePolicy(validation) {
   return validation === 'record' ? 'allow' : 'reject';

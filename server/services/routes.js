@@ -1,6 +1,7 @@
 import { isAdmin, mayUseService } from '@scanstead/core/roles.js';
 import { idParamsSchema } from '@scanstead/core/schemas/common.js';
 import {
+  fromUseSchema,
   serviceInputSchema,
   serviceSchema,
   servicesReplySchema,
@@ -9,7 +10,7 @@ import { z } from 'zod';
 import { MEMBERS } from '../auth/authenticate.js';
 import { asSeenBy, loadVisibleService } from './access.js';
 import { listServices } from './queries.js';
-import { changeService, createService } from './saveService.js';
+import { changeService, createFromUse, createService } from './saveService.js';
 
 const tags = ['Services'];
 const params = idParamsSchema;
@@ -40,6 +41,16 @@ export async function serviceRoutes(app, { pool }) {
   app.post('/services', {
     schema: { tags, summary: 'Create a service', body: serviceInputSchema, response },
     handler: ({ user, body }) => createService(pool, user.orgId, body),
+  });
+
+  app.post('/services/from-use', {
+    schema: {
+      tags,
+      summary: 'Create a service for a suggested use, with its database and questions',
+      body: fromUseSchema,
+      response,
+    },
+    handler: ({ user, body }) => createFromUse(pool, user.orgId, body),
   });
 
   app.get('/services/:id', {

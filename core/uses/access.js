@@ -1,0 +1,168 @@
+import { hasWeekday } from '../cells/weekdays.js';
+import { addDays, clockTime, dayOf, describeMoment } from '../days.js';
+import { previousUse, usesWithin } from '../repeats.js';
+import {
+  ACCEPTED,
+  detail,
+  field,
+  having,
+  logView,
+  only,
+  SCANS,
+  scansView,
+} from './parts/reports.js';
+import { column, DIRECTION, findByName, SAME_AS, STATUS, VALID_DAYS } from './parts/setup.js';
+import { cellsOf, chose, isSameName, outsideValidDays, refuse } from './parts/verdicts.js';
+
+/** Two entries this close are two people. Further apart, an exit may still be on some phone. */
+const PASSBACK_MINUTES = 5;
+
+const columns = [
+  column('value', 'text', 'The code on the badge.', 'B-1001'),
+  column('response', 'text', "The holder's name. For an invalid badge, the reason.", 'Ada Lind'),
+  STATUS,
+  column('zones', 'text', 'The zones that the badge opens, with commas between.', 'Lab, Office'),
+  ...VALID_DAYS,
+  SAME_AS,
+];
+
+const settings = [
+  {
+    name: 'zone',
+    type: 'text',
+    label: 'Zone',
+    help: 'A badge needs this in its zones column. Empty admits every valid badge.',
+    initial: '',
+  },
+  {
+    name: 'days',
+    type: 'weekdays',
+    label: 'Open on',
+    help: 'Such as Mon-Fri. Empty means every day.',
+    initial: '',
+  },
+  { name: 'opensAt', type: 'time', label: 'Opens at', help: 'Such as 07:00.', initial: '' },
+  { name: 'closesAt', type: 'time', label: 'Closes at', help: 'Such as 19:00.', initial: '' },
+  {
+    name: 'refuseSecondEntry',
+    type: 'switch',
+    label: 'Refuse a second entry',
+    help: 'A badge must be scanned out before it gets in again.',
+    initial: true,
+  },
+  findByName(true),
+];
+
+function decide(facts, checked) {
+  const { cells, problem } = cellsOf(facts.row, columns);
+  const isExit = chose(facts.scan.input, 'direction', 'Out');
+  const details = { direction: isExit ? 'out' : 'in', zones: cells.zones ?? '' };
+  const isBadBadge = checked.result === 'invalid';
+  // Exits are never refused.
+  if (isExit && isBadBadge)
+    return { result: 'recorded', reason: '', warning: checked.reason, details };
+  if (isExit || isBadBadge) return { details };
+
+  const reason =
+    problem ??
+    outsideValidDays(cells, facts) ??
+    lacksZone(cells, facts) ??
+    outsideHours(facts) ??
+    alreadyInside(facts);
+  return reason ? refuse(reason, details) : { details };
+}
+
+function lacksZone({ zones = '' }, { service, row }) {
+  const { zone } = service.settings;
+  if (!zone || !row) return undefined;
+  return zones.split(/[,;|]/).some((own) => isSameName(own, zone))
+    ? undefined
+    : `No ${zone} access`;
+}
+
+/** Hours that run past midnight belong to the day on which they began. */
+function outsideHours({ service, scan, timeZone }) {
+  const { days, opensAt, closesAt } = service.settings;
+  const time = clockTime(scan.scannedAt, timeZone);
+  const today = dayOf(scan.scannedAt, timeZone);
+  const opensOn = (day) => !days || hasWeekday(days, day);
+  const isOpen =
+    closesAt > (opensAt || '00:00')
+      ? opensOn(today) && time >= opensAt && time < closesAt
+      : (opensOn(today) && time >= opensAt) || (opensOn(addDays(today, -1)) && time < closesAt);
+  return isOpen ? undefined : 'Outside hours';
+}
+
+function alreadyInside(facts) {
+  const { service, scan, timeZone } = facts;
+  if (!service.settings.refuseSecondEntry) return undefined;
+  const next = usesWithin(facts, PASSBACK_MINUTES).find(
+    ({ scannedAt }) => scannedAt > scan.scannedAt,
+  );
+  const entry = [previousUse(facts), next].find((other) => other?.details.direction === 'in');
+  return entry && `Inside since ${describeMoment(entry.scannedAt, scan.scannedAt, timeZone)}`;
+}
+
+const INSIDE = only({ shape: 'state', words: { in: 'Inside' } }, 'in');
+const REFUSALS = { id: 'refusals', label: 'Refusals', lines: only(SCANS, 'invalid'), tone: 'bad' };
+const ENTRIES = {
+  id: 'entries',
+  label: 'Entries',
+  lines: having(only(SCANS, ...ACCEPTED), { direction: 'in' }),
+};
+const VISITS = {
+  shape: 'pairs',
+  words: { paired: 'Left', open: 'Inside', noOut: 'No exit scanned', noIn: 'No entry scanned' },
+};
+const HOLDER = [field('name', 'Name'), field('code', 'Badge')];
+
+export const access = {
+  id: 'access',
+  title: 'Access control',
+  summary: 'Check badges by zone and hours, and know who is inside.',
+  databaseName: 'Badges',
+  service: { validation: 'database', duplicates: 'reject', autoNext: true },
+  columns,
+  settings,
+  input: { ...DIRECTION, initial: 'In', keeps: true },
+  history: 'ever',
+  decide,
+  // A badge comes and goes all day. A second entry is refused by `decide`.
+  findRepeat: () => null,
+
+  card: ({ details }) => ({
+    headline: details.direction === 'out' ? 'Out' : 'In',
+    facts: { Zones: details.zones },
+  }),
+
+  report: {
+    figures: [
+      { id: 'inside', label: 'Inside', lines: INSIDE },
+      ENTRIES,
+      REFUSALS,
+      { id: 'conflicts', label: 'Conflicts', lines: only(SCANS, 'conflict'), tone: 'bad' },
+    ],
+    chart: { title: 'Entries by hour', by: 'hour', figures: [ENTRIES, REFUSALS] },
+    views: [
+      {
+        id: 'inside',
+        title: 'Who is inside',
+        lines: INSIDE,
+        columns: [...HOLDER, field('time', 'Since', 'time'), field('station', 'Door')],
+      },
+      scansView('refusals', 'Refusals', REFUSALS.lines),
+      {
+        id: 'visits',
+        title: 'Visits',
+        lines: VISITS,
+        columns: [
+          ...HOLDER,
+          field('inAt', 'In', 'time'),
+          field('outAt', 'Out', 'time'),
+          field('status', 'Status'),
+        ],
+      },
+      logView(detail('direction', 'Direction')),
+    ],
+  },
+};
