@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MAX_NAME_LENGTH } from '../limits.js';
+import { orNull, requiredName, text, timeZoneSchema, webAddressSchema } from './common.js';
 
 export const PLANS = ['free', 'paid'];
 
@@ -13,4 +15,52 @@ export const organisationSchema = z.object({
     .object({ name: z.string(), color: z.string(), logoUrl: z.string().nullish() })
     .nullable(),
   ...usageSchema.shape,
+});
+
+const NEEDS_HTTPS = 'Enter a full address, starting with https://';
+
+export const organisationNameSchema = requiredName("Enter your organisation's name.");
+
+export const colorSchema = text(MAX_NAME_LENGTH)
+  .trim()
+  .toUpperCase()
+  .overwrite((typed) => typed.replace(/^#?/, '#'))
+  .regex(/^#[0-9A-F]{6}$/, 'Enter a colour such as #0F766E.');
+
+const brandSchema = z.object({
+  name: requiredName('Enter the name to show.'),
+  color: colorSchema,
+  logoUrl: orNull(webAddressSchema.refine((url) => /^https:/i.test(url), NEEDS_HTTPS)),
+});
+
+export const organisationChangesSchema = z
+  .object({ name: organisationNameSchema, timeZone: timeZoneSchema, brand: brandSchema.nullable() })
+  .partial();
+
+/** People often give their whole e-mail address when asked for its domain. */
+export const domainSchema = text(MAX_NAME_LENGTH)
+  .trim()
+  .toLowerCase()
+  .overwrite((typed) => typed.split('@').pop())
+  .regex(z.regexes.domain, 'Enter a domain such as example.com.');
+
+// Metadata holds the keys that sign-ins are trusted by, so it never crosses a network in the clear.
+const HTTPS_OR_SAME_HOST = /^(https:|http:\/\/127\.0\.0\.1(:\d+)?\/)/i;
+
+export const ssoSettingsSchema = z.object({
+  domain: domainSchema,
+  metadataUrl: webAddressSchema.refine((url) => HTTPS_OR_SAME_HOST.test(url), NEEDS_HTTPS),
+});
+
+export const ssoStateSchema = z.object({
+  entityId: z.string(),
+  replyUrl: z.string(),
+  connection: z
+    .object({
+      domain: z.string(),
+      metadataUrl: z.string(),
+      txtRecord: z.string(),
+      proved: z.boolean(),
+    })
+    .nullable(),
 });

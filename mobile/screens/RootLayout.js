@@ -5,12 +5,14 @@ import { Portal } from 'react-native-paper';
 import { Notices } from '../components/Notices.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { useAccount } from '../contexts/PhoneContext.js';
+import { useReportUncaughtErrors } from '../hooks/useDiagnostics.js';
 import { useSyncTriggers } from '../hooks/useSyncTriggers.js';
 
 export function RootLayout() {
   const { ground } = usePalette();
   const user = useAccount((account) => account.user);
   useSyncTriggers();
+  useReportUncaughtErrors();
 
   return (
     <GestureHandlerRootView>

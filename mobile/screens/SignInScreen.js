@@ -1,34 +1,77 @@
-import { useSubmitForm } from '@scanstead/client/useSubmitForm.js';
-import { credentialsSchema, sessionSchema } from '@scanstead/core/schemas/auth.js';
+import { useGoogleForm } from '@scanstead/client/account/browserSignIn.js';
+import { useSignInForm } from '@scanstead/client/account/signIn.js';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { EmailField, StepField, Submit } from '../components/account/fields.js';
+import { GuestScreen } from '../components/account/GuestScreen.js';
 import { Banner } from '../components/Banner.js';
 import { Button } from '../components/Button.js';
-import { Screen } from '../components/Screen.js';
-import { AS_TYPED, FormTextField } from '../components/TextField.js';
-import { usePhone } from '../contexts/PhoneContext.js';
+import { Text } from '../components/Text.js';
+import { spacing } from '../constants/metrics.js';
+import { useStatus } from '../contexts/PhoneContext.js';
+import { useSignIn } from '../hooks/useSignIn.js';
 import { strings } from '../locales/index.js';
-import { startSession } from '../state/session.js';
 
-const words = strings.account;
+const words = strings.account.signIn;
 
 export function SignInScreen() {
-  const phone = usePhone();
-  const { control, submit, isSubmitting, failure } = useSubmitForm({
-    schema: credentialsSchema,
-    defaultValues: { username: '', password: '' },
-    async onSubmit(credentials) {
-      await startSession(
-        phone,
-        await phone.api.post('/auth/login', credentials, { schema: sessionSchema }),
-      );
-    },
-  });
+  const { onSession, visitProvider } = useSignIn();
+  const sessionEnded = useStatus((status) => status.sessionEnded);
+  const form = useSignInForm(onSession);
+  const google = useGoogleForm(visitProvider);
+  const openWithEmail = (pathname) =>
+    router.navigate({ pathname, params: { email: form.email ?? '' } });
 
   return (
-    <Screen tab title={words.signIn}>
-      <FormTextField control={control} name="username" label={words.username} {...AS_TYPED} />
-      <FormTextField control={control} name="password" label={words.password} password />
-      <Banner message={failure} />
-      <Button label={words.signIn} busy={isSubmitting} onPress={submit} />
-    </Screen>
+    <GuestScreen first title={words.title} lead={words.lead}>
+      {sessionEnded ? <Banner tone="caution" message={strings.account.sessionEnded} /> : null}
+      <EmailField form={form} name="username" label={words.username} next="password" />
+      <StepField
+        form={form}
+        name="password"
+        label={strings.account.password}
+        autoComplete="current-password"
+        password
+      />
+      <Submit form={form} label={words.submit} />
+      {form.email ? (
+        <Button kind="link" label={words.forgot} onPress={() => openWithEmail('/reset-password')} />
+      ) : null}
+
+      <Text kind="detail" muted style={styles.or}>
+        {words.or}
+      </Text>
+      <Banner message={google.failure} />
+      <View style={styles.providers}>
+        <Button
+          kind="secondary"
+          icon="logo-google"
+          label={words.google}
+          busy={google.isSubmitting}
+          onPress={google.submit}
+          style={styles.provider}
+        />
+        <Button
+          kind="secondary"
+          icon="key-outline"
+          label={words.sso}
+          onPress={() => openWithEmail('/single-sign-on')}
+          style={styles.provider}
+        />
+      </View>
+      <Button
+        kind="link"
+        label={words.register}
+        onPress={() => router.navigate('/register')}
+        style={styles.register}
+      />
+    </GuestScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  or: { textAlign: 'center' },
+  providers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  provider: { flexGrow: 1 },
+  register: { marginTop: 'auto' },
+});

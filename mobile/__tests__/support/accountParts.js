@@ -1,3 +1,7 @@
 export function accountParts() {
-  return {};
+  return {
+    appVersion: '1.0.0',
+    signInBrowser: { returnUrl: 'scanstead://signed-in', open: jest.fn(async () => null) },
+    watchErrors: () => () => {},
+  };
 }

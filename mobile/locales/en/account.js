@@ -1,5 +1,22 @@
+import { accountWords } from '@scanstead/client/account/words.js';
+
 export default {
-  signIn: 'Sign in',
-  username: 'E-mail or username',
-  password: 'Password',
+  ...accountWords,
+  sessionEnded: 'You were signed out. Any unsent scans are safe, and go up when you sign in again.',
+  timeZoneExample: 'Such as Europe/Berlin.',
+  brandPreview: 'Your colour looks like this',
+  confirmDeletion: {
+    title: 'Delete for good?',
+    message: 'Nobody can bring it back.',
+    confirmLabel: 'Delete',
+  },
+  fault: {
+    title: 'Something went wrong',
+    message: 'Every scan that you made is still saved.',
+    back: 'Back to the app',
+  },
+  deadLink: {
+    title: 'This link leads nowhere',
+    message: 'It may be old or mistyped.',
+  },
 };

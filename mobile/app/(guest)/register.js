@@ -1,0 +1,3 @@
+import { NewOrganisationScreen } from '../../screens/NewOrganisationScreen.js';
+
+export default NewOrganisationScreen;

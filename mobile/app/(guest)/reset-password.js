@@ -1,0 +1,3 @@
+import { PasswordResetScreen } from '../../screens/PasswordResetScreen.js';
+
+export default PasswordResetScreen;

@@ -1,0 +1,3 @@
+import { SsoSignInScreen } from '../../screens/SsoSignInScreen.js';
+
+export default SsoSignInScreen;

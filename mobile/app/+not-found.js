@@ -1,0 +1,3 @@
+import { DeadLinkScreen } from '../screens/FaultScreen.js';
+
+export default DeadLinkScreen;
