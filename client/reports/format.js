@@ -1,0 +1,62 @@
+import { localTime } from '@scanstead/core/days.js';
+import { countOf } from '@scanstead/core/text.js';
+
+const MINUTES_IN_HOUR = 60;
+const NO_VALUE = '–';
+const THOUSANDS = /\B(?=(\d{3})+$)/g;
+
+const PALETTE_TONES = { good: 'good', warning: 'caution', bad: 'bad' };
+const NUMERIC_TYPES = ['number', 'money', 'percent', 'minutes'];
+
+const FORMATS = {
+  text: String,
+  link: String,
+  number: formatAmount,
+  money: formatAmount,
+  percent: (percent) => `${formatAmount(percent)}%`,
+  minutes: formatMinutes,
+  time: formatTime,
+  day: (day) => localTime(day, 'utc').toFormat('ccc d LLL yyyy'),
+};
+
+/** A report's figure or cell in people's words. `column` is its column, or the figure itself. */
+export function formatValue(value, { type, signed, blank }, timeZone) {
+  if (value === null || value === undefined || value === '') return blank || NO_VALUE;
+  const words = FORMATS[type](value, timeZone);
+  return signed && Number(value) > 0 ? `+${words}` : words;
+}
+
+/** Works on the digits, so that exact money stays exact. */
+function formatAmount(amount) {
+  const [whole, ...decimals] = String(amount).replace('+', '').replace('-', '−').split('.');
+  return [whole.replace(THOUSANDS, ','), ...decimals].join('.');
+}
+
+function formatMinutes(minutes) {
+  const hours = formatAmount(Math.floor(minutes / MINUTES_IN_HOUR));
+  return `${hours} h ${String(minutes % MINUTES_IN_HOUR).padStart(2, '0')}`;
+}
+
+export function formatTime(instant, timeZone) {
+  return localTime(instant, timeZone).toFormat('d LLL yyyy, HH:mm');
+}
+
+export function isNumeric({ type }) {
+  return NUMERIC_TYPES.includes(type);
+}
+
+/** The palette's name for the tone of a figure or a line. */
+export function toneOf({ tone }) {
+  return PALETTE_TONES[tone];
+}
+
+/** The warning that these phones may hold more of the period's scans, or '' when there are none. */
+export function describeUnsynced(phones, timeZone) {
+  if (phones.length === 0) return '';
+  const named = phones.map(({ username, station, syncedAt, unsent }) => {
+    const who = station ? `${username} at ${station}` : username;
+    const held = unsent > 0 ? `, ${countOf(unsent, 'scan')} unsent` : '';
+    return `${who} (last sync ${formatTime(syncedAt, timeZone)}${held})`;
+  });
+  return `Scans may still be on ${countOf(phones.length, 'phone')}: ${named.join('; ')}.`;
+}

@@ -1,0 +1,34 @@
+import { addDays } from '@scanstead/core/days.js';
+import { findUse } from '@scanstead/core/uses/index.js';
+
+const WEEK_DAYS = 7;
+const MONTH_DAYS = 30;
+
+/**
+ * The ready-made periods of a service's report, each `{ label, from, to }`. The first names no days,
+ * and is all that can be offered until a report has said what the service's `today` is.
+ */
+export function periodsOf(service, today) {
+  const isDaily = findUse(service)?.report.isDaily?.(service);
+  const usual = { label: isDaily ? 'Today' : 'All time' };
+  if (!today) return [usual];
+
+  const yesterday = addDays(today, -1);
+  const lastDays = (count) => ({
+    label: `${count} days`,
+    from: addDays(today, 1 - count),
+    to: today,
+  });
+  return [
+    usual,
+    ...(isDaily ? [] : [{ label: 'Today', from: today, to: today }]),
+    { label: 'Yesterday', from: yesterday, to: yesterday },
+    lastDays(WEEK_DAYS),
+    lastDays(MONTH_DAYS),
+  ];
+}
+
+/** The period with exactly these days, if there is one. */
+export function findPeriod(periods, days) {
+  return periods.find(({ from, to }) => from === days.from && to === days.to);
+}

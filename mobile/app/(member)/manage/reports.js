@@ -1,0 +1,3 @@
+import { ReportsScreen } from '../../../screens/ReportsScreen.js';
+
+export default ReportsScreen;
