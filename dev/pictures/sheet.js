@@ -1,0 +1,49 @@
+import { toBuffer } from 'bwip-js';
+import sharp from 'sharp';
+import { chanceFrom } from './chance.js';
+import { photograph } from './photograph.js';
+
+/** bwip-js's names, where they differ from our ids. */
+const BWIP_NAMES = { qr: 'qrcode', aztec: 'azteccode', itf: 'interleaved2of5', upc_a: 'upca' };
+const BAR_TYPES = ['code128', 'code39', 'code93', 'itf', 'ean13', 'ean8', 'upc_a'];
+const BAR_HEIGHT_MM = 12;
+/** How much of its cell a code may fill. */
+const FILL = { bars: 0.78, square: 0.55 };
+
+/**
+ * A JPEG of codes in a grid, as if photographed. Each is turned by up to `tilt` degrees.
+ *
+ * @param {Array<{ value: string, symbology: string }>} codes
+ */
+export async function renderSheet(codes, options = {}) {
+  const { width = 4000, height = 3000, tilt = 3, blur = 0.8, noise = 10, seed = 1 } = options;
+  const random = chanceFrom(seed);
+  const columns = Math.ceil(Math.sqrt(codes.length));
+  const cell = { width: width / columns, height: height / Math.ceil(codes.length / columns) };
+
+  const layers = codes.map(async (code, index) => {
+    const { data, info } = await drawInCell(code, cell, random.between(-tilt, tilt));
+    const left = ((index % columns) + 0.5) * cell.width - info.width / 2;
+    const top = (Math.floor(index / columns) + 0.5) * cell.height - info.height / 2;
+    return { input: data, left: Math.round(left), top: Math.round(top), blend: 'darken' };
+  });
+  const paper = sharp({ create: { width, height, channels: 3, background: 'white' } });
+  const sheet = paper.composite(await Promise.all(layers)).png({ compressionLevel: 0 });
+  return photograph(await sheet.toBuffer(), { blur, noise, shade: 0.2, random });
+}
+
+async function drawInCell({ value, symbology }, cell, angle) {
+  const hasBars = BAR_TYPES.includes(symbology);
+  const code = await toBuffer({
+    bcid: BWIP_NAMES[symbology] ?? symbology,
+    text: value,
+    scale: 4,
+    backgroundcolor: 'FFFFFF',
+    ...(hasBars && { height: BAR_HEIGHT_MM }),
+  });
+  const fill = hasBars || symbology === 'pdf417' ? FILL.bars : FILL.square;
+  return sharp(code)
+    .resize(Math.round(cell.width * fill), Math.round(cell.height * fill), { fit: 'inside' })
+    .rotate(angle, { background: 'white' })
+    .toBuffer({ resolveWithObject: true });
+}

@@ -1,0 +1,80 @@
+const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
+const THUMBNAIL_SIDE = 160;
+const THUMBNAIL_MARGIN = 0.1;
+
+/** Drawn from an `img` element, a photo is turned the way its EXIF data says. */
+export function loadPicture(base64) {
+  return new Promise((resolve, reject) => {
+    const picture = new Image();
+    picture.onload = () => resolve(picture);
+    picture.onerror = () => reject(new Error('The file is not a picture.'));
+    // Browsers go by a picture's first bytes, so this type serves for PNG too.
+    picture.src = `data:image/jpeg;base64,${base64}`;
+  });
+}
+
+/** The part of the picture inside `crop`, which is given in fractions, as whole pixels. */
+export function regionOf({ width, height }, crop) {
+  const { x, y, ...size } = crop ?? WHOLE;
+  const toPixels = (fraction, side) => Math.round(Math.min(Math.max(fraction, 0), 1) * side);
+  const region = { x: toPixels(x, width), y: toPixels(y, height) };
+  region.width = toPixels(x + size.width, width) - region.x;
+  region.height = toPixels(y + size.height, height) - region.y;
+  if (!(region.width > 0 && region.height > 0)) throw new Error('The crop holds no pixels.');
+  return region;
+}
+
+export function inFractions(box, { width, height }) {
+  return {
+    x: box.x / width,
+    y: box.y / height,
+    width: box.width / width,
+    height: box.height / height,
+  };
+}
+
+export function longSide({ width, height }) {
+  return Math.max(width, height);
+}
+
+/** A view is a region of a picture, scaled and turned clockwise by `angle` degrees. */
+function drawView(picture, { region, scale = 1, angle = 0 }) {
+  const { x, y, width, height } = region;
+  const turn = new DOMMatrix().rotate(angle).scale(scale);
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(Math.abs(turn.a * width) + Math.abs(turn.c * height));
+  canvas.height = Math.ceil(Math.abs(turn.b * width) + Math.abs(turn.d * height));
+  const toView = new DOMMatrix()
+    .translate(canvas.width / 2, canvas.height / 2)
+    .multiply(turn)
+    .translate(-x - width / 2, -y - height / 2);
+
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'medium';
+  context.setTransform(toView);
+  context.drawImage(picture, x, y, width, height, x, y, width, height);
+  return { context, toPicture: (point) => toView.inverse().transformPoint(point) };
+}
+
+/** The pixels of a view, and `toPicture`, which leads a point of it back to the picture. */
+export function pixelsOf(picture, view) {
+  const { context, toPicture } = drawView(picture, view);
+  const pixels = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+  // iOS caps the memory of all canvases together, and is slow to collect unused ones.
+  context.canvas.width = 0;
+  return { pixels, toPicture };
+}
+
+export function thumbnailOf(picture, box) {
+  const margin = longSide(box) * THUMBNAIL_MARGIN;
+  const region = {
+    x: box.x - margin,
+    y: box.y - margin,
+    width: box.width + 2 * margin,
+    height: box.height + 2 * margin,
+  };
+  const { context } = drawView(picture, { region, scale: THUMBNAIL_SIDE / longSide(region) });
+  return context.canvas.toDataURL('image/jpeg');
+}
