@@ -1,10 +1,89 @@
-import { usePhone } from '../contexts/PhoneContext.js';
+import { SECOND_MS } from '@scanstead/core/days.js';
+import { findUse } from '@scanstead/core/uses/index.js';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { usePhone, useStatus } from '../contexts/PhoneContext.js';
+import { identifyOnPhone, isListComplete } from '../scanning/decideOnPhone.js';
+import { createProgressReader } from '../scanning/progress.js';
+import { contentsOfRun, saveInRun } from '../scanning/runs.js';
 import { saveReads } from '../scanning/saveReads.js';
+import { useOpenRun } from './useOpenRun.js';
+import { useStored } from './useStored.js';
 
+/** A new day or round begins without anything being stored. */
+const PROGRESS_REFRESH_MS = 30 * SECOND_MS;
+
+/**
+ * What the service's use adds to scanning. Every read is saved through `save(capture, reads)`, which
+ * resolves as `saveReads` does, less the reads that the operator cancelled. No read may be taken
+ * unless `ready`, and `covered` says that one of the use's sheets is up.
+ */
 export function useWorkflow(service) {
   const phone = usePhone();
+  const use = findUse(service);
+  const [sheet, openSheet] = useState(null);
+  // Two reads can come before a render, and only the first may take a Reward or a quantity.
+  const [inputStore] = useState(() => createStore(() => ({ value: use?.input?.initial })));
+  const run = useOpenRun(service);
+  const lacksRun = Boolean(use?.run) && !run;
+
+  function saveWith(value, capture, reads) {
+    const full = { ...capture, service, input: value ? { [use.input.name]: value } : {} };
+    return run ? saveInRun(phone, run, full, reads) : saveReads(phone, full, reads);
+  }
+
+  async function askAndSave(capture, read) {
+    const [{ row }] = await identifyOnPhone(phone, service, [read.value]);
+    const isRefusedAnyway = row ? row.status === 'invalid' : isListComplete(phone, service);
+    if (isRefusedAnyway) return saveWith(null, capture, [read]);
+    const name = row?.response || read.value;
+    const typed = await new Promise((answer) =>
+      openSheet({ kind: 'afterRead', value: read.value, name, answer }),
+    );
+    openSheet(null);
+    return typed ? saveWith(typed, capture, [read]) : [];
+  }
+
+  async function save(capture, reads) {
+    if (use?.input?.afterRead) {
+      const outcomes = [];
+      for (const read of reads) outcomes.push(...(await askAndSave(capture, read)));
+      return outcomes;
+    }
+    const { value } = inputStore.getState();
+    if (!use?.input?.keeps) inputStore.setState(inputStore.getInitialState());
+    return saveWith(value, capture, reads);
+  }
+
   return {
-    ready: true,
-    save: (capture, reads) => saveReads(phone, { service, ...capture }, reads),
+    ready: !lacksRun && !sheet,
+    covered: Boolean(sheet),
+    save,
+    use,
+    run,
+    contents: useContents(service, run),
+    progress: useProgress(service, run, Boolean(use?.progress) && !lacksRun),
+    input: useStore(inputStore, ({ value }) => value),
+    setInput: (value) => inputStore.setState({ value }),
+    sheet,
+    openSheet,
   };
+}
+
+function useContents(service, run) {
+  const read = (phone) => contentsOfRun(phone, service, run);
+  const { data } = useStored(['runContents', run?.id], read, { enabled: Boolean(run) });
+  return run ? data : null;
+}
+
+function useProgress(service, run, enabled) {
+  const phone = usePhone();
+  const [readProgress] = useState(() => createProgressReader(phone));
+  const hasList = useStatus(({ feeds }) => feeds[service.databaseId]?.complete);
+  const key = ['progress', service.id, service.updatedAt, run?.id, hasList];
+  const { data } = useStored(key, () => readProgress(service, run), {
+    enabled,
+    refetchInterval: PROGRESS_REFRESH_MS,
+  });
+  return enabled ? data : null;
 }

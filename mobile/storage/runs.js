@@ -1,13 +1,34 @@
-import { SCAN_COLUMNS, scanFromRow } from './scans.js';
-
-/** Stores a new or changed run and queues it for upload. */
-export async function saveRun(db, run) {
+/** Stores a new run as a draft, which sync leaves alone. */
+export async function insertDraftRun(db, run) {
   await db.runAsync(
-    `insert into runs (id, org_id, user_id, service_id, is_open, body) values (?, ?, ?, ?, ?, ?)
-     on conflict (id) do update
-     set is_open = excluded.is_open, body = excluded.body, revision = revision + 1,
-         sync_state = 'pending', sync_error = ''`,
-    [run.id, run.orgId, run.userId, run.serviceId, run.closedAt ? 0 : 1, JSON.stringify(run)],
+    `insert into runs (id, org_id, user_id, service_id, is_open, sync_state, body)
+     values (?, ?, ?, ?, 1, 'draft', ?)`,
+    [run.id, run.orgId, run.userId, run.serviceId, JSON.stringify(run)],
+  );
+}
+
+export async function queueDraftRun(db, id) {
+  await db.runAsync(
+    "update runs set sync_state = 'pending' where id = ? and sync_state = 'draft'",
+    [id],
+  );
+}
+
+export async function deleteDraftRun(db, id) {
+  await db.runAsync(
+    "delete from media where owner_id = (select id from runs where id = ? and sync_state = 'draft')",
+    [id],
+  );
+  await db.runAsync("delete from runs where id = ? and sync_state = 'draft'", [id]);
+}
+
+/** Stores a run as closed and queues it for upload. One that is closed already stays as it is. */
+export async function saveClosedRun(db, run) {
+  await db.runAsync(
+    `update runs
+     set is_open = 0, body = ?, revision = revision + 1, sync_state = 'pending', sync_error = ''
+     where id = ? and is_open`,
+    [JSON.stringify(run), run.id],
   );
 }
 
@@ -30,13 +51,16 @@ export async function loadOpenRun(db, userId, serviceId) {
   return row && JSON.parse(row.body);
 }
 
-/** A run's scans of any result, oldest first. */
-export async function loadRunScans(db, runId) {
-  const rows = await db.getAllAsync(
-    `select ${SCAN_COLUMNS} from scans where run_id = ? order by seq`,
+/** As much of a run's accepted, unvoided scans as its lines need, oldest first. */
+export async function loadCountedScans(db, runId) {
+  const { scans } = await db.getFirstAsync(
+    `select json_group_array(json_object(
+       'id', id, 'code', code, 'response', body -> 'response', 'warning', body -> 'warning',
+       'details', body -> 'details')) as scans
+     from (select id, code, body from scans where run_id = ? and counts_as_use order by seq)`,
     [runId],
   );
-  return rows.map(scanFromRow);
+  return JSON.parse(scans);
 }
 
 export async function countRunScans(db, runId) {
@@ -44,4 +68,12 @@ export async function countRunScans(db, runId) {
     runId,
   ]);
   return count;
+}
+
+export async function listCountedCodes(db, runId) {
+  const { codes } = await db.getFirstAsync(
+    'select json_group_array(distinct code) as codes from scans where run_id = ? and counts_as_use',
+    [runId],
+  );
+  return JSON.parse(codes);
 }

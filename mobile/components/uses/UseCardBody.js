@@ -1,3 +1,98 @@
-export function UseCardBody() {
-  return null;
+import { cardFor } from '@scanstead/core/cards.js';
+import { countsAsUse } from '@scanstead/core/results.js';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { heights, spacing } from '../../constants/metrics.js';
+import { useAccount } from '../../contexts/PhoneContext.js';
+import { strings } from '../../locales/index.js';
+import { Button } from '../Button.js';
+import { Text } from '../Text.js';
+
+const words = strings.uses;
+
+/** What the service's use shows on a result card: the name, what to do, some facts, and its buttons. */
+export function UseCardBody({ service, scan, workflow }) {
+  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const card = cardFor(service, scan, { timeZone, lines: workflow.contents?.lines });
+  if (!card) return null;
+
+  const isSaidAlready = [scan.value, scan.reason].includes(card.title);
+  const buttons = service.kiosk ? [] : buttonsFor(service, scan, workflow);
+  return (
+    <>
+      <View style={[styles.wrapping, styles.apart]}>
+        {isSaidAlready ? null : (
+          <Text kind="heading" numberOfLines={2} style={styles.shrinks}>
+            {card.title}
+          </Text>
+        )}
+        {card.headline ? (
+          <Text kind="heading" tone={scan.warning ? 'caution' : 'good'} style={styles.shrinks}>
+            {card.headline}
+          </Text>
+        ) : null}
+      </View>
+      {card.facts.length > 0 ? (
+        <View style={styles.wrapping}>
+          {card.facts.map(({ label, value }) => (
+            <Text key={label} kind="strong" style={styles.shrinks}>
+              <Text muted>{label}</Text> {value}
+            </Text>
+          ))}
+        </View>
+      ) : null}
+      {buttons.length > 0 ? (
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <Button key={button.label} kind="secondary" style={styles.button} {...button} />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
 }
+
+function buttonsFor(service, scan, { use, run, contents, openSheet }) {
+  const open = (pathname, params) =>
+    router.push({ pathname, params: { serviceId: service.id, ...params } });
+  const buttons = [];
+
+  // A listed item that was refused, as for its multiple, can be given another quantity too.
+  if (use.run?.hasQuantities && scan.runId === run?.id && (countsAsUse(scan) || scan.response)) {
+    const line = contents?.lines.find(({ code }) => code === scan.code) ?? {
+      code: scan.code,
+      name: scan.response,
+      units: 0,
+    };
+    buttons.push({
+      icon: 'keypad-outline',
+      label: words.run.changeQuantity,
+      onPress: () => openSheet({ kind: 'line', line }),
+    });
+  }
+  if (!countsAsUse(scan)) return buttons;
+
+  if (service.questions.some(({ id }) => use.editable?.includes(id))) {
+    buttons.push({
+      icon: 'create-outline',
+      label: words.editContact,
+      onPress: () => open('/contact', { scanId: scan.id }),
+    });
+  }
+  if (service.questions.some(({ askAt }) => askAt === 'request')) {
+    buttons.push({
+      icon: 'flag-outline',
+      label: use.requestLabel ?? words.addDetails,
+      onPress: () => open('/questions', { scanIds: scan.id, askAt: 'request' }),
+    });
+  }
+  return buttons;
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: 2 },
+  apart: { justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.gap, marginTop: 2 },
+  button: { flex: 1, minHeight: heights.touch },
+});

@@ -1,1 +1,62 @@
-export default {};
+import { countOf, formatCount } from '@scanstead/core/text.js';
+
+export default {
+  progress: ({ found, expected, label }) =>
+    `${formatCount(found)} of ${formatCount(expected)} ${label}`,
+  outOf: ({ expected, label }) => `of ${formatCount(expected)} ${label}`,
+  notSaved: 'This could not be saved. Try again.',
+  editContact: 'Edit contact',
+  addDetails: 'Add details',
+
+  left: {
+    title: 'What is left',
+    tab: (count) => `Left ${formatCount(count)}`,
+    none: 'Nothing is left to scan.',
+    nothingExpected: 'The list expects nothing here.',
+    more: (count) => `And ${formatCount(count)} more.`,
+  },
+
+  run: {
+    start: (noun) => `Start ${noun}`,
+    close: (noun) => `Close ${noun}`,
+    closeAnyway: 'Close anyway',
+    closed: (noun) => `The ${noun} is closed`,
+    discard: (noun) => `Cancel ${noun}`,
+    unnamed: (noun) => `This ${noun}`,
+    lineCount: (count) => countOf(count, 'line'),
+    linesTab: (count) => `Scanned ${formatCount(count)}`,
+    noLines: 'Nothing is scanned yet.',
+    notScanned: (count) =>
+      `${formatCount(count)} on the list ${count === 1 ? 'was' : 'were'} not scanned.`,
+    total: 'Total',
+    earlierLines: 'Show earlier lines',
+    lineAmount: ({ price, unit, amount }) =>
+      `${amount} at ${price} ${unit ? `per ${unit}` : 'each'}`,
+    changeQuantity: 'Change quantity',
+    changeQuantityOf: (name, units) => `Change the quantity of ${name}: ${units}`,
+    lineQuantity: 'Total quantity',
+    corrected: (name, units) => `${name}: now ${units}`,
+    remove: (name) => `Remove ${name}`,
+    confirmRemove: (name) => ({
+      title: `Remove ${name}?`,
+      message: 'Its scans stay in the log, marked as voided.',
+      confirmLabel: 'Remove',
+    }),
+  },
+
+  pad: {
+    nextScan: 'The next scan',
+    nextQuantity: (quantity) => `Quantity of the next scan: ${quantity}`,
+    times: (quantity) => `× ${quantity}`,
+    point: 'Decimal point',
+    erase: 'Erase',
+  },
+
+  find: {
+    title: 'Find by name',
+    field: 'Name or code',
+    hint: 'For a code that will not read. The row that you pick is checked like a scan.',
+    noMatches: 'Nothing on the list matches.',
+    keepTyping: 'Keep typing to narrow these down.',
+  },
+};
