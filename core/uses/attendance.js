@@ -1,8 +1,11 @@
 import { clockTime, describeMoment, HOUR_MS } from '../days.js';
 import { previousUse, usesWithin } from '../repeats.js';
-import { cell, detail, field, having, logView, only } from './parts/reports.js';
+import { cell, detail, field, logView, only } from './parts/reports.js';
 import { column, DIRECTION, findByName, SAME_AS, STATUS } from './parts/setup.js';
 import { chose } from './parts/verdicts.js';
+
+/** A verdict sees the last two days of a badge's scans. */
+const LONGEST_SHIFT_HOURS = 48;
 
 const settings = [
   {
@@ -14,7 +17,6 @@ const settings = [
     min: 0,
     max: 240,
   },
-  // A verdict sees the last two days of a badge's scans.
   {
     name: 'lapseHours',
     type: 'wholeNumber',
@@ -22,7 +24,7 @@ const settings = [
     help: 'After this the next scan is a new In, and the report shows a missing clock-out.',
     initial: 16,
     min: 1,
-    max: 48,
+    max: LONGEST_SHIFT_HOURS,
   },
   findByName(true),
 ];
@@ -30,10 +32,6 @@ const settings = [
 /** Only a missed scan names its direction. At the clock, each scan is the opposite of the last. */
 function givenDirection({ input }) {
   return ['in', 'out'].find((direction) => chose(input, 'direction', direction));
-}
-
-function lapseOf({ scannedAt }, { settings: { lapseHours } }) {
-  return new Date(Date.parse(scannedAt) + lapseHours * HOUR_MS).toISOString();
 }
 
 function repeatedScan(facts) {
@@ -47,15 +45,20 @@ function decide(facts, checked) {
   if (checked.result === 'invalid') return {};
   const { service, scan } = facts;
   const last = previousUse(facts);
-  const isIn = last?.details.direction === 'in' && scan.scannedAt <= lapseOf(last, service);
+  const { lapseHours } = service.settings;
+  const hoursSince = ({ scannedAt }) =>
+    (Date.parse(scan.scannedAt) - Date.parse(scannedAt)) / HOUR_MS;
+  const isIn =
+    last?.details.direction === 'in' && hoursSince(last) <= (last.details.lapseHours ?? lapseHours);
   const direction =
     givenDirection(scan) ?? repeatedScan(facts)?.details.direction ?? (isIn ? 'out' : 'in');
   if (direction === 'out') return { details: { direction, since: isIn ? last.scannedAt : null } };
-  return { details: { direction, lapsesAt: lapseOf(scan, service) } };
+  return { details: { direction, lapseHours } };
 }
 
 const SHIFTS = {
   shape: 'pairs',
+  longestHours: LONGEST_SHIFT_HOURS,
   words: {
     paired: 'Complete',
     open: 'In now',
@@ -63,10 +66,8 @@ const SHIFTS = {
     noIn: 'Missing clock-in',
   },
 };
-const ABSENT = only(
-  having({ shape: 'expected', words: { missing: 'Absent' } }, { direction: 'in' }),
-  'missing',
-);
+const ROSTER = { shape: 'expected', foundBy: { direction: 'in' }, words: { missing: 'Absent' } };
+const ABSENT = only(ROSTER, 'missing');
 const WORKED = field('minutes', 'Hours', 'minutes');
 const HOURS = { id: 'minutes', label: 'Hours', lines: SHIFTS, sum: WORKED };
 const NO_CLOCK_OUT = {

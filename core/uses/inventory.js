@@ -1,4 +1,4 @@
-import { detail, field, logView, only, totalsView } from './parts/reports.js';
+import { detail, field, logView, only, runState, totalsView } from './parts/reports.js';
 import { column, findByName, PACK, QUANTITY, SAME_AS, STATUS } from './parts/setup.js';
 import { cellsOf, isSameName, refuse, textInput, unitsOf } from './parts/verdicts.js';
 
@@ -26,7 +26,8 @@ function decide({ scan, row }, checked) {
   if (!row) return { details: count };
 
   const isInItsBin = isSameName(cells.bin, bin);
-  const expected = isInItsBin ? Number(cells.expected ?? 0) : 0;
+  const listed = cells.expected ? Number(cells.expected) : null;
+  const expected = isInItsBin ? listed : 0;
   const details = { ...count, expected, cost: cells.cost || null };
   if (isInItsBin || checked.result === 'invalid') return { details };
   return { details, warning: cells.bin ? `Belongs in ${cells.bin}` : 'Listed without a bin' };
@@ -59,6 +60,7 @@ const ITEM = [
   { ...field('difference', 'Difference', 'number'), signed: true },
   { ...field('value', 'Value', 'money'), signed: true, blank: 'Unknown' },
   field('status', 'Status'),
+  runState('Count'),
 ];
 
 export const inventory = {

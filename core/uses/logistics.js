@@ -63,9 +63,10 @@ function asksAtEnd({ id }, { input, missing }) {
 }
 
 const MANIFEST = { shape: 'expected', section: 'route' };
-const LOADING = { ...having(MANIFEST, { stage: 'Load' }), words: { found: 'Loaded' } };
+const LOADING = { ...MANIFEST, foundBy: { stage: 'Load' }, words: { found: 'Loaded' } };
 const DELIVERY = {
-  ...having(MANIFEST, { stage: 'Deliver' }),
+  ...MANIFEST,
+  foundBy: { stage: 'Deliver' },
   words: { found: 'Delivered', missing: 'Not delivered' },
 };
 const WRONG_ROUTE = having({ ...SCANS, section: 'route' }, { wrongRoute: true });

@@ -1,5 +1,14 @@
 import { formatPrice } from '../money.js';
-import { ACCEPTED, detail, field, logView, only, runAnswer, SCANS } from './parts/reports.js';
+import {
+  ACCEPTED,
+  detail,
+  field,
+  logView,
+  only,
+  runAnswer,
+  runState,
+  SCANS,
+} from './parts/reports.js';
 import { column, findByName, PACK, QUANTITY, SAME_AS, STATUS } from './parts/setup.js';
 import { cellsOf, refuse, unitsOf } from './parts/verdicts.js';
 
@@ -41,7 +50,7 @@ function decide({ scan, row }, checked) {
 
 const ORDERED = only(SCANS, ...ACCEPTED);
 const UNITS = detail('units', 'Quantity', 'number');
-const PRICE = { ...detail('price', 'Price', 'money'), blank: 'No price' };
+const PRICE = { ...field('price', 'Price', 'money'), blank: 'No price' };
 const AMOUNT = field('amount', 'Amount', 'money');
 const LINES = {
   shape: 'totals',
@@ -54,7 +63,7 @@ const LINES = {
 const LINE_COUNT = { id: 'lines', label: 'Lines', lines: LINES };
 const TOTAL = { id: 'total', label: 'Total', lines: LINES, sum: AMOUNT };
 const ORDERS = { shape: 'totals', by: 'run', figures: [LINE_COUNT, TOTAL] };
-const ORDER_STATE = { source: 'runState', key: 'state', label: 'Order', type: 'text' };
+const ORDER_STATE = runState('Order');
 
 export const orders = {
   id: 'orders',

@@ -58,22 +58,33 @@ function settingsProblems({ rounds, roundMinutes }) {
   return [{ name: 'rounds', problem: 'These rounds take more than 24 hours.' }];
 }
 
-/** Rounds follow the wall clock, so one that falls wholly in a skipped hour is left out. */
-function roundsOn(day, { firstRoundAt, roundMinutes, rounds }, timeZone) {
+/** The instants at which a day's round with this index starts and ends. */
+function roundOn(day, index, { firstRoundAt, roundMinutes }, timeZone) {
   const startOf = (round) =>
     instantOn(day, sinceMidnight(firstRoundAt) + round * roundMinutes * MINUTE_MS, timeZone);
-  const edges = Array.from({ length: rounds + 1 }, (unused, round) => startOf(round));
-  return edges
-    .slice(1)
-    .map((to, round) => ({ from: edges[round], to }))
-    .filter(({ from, to }) => from < to);
+  return { from: startOf(index), to: startOf(index + 1) };
 }
 
-function roundAt(instant, service, timeZone) {
-  const today = dayOf(instant, timeZone);
-  const beganYesterday = clockTime(instant, timeZone) < service.settings.firstRoundAt;
-  const rounds = roundsOn(beganYesterday ? addDays(today, -1) : today, service.settings, timeZone);
-  return rounds.find(({ from, to }) => from <= instant && instant < to);
+/** Rounds follow the wall clock, so those of an hour that the clocks skip are left out. */
+function roundsOn(day, schedule, timeZone) {
+  const rounds = [];
+  let lastEnd = '';
+  for (let index = 0; index < schedule.rounds; index += 1) {
+    const round = roundOn(day, index, schedule, timeZone);
+    if (round.from < lastEnd || round.to <= round.from) continue;
+    rounds.push(round);
+    lastEnd = round.to;
+  }
+  return rounds;
+}
+
+function roundAt(instant, { settings: schedule }, timeZone) {
+  const sinceFirst =
+    sinceMidnight(clockTime(instant, timeZone)) - sinceMidnight(schedule.firstRoundAt);
+  const daysAgo = sinceFirst < 0 ? 1 : 0;
+  const index = Math.floor((sinceFirst + daysAgo * DAY_MS) / (schedule.roundMinutes * MINUTE_MS));
+  if (index >= schedule.rounds) return null;
+  return roundOn(addDays(dayOf(instant, timeZone), -daysAgo), index, schedule, timeZone);
 }
 
 /** The haversine formula. */

@@ -38,6 +38,11 @@ export function runAnswer(key, label, type = 'text') {
   return { source: 'runAnswer', key, questionId: key, label, type };
 }
 
+/** A column that says whether the line's run is still open. */
+export function runState(label) {
+  return { source: 'runState', key: 'runState', label, type: 'text' };
+}
+
 /** A view of single scans, with these columns of the use's own and the answers to its questions. */
 export function scansView(id, title, lines, columns = []) {
   return {
