@@ -35,7 +35,7 @@ export function takeInScans(arrivals, known, { user, organisation }) {
 
     const earlier = ledger.otherUses(upload);
     const facts = { service, row, earlier, timeZone, listIsComplete: true, checker: 'server' };
-    const scan = { counted: false, overLimit: false, ...settleUpload(upload, before, facts) };
+    const scan = settleUpload(upload, before, facts);
     if (before && !hasChanged(before, scan)) {
       return { scan: before, before, changed: false, newlyCounted: false };
     }

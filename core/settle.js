@@ -1,17 +1,28 @@
+import { readGs1Fields } from './gs1.js';
 import { isUnanswered } from './questions.js';
 import { countsAsUse, REASONS } from './results.js';
 import { decideScan } from './verdict.js';
 
 const NO_CONFLICT = { conflict: false, conflictReason: '' };
 
-/** Adds what the server knows and never takes from a request's body. */
+/**
+ * Adds to a parsed upload what the server never takes from a request's body. The fields that an
+ * upload cannot have come first, because adding a field after a spread is many times slower in V8.
+ */
 export function stampUpload(upload, author, receivedAt) {
   return {
-    ...upload,
     orgId: author.orgId,
-    userId: author.id,
     username: author.username,
     receivedAt,
+    code: upload.value,
+    unanswered: false,
+    counted: false,
+    overLimit: false,
+    conflict: false,
+    conflictReason: '',
+    ...upload,
+    userId: author.id,
+    gs1: upload.gs1 ?? readGs1Fields(upload.value),
     answeredAt: upload.answeredAt ?? (upload.answers.length > 0 ? upload.scannedAt : null),
     voided: upload.voided && { ...upload.voided, by: author.username },
   };
@@ -30,14 +41,14 @@ export function settleUpload(upload, stored, facts) {
 }
 
 function withVerdict(upload, stored, facts) {
-  const verdict = decideScan({ ...facts, scan: upload });
-  if (!upload.offline) return { ...asFirstRead(upload), ...verdict, ...NO_CONFLICT };
+  const verdict = decideScan({ scan: upload, ...facts });
+  if (!upload.offline) return { ...asFirstRead(upload), ...verdict };
   const scan = stored ? { ...stored, ...shownVerdict(upload) } : asFirstRead(upload);
   return { ...scan, ...findConflict(upload, verdict) };
 }
 
-function asFirstRead({ onlineAnswer, ...upload }) {
-  return { ...upload, recordedAnyway: false };
+function asFirstRead(upload) {
+  return { ...upload, onlineAnswer: undefined, recordedAnyway: false };
 }
 
 function shownVerdict({ result, reason, response, warning, details, lastUse, validatedBy }) {

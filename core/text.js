@@ -1,12 +1,14 @@
 const SYMBOL_FOR_NUL = '\u2400';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const NUL_OR_SURROGATE = /[\0\uD800-\uDFFF]/;
 
 /**
  * Binary barcodes can hold a NUL or half a surrogate pair. PostgreSQL refuses both and SQLite cuts
  * text at a NUL, so each becomes a visible character.
  */
 export function storableText(text) {
+  if (!NUL_OR_SURROGATE.test(text)) return text;
   return text
     .replaceAll('\0', SYMBOL_FOR_NUL)
     .replace(SURROGATE_PAIR_OR_HALF, (found) =>

@@ -2,7 +2,15 @@ import { checkByMethod } from './methods.js';
 import { findRepeat } from './repeats.js';
 import { findUse } from './uses/index.js';
 
-const BLANK_VERDICT = { reason: '', response: '', warning: '', details: {}, lastUse: null };
+const BLANK_VERDICT = {
+  result: null,
+  validatedBy: null,
+  reason: '',
+  response: '',
+  warning: '',
+  details: {},
+  lastUse: null,
+};
 
 /**
  * Decides one scan. The phone and the server both call this, each with the facts that it holds.

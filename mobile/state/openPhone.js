@@ -1,11 +1,11 @@
 import { createApi } from '@scanstead/client/api.js';
+import { createTurns } from '@scanstead/core/turns.js';
 import { loadFeeds } from '../storage/feeds.js';
 import { prepareDatabase } from '../storage/prepareDatabase.js';
 import { createBackoff } from '../sync/backoff.js';
 import { endSession } from './session.js';
 import { storageChanged } from './storageChanged.js';
 import { openStores } from './stores.js';
-import { createTurns } from './turns.js';
 
 const openPhones = new WeakMap();
 

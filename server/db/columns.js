@@ -2,6 +2,12 @@ import { hash } from 'node:crypto';
 
 const LONGEST_PLAIN_KEY = 200;
 
+/**
+ * Ends a lateral look-up, and keeps PostgreSQL from turning it into a join. A join's plan rests on
+ * statistics, which know nothing yet of a new event's rows.
+ */
+export const ONE_BY_ONE = 'offset 0';
+
 export function columnOf(field) {
   return field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }

@@ -33,8 +33,7 @@ export function createPool(connectionString, options) {
 export async function inTransaction(pool, work) {
   const client = await pool.connect();
   try {
-    await client.query('begin');
-    const result = await work(client);
+    const [, result] = await Promise.all([client.query('begin'), work(client)]);
     await client.query('commit');
     client.release();
     return result;

@@ -3,12 +3,14 @@ import { isAdmin } from '@scanstead/core/roles.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 import { scanUploadSchema } from '@scanstead/core/schemas/scan.js';
 import { stampUpload } from '@scanstead/core/settle.js';
+import { z } from 'zod';
 import { findRows } from '../databases/valueQueries.js';
 import { findServices } from '../services/queries.js';
 import { findUsers } from '../users/queries.js';
 
 const UNKNOWN_SERVICE = { code: 'not_found', message: 'That service does not exist.' };
 const UNKNOWN_AUTHOR = { code: 'not_found', message: 'That author is not in your organisation.' };
+const compiledUploadSchema = z.compile(scanUploadSchema);
 
 /**
  * Checks each posted scan alone and loads what it refers to.
@@ -16,7 +18,7 @@ const UNKNOWN_AUTHOR = { code: 'not_found', message: 'That author is not in your
  * @returns for each item, in order, `{ upload, service, row }` or the refusal `{ id, error }`
  */
 export async function readArrivals(db, user, items, now) {
-  const checks = items.map((item) => scanUploadSchema.safeParse(item));
+  const checks = items.map((item) => compiledUploadSchema.safeParse(item));
   const uploads = checks.filter(({ success }) => success).map(({ data }) => data);
   const serviceIds = [...new Set(uploads.map(({ serviceId }) => serviceId))];
   const services = await findServices(db, user.orgId, serviceIds);

@@ -1,5 +1,5 @@
 import { countsAsUse } from '@scanstead/core/results.js';
-import { columnOf, indexKey } from '../db/columns.js';
+import { columnOf, indexKey, ONE_BY_ONE } from '../db/columns.js';
 import { CHANGING_FIELDS, SCAN_COLUMNS, SCAN_FIELDS, USE_COLUMNS } from './columns.js';
 
 const ROW_FIELDS = { ...SCAN_FIELDS, codeKey: 'text', countsAsUse: 'boolean' };
@@ -20,9 +20,9 @@ const UPDATE_SQL = `update scans s
 function asRows(scans) {
   return JSON.stringify(
     scans.map((scan) => ({
-      ...scan,
       codeKey: indexKey(scan.code),
       countsAsUse: countsAsUse(scan),
+      ...scan,
     })),
   );
 }
@@ -51,7 +51,8 @@ export async function takeLocks(db, names) {
 export async function findScans(db, orgId, ids) {
   const { rows } = await db.query({
     name: 'find-scans',
-    text: `select ${SCAN_COLUMNS} from scans s where org_id = $1 and id = any($2)`,
+    text: `select ${SCAN_COLUMNS} from unnest($2::uuid[]) as given(id),
+             lateral (select * from scans where org_id = $1 and id = given.id ${ONE_BY_ONE}) as s`,
     values: [orgId, ids],
   });
   return rows;
@@ -63,16 +64,15 @@ export async function findEarlierUses(db, wanted) {
   const { rows } = await db.query({
     name: 'find-earlier-uses',
     text: `select ${USE_COLUMNS}
-           from (select service_id, code_key, run_id, min(since) as since
-                 from unnest($1::uuid[], $2::text[], $3::uuid[], $4::timestamptz[])
-                   as given(service_id, code_key, run_id, since)
-                 group by 1, 2, 3) as wanted
-           join scans s on s.service_id = wanted.service_id and s.code_key = wanted.code_key
-           where s.counts_as_use and s.scanned_at >= wanted.since
-             and (wanted.run_id is null or s.run_id = wanted.run_id)`,
+           from (select key, run_id, min(since) as since
+                 from unnest($1::text[], $2::uuid[], $3::timestamptz[]) as given(key, run_id, since)
+                 group by 1, 2) as wanted,
+             lateral (select * from scans
+                      where service_id::text || code_key = wanted.key and counts_as_use
+                        and scanned_at >= wanted.since ${ONE_BY_ONE}) as s
+           where wanted.run_id is null or s.run_id = wanted.run_id`,
     values: [
-      wanted.map(({ serviceId }) => serviceId),
-      wanted.map(({ code }) => indexKey(code)),
+      wanted.map(({ serviceId, code }) => serviceId + indexKey(code)),
       wanted.map(({ runId }) => runId),
       wanted.map(({ since }) => since),
     ],
