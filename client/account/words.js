@@ -80,8 +80,6 @@ export const accountWords = {
     txtRecord: (domain) => `DNS TXT record for ${domain}`,
     prove: 'Check the record',
     on: (domain) => `Single sign-on is on for ${domain}.`,
-    copy: (label) => `Copy ${label}`,
-    copied: 'Copied',
     remove: 'Remove connection',
     confirmRemoval: {
       title: 'Remove single sign-on?',
@@ -92,12 +90,17 @@ export const accountWords = {
 
   deletion: {
     title: 'Delete account',
-    ofUser: (organisation) =>
-      `You will be signed out everywhere, and your name will be removed. Your scans stay with ${organisation}, marked as those of a deleted user. This cannot be undone.`,
-    ofOrganisation: (organisation) =>
-      `You are the last administrator, so this also deletes ${organisation} with all its users, services, databases, scans and photos. Export what you need first. This cannot be undone.`,
+    user: {
+      warning: (organisation) =>
+        `You will be signed out everywhere, and your name will be removed. Your scans stay with ${organisation}, marked as those of a deleted user. This cannot be undone.`,
+      button: 'Delete my account',
+    },
+    organisation: {
+      warning: (organisation) =>
+        `You are the last administrator, so this also deletes ${organisation} with all its users, services, databases, scans and photos. Export what you need first. This cannot be undone.`,
+      button: 'Delete everything',
+    },
     typeName: "Type the organisation's name to confirm",
-    deleteUser: 'Delete my account',
-    deleteOrganisation: 'Delete everything',
+    done: 'Your account has been deleted',
   },
 };

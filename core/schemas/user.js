@@ -4,6 +4,7 @@ import { idSchema, requiredName, text } from './common.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
+const ID_DIGITS_IN_NAME = 4;
 
 export const ROLES = ['operator', 'admin'];
 const STATUSES = ['active', 'disabled'];
@@ -12,6 +13,11 @@ export const emailSchema = text(MAX_NAME_LENGTH).trim().pipe(z.email('Enter an e
 
 export function isEmailAddress(username) {
   return emailSchema.safeParse(username).success;
+}
+
+/** The start of the id keeps two deleted users apart in reports. */
+export function deletedUserName({ id }) {
+  return `Deleted user ${id.slice(0, ID_DIGITS_IN_NAME)}`;
 }
 
 export const newPasswordSchema = text(MAX_PASSWORD_LENGTH).min(

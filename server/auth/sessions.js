@@ -2,10 +2,13 @@ import { inTransaction } from '../db/pool.js';
 import { Refusal } from '../errors.js';
 import { findOrganisation, insertOrganisation } from '../organisations/queries.js';
 import { createUser } from '../users/saveUser.js';
-import { findLogin } from '../users/queries.js';
+import { findLogin, usernameKey } from '../users/queries.js';
 import { passwordMatches } from './passwords.js';
 import { insertToken } from './queries.js';
 import { hashSecret, newSecret } from './secrets.js';
+import { checkThrottles, clearThrottles, countTry } from './throttles.js';
+
+const WRONG_PASSWORDS = { ofUserAtAddress: 10, ofUser: 100, atAddress: 2_000 };
 
 /** Signs in a user who has proved who they are, by whatever method. */
 export async function openSession(db, user, now) {
@@ -17,11 +20,27 @@ export async function openSession(db, user, now) {
   return { token, user, organisation: await findOrganisation(db, user.orgId, now) };
 }
 
-export async function signInWithPassword(pool, { username, password }, now) {
+/** Only wrong passwords count against the throttles, so any number of phones can share an address. */
+export async function signInWithPassword(pool, { username, password }, address, now) {
+  const name = usernameKey(username);
+  const ofUser = [
+    { key: ['password', name, address], limit: WRONG_PASSWORDS.ofUserAtAddress },
+    { key: ['password', name], limit: WRONG_PASSWORDS.ofUser },
+  ];
+  const throttles = [
+    ...ofUser,
+    { key: ['passwords from', address], limit: WRONG_PASSWORDS.atAddress },
+  ];
+  await checkThrottles(pool, throttles, now);
+
   const login = await findLogin(pool, username);
   if (!(await passwordMatches(password, login?.passwordHash))) {
+    await countTry(pool, throttles, now);
     throw new Refusal(401, 'wrong_credentials', 'Wrong username or password.');
   }
+  // Guesses sent all at once pass the first check together.
+  await checkThrottles(pool, throttles, now);
+  await clearThrottles(pool, ofUser);
   return openSession(pool, login.user, now);
 }
 

@@ -44,3 +44,19 @@ export async function addUsage(db, orgId, monthStart, scans) {
     values: [orgId, monthStart, scans],
   });
 }
+
+/** Changes only the fields that are given. A `brand` of null removes the brand. */
+export async function updateOrganisation(db, id, { name, timeZone, brand }) {
+  await db.query(
+    `update organisations
+     set name = coalesce($2, name), time_zone = coalesce($3, time_zone),
+         brand = case when $4 then $5::jsonb else brand end
+     where id = $1`,
+    [id, name, timeZone, brand !== undefined, brand],
+  );
+}
+
+/** Everything that the organisation holds goes with it, by foreign keys and triggers. */
+export async function deleteOrganisation(db, id) {
+  await db.query('delete from organisations where id = $1', [id]);
+}

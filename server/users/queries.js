@@ -46,22 +46,50 @@ export async function updateUser(db, user, passwordHash) {
     `update users u
      set password_hash = coalesce($2, password_hash), username = $3, username_key = $4,
          is_email = $5, display_name = $6, role = $7, status = $8, service_ids = $9,
-         auth_subject = case when username_key = $4 then auth_subject end
-     where id = $1
+         auth_subject = case when username_key = $4 then auth_subject end,
+         former_usernames = former_usernames || array_remove(array[username], $3)
+     where id = $1 and not deleted
      returning ${USER_COLUMNS}`,
     [user.id, passwordHash, ...columnValues(user)],
   );
   return rows[0];
 }
 
+/** Whoever has the mailbox owns the account, so any Google account tied to it earlier is let go. */
+export async function resetPasswordHash(db, id, passwordHash) {
+  await db.query('update users set password_hash = $2, auth_subject = null where id = $1', [
+    id,
+    passwordHash,
+  ]);
+}
+
+/** Ties the user to a Google account on its first use. False if they are tied to another. */
+export async function tieToSubject(db, id, subject) {
+  const { rowCount } = await db.query(
+    'update users set auth_subject = $2 where id = $1 and coalesce(auth_subject, $2) = $2',
+    [id, subject],
+  );
+  return rowCount === 1;
+}
+
 export async function listUsers(db, orgId) {
   const { rows } = await db.query(
-    `select ${USER_COLUMNS} from users u where org_id = $1 order by status, username_key`,
+    `select ${USER_COLUMNS} from users u where org_id = $1 and not deleted
+     order by status, username_key`,
     [orgId],
   );
   return rows;
 }
 
+export async function findUser(db, orgId, id) {
+  const { rows } = await db.query(
+    `select ${USER_COLUMNS} from users u where org_id = $1 and id = $2 and not deleted`,
+    [orgId, id],
+  );
+  return rows[0];
+}
+
+/** Deleted users too, whose unsent scans an administrator's phone may still bring. */
 export async function findUsers(db, orgId, ids) {
   const { rows } = await db.query(
     `select ${USER_COLUMNS} from users u where org_id = $1 and id = any($2)`,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { bearerOf } from '../auth/authenticate.js';
 import { hashSecret } from '../auth/secrets.js';
 import { found } from '../errors.js';
-import { findUsers, listUsers } from './queries.js';
+import { findUser, listUsers } from './queries.js';
 import { changeUser, createUser } from './saveUser.js';
 
 const tags = ['Users'];
@@ -27,10 +27,7 @@ export async function userRoutes(app, { pool }) {
 
   app.get('/users/:id', {
     schema: { tags, summary: 'Read a user', params: idParamsSchema, response },
-    async handler({ user, params }) {
-      const [wanted] = await findUsers(pool, user.orgId, [params.id]);
-      return found(wanted, 'user');
-    },
+    handler: async ({ user, params }) => found(await findUser(pool, user.orgId, params.id), 'user'),
   });
 
   app.patch('/users/:id', {

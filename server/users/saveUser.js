@@ -4,7 +4,7 @@ import { deleteTokensOfUser } from '../auth/queries.js';
 import { inTransaction } from '../db/pool.js';
 import { found, invalidField, Refusal } from '../errors.js';
 import { findServices } from '../services/queries.js';
-import { findUsers, insertUser, lockActiveAdminIds, updateUser } from './queries.js';
+import { findUser, insertUser, lockActiveAdminIds, updateUser } from './queries.js';
 
 export async function createUser(db, orgId, { password, ...user }) {
   await checkServicesAreOwn(db, orgId, user.serviceIds);
@@ -16,8 +16,7 @@ export async function changeUser(pool, { orgId, id, keptTokenHash }, { password,
   const passwordHash = password ? await hashPassword(password) : null;
   return inTransaction(pool, async (db) => {
     const adminIds = await lockActiveAdminIds(db, orgId);
-    const [current] = await findUsers(db, orgId, [id]);
-    const user = { ...found(current, 'user'), ...changes };
+    const user = { ...found(await findUser(db, orgId, id), 'user'), ...changes };
 
     const staysAdmin = isAdmin(user) && user.status === 'active';
     if (!staysAdmin && adminIds.every((adminId) => adminId === id)) {
@@ -27,7 +26,7 @@ export async function changeUser(pool, { orgId, id, keptTokenHash }, { password,
     }
     await checkServicesAreOwn(db, orgId, user.serviceIds);
     if (password || user.status === 'disabled') await deleteTokensOfUser(db, id, keptTokenHash);
-    return updateUser(db, user, passwordHash).catch(explainTakenUsername);
+    return found(await updateUser(db, user, passwordHash).catch(explainTakenUsername), 'user');
   });
 }
 

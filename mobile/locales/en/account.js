@@ -3,8 +3,8 @@ import { accountWords } from '@scanstead/client/account/words.js';
 export default {
   ...accountWords,
   sessionEnded: 'You were signed out. Any unsent scans are safe, and go up when you sign in again.',
-  timeZoneExample: 'Such as Europe/Berlin.',
-  brandPreview: 'Your colour looks like this',
+  unsentBlocksDeletion:
+    'This phone holds work that has not reached the server. Send it first, so that none is lost.',
   confirmDeletion: {
     title: 'Delete for good?',
     message: 'Nobody can bring it back.',

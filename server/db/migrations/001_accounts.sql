@@ -14,6 +14,8 @@ create table users (
   username text not null,
   -- Lower-cased by the server, because lower() here depends on the database's locale.
   username_key text not null constraint username_is_unique unique,
+  -- Scans keep the name of their day, and deleting the account must find every one.
+  former_usernames text[] not null default '{}',
   is_email boolean not null,
   display_name text not null,
   role text not null check (role in ('admin', 'operator')),
@@ -21,6 +23,8 @@ create table users (
   service_ids uuid[] not null default '{}',
   password_hash text,
   auth_subject text,
+  -- A deleted account stays as a nameless row, for the scans that refer to it.
+  deleted boolean not null default false,
   created_at timestamptz not null default now()
 );
 create index on users (org_id);

@@ -1,0 +1,11 @@
+import { deletionOutcomeSchema } from '@scanstead/core/schemas/auth.js';
+
+/** The server goes through every scan of the organisation, which can outlast an ordinary call. */
+const DELETION_TIMEOUT_MS = 120_000;
+
+export function requestDeletion(api, confirmation) {
+  return api.post('/account/deletion', confirmation, {
+    schema: deletionOutcomeSchema,
+    timeout: DELETION_TIMEOUT_MS,
+  });
+}

@@ -1,0 +1,23 @@
+import { requestDeletion } from '@scanstead/client/account/requestDeletion.js';
+import { strings } from '../locales/index.js';
+import { endSession } from '../state/session.js';
+import { deleteOrganisationWork, renameDeletedUser } from '../storage/forgetAccount.js';
+import { syncNow } from './triggers.js';
+
+/** Sends what is waiting, deletes the account on the server, and then forgets it on this phone. */
+export async function deleteAccount(phone, confirmation) {
+  const { api, db, device } = phone;
+  const { user } = phone.account.getState();
+  await syncNow(phone);
+  const { scans, runs, media } = phone.status.getState().unsent;
+  if (scans + runs + media > 0) throw new Error(strings.account.unsentBlocksDeletion);
+
+  const { deletesOrganisation } = await requestDeletion(api, confirmation);
+  await endSession(phone);
+  if (deletesOrganisation) {
+    for (const file of await deleteOrganisationWork(db, user.orgId))
+      await device.mediaFiles.remove(file);
+  } else {
+    await renameDeletedUser(db, user);
+  }
+}

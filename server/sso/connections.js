@@ -1,0 +1,45 @@
+import { minutesAfter } from '../auth/throttles.js';
+import { newSecret } from '../auth/secrets.js';
+import { found, invalidField, Refusal } from '../errors.js';
+import { readMetadata } from './metadata.js';
+import { findConnection, markProved, updateProvider, upsertConnection } from './queries.js';
+
+const METADATA_FRESH_MINUTES = 60;
+
+export async function saveConnection({ pool, callCustomer, now }, orgId, settings) {
+  const { provider, problem } = await readMetadata(callCustomer, settings.metadataUrl);
+  if (problem) throw invalidField('metadataUrl', problem);
+  const txtRecord = `scanstead-verification=${newSecret()}`;
+  await upsertConnection(pool, { ...settings, orgId, provider, txtRecord }, now());
+}
+
+export async function proveDomain({ pool, resolveTxt }, orgId) {
+  const connection = found(await findConnection(pool, orgId), 'connection');
+  const { domain, txtRecord } = connection;
+  // A domain with no TXT records at all is an error to the resolver.
+  const answers = await resolveTxt(domain).catch(() => []);
+  const records = answers.map((chunks) => chunks.join(''));
+  if (!records.includes(txtRecord)) {
+    const message = `The TXT record was not found on ${domain}. A new record can take some hours to appear.`;
+    throw new Refusal(409, 'record_not_found', message);
+  }
+
+  await markProved(pool, connection, records).catch((error) => {
+    if (error.constraint !== 'domain_has_one_owner') throw error;
+    const message = `Another organisation signs in with ${domain}. Remove its TXT record first.`;
+    throw new Refusal(409, 'domain_taken', message);
+  });
+}
+
+/** Providers change their keys, so old metadata is read again. If that fails, the last copy serves. */
+export async function freshProvider({ pool, callCustomer, now }, connection) {
+  const staleAt = minutesAfter(new Date(connection.readAt), METADATA_FRESH_MINUTES);
+  if (now() < staleAt) return connection.provider;
+
+  const { provider = connection.provider } = await readMetadata(
+    callCustomer,
+    connection.metadataUrl,
+  );
+  await updateProvider(pool, connection, provider, now());
+  return provider;
+}

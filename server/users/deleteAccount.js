@@ -1,0 +1,46 @@
+import { deletedUserName } from '@scanstead/core/schemas/user.js';
+import { inTransaction } from '../db/pool.js';
+import { invalidField } from '../errors.js';
+import { deleteOrganisation, findOrganisation } from '../organisations/queries.js';
+import {
+  blankUser,
+  listNamesOf,
+  renameAuthor,
+  renameBillingContact,
+  renameMentions,
+} from './deletionQueries.js';
+import { lockActiveAdminIds } from './queries.js';
+
+export async function isLastAdmin(db, user) {
+  const adminIds = await lockActiveAdminIds(db, user.orgId);
+  return adminIds.length === 1 && adminIds[0] === user.id;
+}
+
+export function deleteAccount(pool, user, { organisationName }, now) {
+  return inTransaction(pool, async (db) => {
+    const deletesOrganisation = await isLastAdmin(db, user);
+    if (deletesOrganisation) await deleteIfNamed(db, user.orgId, organisationName, now);
+    else await makeAnonymous(db, user);
+    return { deletesOrganisation };
+  });
+}
+
+async function deleteIfNamed(db, orgId, typedName, now) {
+  const { name } = await findOrganisation(db, orgId, now);
+  if (typedName !== name)
+    throw invalidField(
+      'organisationName',
+      `You are the last administrator. Type “${name}” to delete the organisation.`,
+    );
+  await deleteOrganisation(db, orgId);
+}
+
+async function makeAnonymous(db, user) {
+  const alias = deletedUserName(user);
+  for (const name of await listNamesOf(db, user)) {
+    await renameMentions(db, user.orgId, name, alias);
+    await renameBillingContact(db, user.orgId, name, alias);
+  }
+  await renameAuthor(db, user, alias);
+  await blankUser(db, user.id, alias);
+}
