@@ -17,14 +17,6 @@ export const SAMPLE_CODES = {
     { label: 'Cancelled', value: 'A102', symbology: 'qr' },
     { label: 'Not on the list', value: 'Z999', symbology: 'qr' },
   ],
-  'Ticket pattern': [
-    { label: 'Six digits', value: 'TKT123456', symbology: 'code128' },
-    { label: 'One digit short', value: 'TKT12345', symbology: 'code128' },
-  ],
-  'Goods inspection': [
-    { label: 'Pallet', value: 'PAL-2041', symbology: 'code128' },
-    { label: 'Its seal', value: 'SEAL-77310', symbology: 'datamatrix' },
-  ],
   'Festival gates': [
     { label: 'Weekend ticket', value: 'T1', symbology: 'qr' },
     { label: 'Refunded ticket', value: 'T2', symbology: 'qr' },
