@@ -1,4 +1,4 @@
-const ROWS_A_STATEMENT = 1_000;
+const ROWS_A_STATEMENT = 500;
 
 /** A `from` for the rows of the database `$id`. */
 export const LIST = 'select key, body from list_rows where database_id = $id and key > $after';

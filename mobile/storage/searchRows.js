@@ -11,9 +11,9 @@ export async function searchRows(db, databaseId, words, { limit, signal }) {
   const conditions = [];
   for (const [index, word] of words.entries()) {
     params[`$word${index}`] = `*${inAnyCase(word)}*`;
-    params[`$stored${index}`] = `*${inAnyCase(JSON.stringify(word).slice(1, -1))}*`;
-    // Looking at the stored text first spares parsing the rows that cannot match.
-    conditions.unshift(`body glob $stored${index}`);
+    params[`$rough${index}`] = `%${word.replace(/[^a-z\d]+/gi, '%')}%`;
+    // A quick look for the word's plain letters spares parsing the rows that cannot match.
+    conditions.unshift(`body like $rough${index}`);
     conditions.push(`${ROW_TEXT} glob $word${index}`);
   }
   const bodies = await collect(db, {

@@ -72,7 +72,8 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
   }
   if (!countsAsUse(scan)) return buttons;
 
-  if (service.questions.some(({ id }) => use.editable?.includes(id))) {
+  // An edit would mark the scan as answered, and its other questions would never be asked.
+  if (!scan.unanswered && service.questions.some(({ id }) => use.editable?.includes(id))) {
     buttons.push({
       icon: 'create-outline',
       label: words.editContact,

@@ -18,6 +18,8 @@ export default {
 
   run: {
     start: (noun) => `Start ${noun}`,
+    fresh: (noun) => `New ${noun}`,
+    startScanning: 'Start scanning',
     close: (noun) => `Close ${noun}`,
     closeAnyway: 'Close anyway',
     closed: (noun) => `The ${noun} is closed`,

@@ -1,0 +1,3 @@
+import { ContactScreen } from '../../screens/uses/ContactScreen.js';
+
+export default ContactScreen;

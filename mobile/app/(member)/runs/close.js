@@ -1,0 +1,3 @@
+import { CloseRunScreen } from '../../../screens/uses/CloseRunScreen.js';
+
+export default CloseRunScreen;

@@ -1,0 +1,3 @@
+import { StartRunScreen } from '../../../screens/uses/StartRunScreen.js';
+
+export default StartRunScreen;

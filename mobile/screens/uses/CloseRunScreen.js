@@ -1,0 +1,28 @@
+import { questionsAtRunEnd } from '@scanstead/core/runLines.js';
+import { showNotice } from '../../components/Notices.js';
+import { strings } from '../../locales/index.js';
+import { closeRun, findOpenRun, inputOfRun } from '../../scanning/runs.js';
+import { ServiceQuestions } from './ServiceQuestions.js';
+
+const words = strings.uses.run;
+
+export function CloseRunScreen() {
+  return <ServiceQuestions prepare={prepare} />;
+}
+
+async function prepare({ phone, service, use, params }) {
+  const run = await findOpenRun(phone, service);
+  if (!run) return null;
+  return {
+    title: run.name || words.unnamed(use.run.noun),
+    submitLabel: words.close(use.run.noun),
+    questions: questionsAtRunEnd(service, {
+      input: inputOfRun(run),
+      missing: Number(params.missing),
+    }),
+    async onSubmit(answers) {
+      await closeRun(phone, run, answers);
+      showNotice(words.closed(use.run.noun));
+    },
+  };
+}
