@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   OUTBOUND_ALLOW: commaList,
   TRUST_PROXY: commaList,
+  SIGN_IN_RETURN_URLS: commaList,
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be a full web address' }).optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })

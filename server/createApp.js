@@ -1,9 +1,28 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { api } from './api.js';
 import { notFound, parseOrRefuse, replyWithError } from './errors.js';
+import { loggerOptions } from './logging.js';
+import { consoleSite } from './site/console.js';
+import { registerReference } from './site/reference.js';
 
 const MAX_JSON_BYTES = 16 * 1024 * 1024;
+
+/** Pages load nothing from elsewhere but a brand's logo. TLS, if any, ends at a proxy. */
+const CONTENT_POLICY = {
+  fontSrc: ["'self'", 'data:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'https:'],
+  upgradeInsecureRequests: null,
+};
+/** A live scan's reply stays below the threshold, and the lightest level costs the least time. */
+const COMPRESSION = {
+  encodings: ['gzip'],
+  threshold: 4096,
+  zlibOptions: { level: 1 },
+  globalDecompression: false,
+};
 
 /**
  * @param {object} parts
@@ -11,12 +30,15 @@ const MAX_JSON_BYTES = 16 * 1024 * 1024;
  * @param {import('pg').Pool} parts.pool
  * @param {() => Date} parts.now
  * @param {Function} parts.callCustomer from `createCustomerCaller`
+ * @param {object} parts.mediaLinks from `createMediaLinks`
+ * @param {{ write: Function }} [parts.logStream] by default the standard output
+ * @param {string} [parts.consoleFolder] by default web/dist
  * @param {Function[]} [parts.plugins] Fastify plugins that the entry point adds ahead of the API
  */
 export function createApp(parts) {
   const { LOG_LEVEL, TRUST_PROXY } = parts.config;
   const app = Fastify({
-    logger: { level: LOG_LEVEL },
+    logger: loggerOptions(LOG_LEVEL, parts.logStream),
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
   });
@@ -29,8 +51,11 @@ export function createApp(parts) {
     throw notFound('address');
   });
 
-  app.register(helmet);
+  app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.register(compress, COMPRESSION);
   for (const plugin of parts.plugins ?? []) app.register(plugin, parts);
+  registerReference(app);
   app.register(api, parts);
+  app.register(consoleSite, parts);
   return app;
 }

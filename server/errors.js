@@ -1,5 +1,12 @@
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 
+const MB = 1024 * 1024;
+const OUR_FAULT = {
+  status: 500,
+  code: 'server_error',
+  message: 'Something went wrong. Try again.',
+};
+
 /** A request that we refuse on purpose. Its message is written for the person who made it. */
 export class Refusal extends Error {
   constructor(status, code, message, field) {
@@ -16,6 +23,10 @@ export function notFound(thing) {
   return new Refusal(404, 'not_found', `That ${thing} does not exist.`);
 }
 
+export function tooLarge(thing, maxBytes) {
+  return new Refusal(413, 'too_large', `${thing} can be at most ${maxBytes / MB} MB.`);
+}
+
 /** The record, or a 404 that names what was looked for. */
 export function found(record, thing) {
   if (!record) throw notFound(thing);
@@ -30,15 +41,20 @@ export function parseOrRefuse(schema, input) {
 }
 
 export function replyWithError(error, request, reply) {
-  if (error instanceof Refusal) {
-    const { status, code, message, field } = error;
-    return reply.status(status).send({ code, message, field });
+  const refusal = asRefusal(error, request);
+  if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
+  const { status, code, message, field } = refusal ?? OUR_FAULT;
+  return reply.status(status).type('application/json').send({ code, message, field });
+}
+
+function asRefusal(error, request) {
+  if (error instanceof Refusal) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return tooLarge('An upload', request.routeOptions.bodyLimit);
   }
-  if (error.statusCode >= 400 && error.statusCode < 500) {
-    return reply.status(error.statusCode).send({ code: 'bad_request', message: error.message });
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return new Refusal(415, 'bad_request', 'Send JSON, with Content-Type: application/json.');
   }
-  request.log.error({ err: error }, 'request failed');
-  return reply
-    .status(500)
-    .send({ code: 'server_error', message: 'Something went wrong. Try again.' });
+  const isSendersFault = error.statusCode >= 400 && error.statusCode < 500;
+  return isSendersFault ? new Refusal(error.statusCode, 'bad_request', error.message) : null;
 }

@@ -1,18 +1,26 @@
 import { createApp } from './createApp.js';
 import { migrate } from './db/migrate.js';
 import { createPool } from './db/pool.js';
+import { startWorker } from './jobs/startWorker.js';
+import { createMediaLinks } from './media/links.js';
+import { loadLinkKey } from './media/queries.js';
 import { createCustomerCaller } from './outbound/customerCaller.js';
 
 /**
- * Migrates the database and builds the app, ready to listen. `world` holds the parts that reach
- * outside, which each entry point chooses. Closing the app closes what was opened here.
+ * Migrates the database, starts the background jobs and builds the app, ready to listen. `world`
+ * holds the parts that reach outside, which each entry point chooses. Closing the app closes what
+ * was opened here.
  */
 export async function openServer(config, world) {
   await migrate(config.DATABASE_URL);
   const pool = createPool(config.DATABASE_URL, { max: config.DATABASE_POOL_SIZE });
   const callCustomer = createCustomerCaller(config.OUTBOUND_ALLOW);
+  const key = await loadLinkKey(pool);
+  const mediaLinks = createMediaLinks({ key, publicUrl: config.PUBLIC_URL, now: world.now });
 
-  const app = createApp({ config, pool, callCustomer, ...world });
-  app.addHook('onClose', () => pool.end());
+  const parts = { config, pool, callCustomer, mediaLinks, ...world };
+  const app = createApp(parts);
+  const stopWorker = await startWorker(parts, app.log);
+  app.addHook('onClose', () => Promise.all([stopWorker(), pool.end()]));
   return app;
 }

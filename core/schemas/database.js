@@ -6,8 +6,9 @@ import {
   MAX_VALUES_PER_REQUEST,
 } from '../limits.js';
 import { formatCount } from '../text.js';
-import { requiredName, text, valueSchema } from './common.js';
+import { orNull, requiredName, text, valueSchema } from './common.js';
 import { feedPageSchema } from './feed.js';
+import { pageQuerySchema, pageSchema } from './page.js';
 
 export const VALUE_STATUSES = ['valid', 'invalid'];
 
@@ -55,4 +56,14 @@ export const rowSchema = z.object({
 export const valuesPageSchema = feedPageSchema.extend({
   values: z.array(rowSchema.extend({ deleted: z.boolean() })),
   rowCount: z.number().describe('How many rows the database holds in all.'),
+});
+
+export const valueSearchSchema = pageQuerySchema.extend({
+  q: orNull(valueSchema).describe('Any part of a value, a response or a further column.'),
+  status: orNull(z.enum(VALUE_STATUSES)),
+});
+
+export const foundValuesSchema = pageSchema.extend({
+  values: z.array(rowSchema),
+  total: z.number(),
 });

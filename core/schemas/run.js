@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_VALUE_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_SCANS_PER_REQUEST, MAX_VALUE_LENGTH } from '../limits.js';
 import { idSchema, instantSchema, text } from './common.js';
 import { answersSchema } from './question.js';
 import { refusedItemSchema } from './scan.js';
@@ -19,6 +19,12 @@ export const runUploadSchema = z.object({
     .default(0)
     .describe('How many scans a closed run has, of any result.'),
 });
+
+/** `run` is the schema of one item. The server checks items singly, so one bad run stops none. */
+export function runsRequestSchema(run) {
+  const tooMany = `Send at most ${MAX_SCANS_PER_REQUEST} runs in one request.`;
+  return z.object({ runs: z.array(run).max(MAX_SCANS_PER_REQUEST, tooMany) });
+}
 
 export const runSchema = runUploadSchema.extend({
   orgId: z.string(),

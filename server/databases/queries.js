@@ -51,3 +51,21 @@ export async function updateTotals(db, id, { version, rowCount, columnNames }) {
     [id, version, rowCount, columnNames],
   );
 }
+
+export async function listServicesUsing(db, { orgId, id }) {
+  const { rows } = await db.query(
+    `select name, use from services
+     where org_id = $1 and database_id = $2 and not archived order by name`,
+    [orgId, id],
+  );
+  return rows;
+}
+
+/** Archived services lose their link to it. */
+export async function removeDatabase(db, { orgId, id }) {
+  await db.query(
+    'update services set database_id = null where org_id = $1 and database_id = $2 and archived',
+    [orgId, id],
+  );
+  await db.query('delete from databases where id = $1', [id]);
+}

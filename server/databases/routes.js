@@ -2,6 +2,7 @@ import { idParamsSchema } from '@scanstead/core/schemas/common.js';
 import { databaseInputSchema, databaseSchema } from '@scanstead/core/schemas/database.js';
 import { z } from 'zod';
 import { found } from '../errors.js';
+import { deleteDatabase } from './deleteDatabase.js';
 import { findDatabase, insertDatabase, listDatabases, renameDatabase } from './queries.js';
 
 const tags = ['Databases'];
@@ -34,5 +35,10 @@ export async function databaseRoutes(app, { pool }) {
     async handler({ user, params: { id }, body }) {
       return found(await renameDatabase(pool, user.orgId, id, body.name), 'database');
     },
+  });
+
+  app.delete('/databases/:id', {
+    schema: { tags, summary: 'Delete a database that no service checks', params },
+    handler: ({ user, params: { id } }) => deleteDatabase(pool, user.orgId, id),
   });
 }

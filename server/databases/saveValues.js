@@ -1,20 +1,48 @@
+import { readColumns } from '@scanstead/core/cells.js';
+import { columnsOfServices } from '@scanstead/core/useSetup.js';
 import { inTransaction } from '../db/pool.js';
-import { found } from '../errors.js';
-import { lockDatabase, updateTotals } from './queries.js';
-import { markRowsDeleted, upsertRows } from './valueQueries.js';
+import { found, invalidField, Refusal } from '../errors.js';
+import { countChanges, mergeValues } from './mergeValues.js';
+import { listServicesUsing, lockDatabase, updateTotals } from './queries.js';
+import { keyOf, markRowsDeleted } from './valueQueries.js';
 
-export function saveValues(pool, orgId, databaseId, values) {
+/** Stores all of the values or, when one is refused, none. */
+export function saveValues(pool, orgId, databaseId, values, { onlyNew = false } = {}) {
   return inTransaction(pool, async (db) => {
     const database = found(await lockDatabase(db, orgId, databaseId), 'database');
-    const { added, updated } = await upsertRows(db, database, values);
-    const givenNames = values.flatMap(({ columns }) => Object.keys(columns ?? {}));
-    await updateTotals(db, databaseId, {
-      version: database.version + values.length,
-      rowCount: database.rowCount + added,
-      columnNames: [...new Set([...database.columnNames, ...givenNames])],
-    });
-    return { added, updated };
+    const definitions = columnsOfServices(await listServicesUsing(db, database));
+    refuseRepeats(values);
+    const checked = values.map((row, index) => withCheckedColumns(definitions, row, index));
+
+    const rows = await mergeValues(db, database, checked);
+    const listedAt = rows.findIndex(({ change }) => change !== 'new');
+    if (onlyNew && listedAt >= 0) {
+      throw invalidField(`values.${listedAt}.value`, 'This value is in the database already.');
+    }
+    return countChanges(rows);
   });
+}
+
+function refuseRepeats(values) {
+  const keys = new Set();
+  values.forEach(({ value }, index) => {
+    const key = keyOf(value);
+    if (keys.has(key)) throw invalidField(`values.${index}.value`, 'This value is given twice.');
+    keys.add(key);
+  });
+}
+
+function withCheckedColumns(definitions, row, index) {
+  if (!row.columns) return row;
+  const { columns, column, problem } = readColumns(definitions, row.columns);
+  if (problem)
+    throw new Refusal(
+      400,
+      'invalid_input',
+      `values.${index}.columns.${problem}`,
+      `values.${index}.columns.${column}`,
+    );
+  return { ...row, columns };
 }
 
 export function deleteValues(pool, orgId, databaseId, values) {

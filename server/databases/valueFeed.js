@@ -36,7 +36,7 @@ async function findHead(db, databaseId) {
 async function listAfter(db, databaseId, { after, startedAt }, limit) {
   const { rows } = await db.query(
     `select value, response, status, columns, deleted, version from database_values
-     where database_id = $1 and version > $2 and (not deleted or version > $3)
+     where database_id = $1 and version > 0 and version > $2 and (not deleted or version > $3)
      order by version limit $4`,
     [databaseId, after, startedAt, limit],
   );

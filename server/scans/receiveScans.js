@@ -3,6 +3,7 @@ import { takeInScans } from '@scanstead/core/intake.js';
 import { monthlyLimit, monthStartOf } from '@scanstead/core/quota.js';
 import { inTransaction } from '../db/pool.js';
 import { addUsage, countUsage } from '../organisations/queries.js';
+import { afterChanges, locksFor } from './afterChanges.js';
 import { readArrivals } from './arrivals.js';
 import { findEarlierUses, findScans, insertScans, takeLocks, updateScans } from './queries.js';
 
@@ -16,10 +17,14 @@ export async function receiveScans(pool, sender, items, now) {
     const known = await lockAndLoad(db, sender.organisation, arrivals, monthStart);
     const outcomes = takeInScans(arrivals, known, sender);
     const counted = outcomes.filter(({ newlyCounted }) => newlyCounted).length;
+    const changes = outcomes
+      .map((outcome, index) => ({ ...outcome, service: arrivals[index].service }))
+      .filter(({ changed }) => changed);
     await Promise.all([
-      store(db, outcomes),
+      store(db, changes),
       addUsage(db, sender.organisation.id, monthStart, counted),
     ]);
+    await afterChanges(db, sender.organisation.id, changes, now);
     const isLimited = known.scansThisMonth !== null;
     const usage = isLimited ? { scansThisMonth: known.scansThisMonth + counted, monthStart } : null;
     return { outcomes, usage };
@@ -37,7 +42,7 @@ export async function receiveScans(pool, sender, items, now) {
  */
 async function lockAndLoad(db, organisation, arrivals, monthStart) {
   const isLimited = monthlyLimit(organisation.plan) !== null;
-  const locks = arrivals.map(({ upload }) => `code ${upload.serviceId} ${upload.code}`);
+  const locks = arrivals.flatMap(({ upload }) => locksFor(upload));
   if (isLimited) locks.push(`quota ${organisation.id}`);
   const ids = arrivals.map(({ upload }) => upload.id);
   const wanted = arrivals.map(({ service, upload }) => historyWanted(service, upload));
@@ -52,8 +57,7 @@ async function lockAndLoad(db, organisation, arrivals, monthStart) {
 }
 
 /** One request may hold an id twice: it is inserted once, and its last change is what stays. */
-function store(db, outcomes) {
-  const changes = outcomes.filter(({ changed }) => changed);
+function store(db, changes) {
   const added = changes.filter(({ before }) => !before).map(({ scan }) => scan);
   const updated = new Map(
     changes.filter(({ before }) => before).map(({ scan }) => [scan.id, scan]),

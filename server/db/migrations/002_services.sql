@@ -24,7 +24,8 @@ create table database_values (
   version bigint not null,
   primary key (database_id, key)
 );
-create index on database_values (database_id, version);
+-- Every version is above 0. The condition keeps look-ups by key from choosing this index.
+create index on database_values (database_id, version) where version > 0;
 
 create function delete_values_of_database() returns trigger language plpgsql as $$
 begin

@@ -14,7 +14,8 @@ create table scans (
   capture_type text not null,
   gs1 jsonb,
   mode text not null,
-  scanned_at timestamptz not null,
+  -- In whole milliseconds, as the cursors that page by it are.
+  scanned_at timestamptz(3) not null,
   received_at timestamptz not null,
   device_id text not null,
   station text not null,
@@ -51,6 +52,11 @@ create index on scans (service_id, code_key, scanned_at) where counts_as_use;
 create index on scans (service_id, changed_in, id);
 create index on scans (service_id, scanned_at, id);
 create index on scans (run_id) where run_id is not null;
+-- Reviewers look for the few scans that went wrong. An ordinary scan enters neither of these.
+create index on scans (service_id, code_key) where not counts_as_use;
+create index on scans (service_id, scanned_at, id)
+  where conflict or over_limit or unanswered or voided is not null
+    or result in ('invalid', 'duplicate');
 
 create function delete_scans_of_organisation() returns trigger language plpgsql as $$
 begin

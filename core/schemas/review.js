@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { MAX_RESPONSE_LENGTH } from '../limits.js';
+import { idSchema, orNull, text, valueSchema } from './common.js';
+import { feedPageSchema, feedQuerySchema } from './feed.js';
+import { pageQuerySchema, pageSchema, withDays } from './page.js';
+import { RESULTS, scanSchema, scanUploadSchema } from './scan.js';
+
+export const SCAN_FLAGS = ['conflict', 'overLimit', 'voided', 'unanswered'];
+
+const reasonSchema = text(MAX_RESPONSE_LENGTH).trim().min(1, 'Say why.');
+
+export const scanQuerySchema = withDays(
+  pageQuerySchema.extend({
+    serviceId: orNull(idSchema),
+    userId: orNull(idSchema),
+    runId: orNull(idSchema),
+    result: orNull(z.enum(RESULTS)),
+    flag: orNull(z.enum(SCAN_FLAGS)),
+    q: orNull(valueSchema).describe(
+      'A whole code or, when no scan has that code, any part of a value, response or username.',
+    ),
+  }),
+);
+
+export const scansPageSchema = pageSchema.extend({ scans: z.array(scanSchema) });
+
+export const scanChangesQuerySchema = feedQuerySchema.extend({ serviceId: orNull(idSchema) });
+
+export const scanChangesSchema = feedPageSchema.extend({ scans: z.array(scanSchema) });
+
+export const scanDetailSchema = scanSchema.extend({
+  serviceName: z.string(),
+  runName: z.string().nullable(),
+  questions: z.array(z.object({ id: z.string(), prompt: z.string(), type: z.string() })),
+  media: z.array(
+    z.object({
+      questionId: z.string(),
+      url: z.string().describe('Opens without a token for an hour.'),
+    }),
+  ),
+});
+
+export const voidSchema = z.object({ reason: reasonSchema });
+
+const { id, serviceId, value, scannedAt, input, runId } = scanUploadSchema.shape;
+
+export const missedScanSchema = z.object({
+  id: id.optional(),
+  serviceId,
+  value,
+  scannedAt,
+  note: reasonSchema,
+  input,
+  runId,
+});

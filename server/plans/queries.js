@@ -1,0 +1,25 @@
+import { planOrderInputSchema } from '@scanstead/core/schemas/plan.js';
+import { selectList } from '../db/columns.js';
+
+const FIELDS = ['id', 'orderedAt', ...Object.keys(planOrderInputSchema.shape)];
+const ORDER_COLUMNS = `${selectList('p', FIELDS)},
+  coalesce((select username from users where id = p.user_id), '') as "orderedBy"`;
+
+export async function insertOrder(db, user, order, now) {
+  const { company, contactName, email, address, taxId, note } = order;
+  const { rows } = await db.query(
+    `insert into plan_orders as p
+       (org_id, user_id, company, contact_name, email, address, tax_id, note, ordered_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning ${ORDER_COLUMNS}`,
+    [user.orgId, user.id, company, contactName, email, address, taxId, note, now],
+  );
+  return rows[0];
+}
+
+export async function listOrders(db, orgId) {
+  const { rows } = await db.query(
+    `select ${ORDER_COLUMNS} from plan_orders p where org_id = $1 order by ordered_at desc`,
+    [orgId],
+  );
+  return rows;
+}

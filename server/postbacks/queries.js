@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { selectList } from '../db/columns.js';
+import { readCursor } from '../db/cursors.js';
+import { pageOf } from '../db/pages.js';
+
+const SUBJECT_FIELDS = ['id', 'event', 'serviceId', 'scanId', 'runId'];
+const LOG_FIELDS = ['url', 'state', 'status', 'problem', 'tries', 'createdAt', 'lastAt', 'nextAt'];
+
+const ENTRY_COLUMNS = `${selectList('p', [...SUBJECT_FIELDS, ...LOG_FIELDS])},
+  (select name from services where id = p.service_id) as "serviceName",
+  (select value from scans where org_id = p.org_id and id = p.scan_id) as value`;
+
+/** What a try needs. `url` is the service's present address, so a corrected one takes effect. */
+export async function findDelivery(db, orgId, id) {
+  const { rows } = await db.query({
+    name: 'find-delivery',
+    text: `select ${selectList('p', [...SUBJECT_FIELDS, 'orgId', 'state', 'scheduledTries'])},
+                  s.postback_url as url, s.name as "serviceName", o.signing_key as "signingKey"
+           from postbacks p
+           join services s on s.id = p.service_id
+           join organisations o on o.id = p.org_id
+           where p.org_id = $1 and p.id = $2`,
+    values: [orgId, id],
+  });
+  return rows[0];
+}
+
+/** A test is never retried, so it counts as failed until it has been delivered. */
+export async function insertTest(db, service) {
+  const { rows } = await db.query(
+    `insert into postbacks (org_id, service_id, event, url, state)
+     values ($1, $2, 'test', $3, 'failed') returning id`,
+    [service.orgId, service.id, service.postbackUrl],
+  );
+  return rows[0].id;
+}
+
+/** Logs a try and returns the entry. One that has a `problem` leaves the schedule as it is. */
+export async function recordTry(db, id, { url, status, problem }) {
+  const { rows } = await db.query({
+    name: 'record-try',
+    text: `update postbacks p
+           set url = $2, status = $3, problem = $4, tries = tries + 1, last_at = now(),
+               state = case when $4 = '' then 'delivered' else state end,
+               next_at = case when $4 <> '' then next_at end
+           where id = $1 returning ${ENTRY_COLUMNS}`,
+    values: [id, url, status, problem],
+  });
+  return rows[0];
+}
+
+export async function putOff(db, id, delayMs) {
+  await db.query(
+    `update postbacks
+     set scheduled_tries = scheduled_tries + 1, next_at = now() + $2 * interval '1 millisecond'
+     where id = $1 and state = 'pending'`,
+    [id, delayMs],
+  );
+}
+
+export async function markFailed(db, id, problem) {
+  await db.query(
+    `update postbacks set state = 'failed', problem = $2, next_at = null
+     where id = $1 and state = 'pending'`,
+    [id, problem],
+  );
+}
+
+export async function listPostbacks(db, orgId, { serviceId, scanId, state, cursor, limit }) {
+  const { rows } = await db.query(
+    `select ${ENTRY_COLUMNS}, place from postbacks p
+     where org_id = $1 and ($2::uuid is null or service_id = $2)
+       and ($3::uuid is null or scan_id = $3) and ($4::text is null or state = $4)
+       and ($5::bigint is null or place < $5)
+     order by place desc limit $6`,
+    [orgId, serviceId, scanId, state, readCursor(cursor, z.int()), limit + 1],
+  );
+  const { items, ...page } = pageOf(rows, limit, ({ place }) => place);
+  return { postbacks: items.map(({ place, ...entry }) => entry), ...page };
+}
+
+export async function countFailedPostbacks(db, orgId, since) {
+  const { rows } = await db.query(
+    `select count(*) from postbacks
+     where org_id = $1 and state = 'failed' and event <> 'test' and created_at >= $2`,
+    [orgId, since],
+  );
+  return rows[0].count;
+}

@@ -1,0 +1,32 @@
+import { queuePostbacks } from '../postbacks/queueQueries.js';
+import { findServices } from '../services/queries.js';
+import { findRuns, markCompleted } from './queries.js';
+
+/** Completes those of the runs that now have everything. The caller holds their locks. */
+export async function completeRuns(db, orgId, runs, now) {
+  const closedIds = runs.filter(({ closedAt }) => closedAt).map(({ id }) => id);
+  if (closedIds.length === 0) return;
+  await announce(db, orgId, await markCompleted(db, orgId, closedIds, now), 'run.completed');
+}
+
+/** A new or changed scan either corrects a run that was complete, or may be the last it lacked. */
+export async function updateRunsOfScans(db, orgId, scans, now) {
+  const ids = scans.map(({ runId }) => runId).filter(Boolean);
+  if (ids.length === 0) return;
+  const runs = await findRuns(db, orgId, ids);
+  const corrected = runs.filter(({ completedAt }) => completedAt);
+  await announce(db, orgId, corrected, 'run.updated');
+  await completeRuns(db, orgId, runs, now);
+}
+
+async function announce(db, orgId, runs, event) {
+  if (runs.length === 0) return;
+  const serviceIds = runs.map(({ serviceId }) => serviceId);
+  const services = await findServices(db, orgId, serviceIds);
+  const postbacks = runs.map((run) => ({
+    service: services.find(({ id }) => id === run.serviceId),
+    runId: run.id,
+    event,
+  }));
+  await queuePostbacks(db, postbacks);
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { inTransaction } from '../db/pool.js';
+import { found, invalidField, Refusal } from '../errors.js';
+import { findRuns } from '../runs/queries.js';
+import { findService } from '../services/queries.js';
+import { afterChanges, locksFor } from './afterChanges.js';
+import { findScans, takeLocks, updateScans } from './queries.js';
+import { receiveScans } from './receiveScans.js';
+
+export async function loadScan(db, orgId, id) {
+  const [scan] = await findScans(db, orgId, [id]);
+  return found(scan, 'scan');
+}
+
+/** A scan that is void already keeps its first who, when and why. */
+export function voidScan(pool, { orgId, username }, { id, reason }, now) {
+  return inTransaction(pool, async (db) => {
+    await takeLocks(db, locksFor(await loadScan(db, orgId, id)));
+    const before = await loadScan(db, orgId, id);
+    if (before.voided) return before;
+
+    const voided = { at: now.toISOString(), by: username, reason };
+    const scan = { ...before, voided, unanswered: false };
+    const service = await findService(db, orgId, scan.serviceId);
+    await updateScans(db, [scan]);
+    await afterChanges(db, orgId, [{ service, scan, before }], now);
+    return scan;
+  });
+}
+
+/** Decides and stores it like a live scan. `username`, `receivedAt` and `note` say who, when and why. */
+export async function addMissedScan(pool, sender, missed, now) {
+  const { orgId } = sender.user;
+  found(await findService(pool, orgId, missed.serviceId), 'service');
+  const input = { ...(await inputOfRun(pool, orgId, missed)), ...missed.input };
+  const upload = { ...missed, id: missed.id ?? randomUUID(), captureType: 'manual', input };
+
+  const [scan] = (await receiveScans(pool, sender, [upload], now)).scans;
+  if (scan.error) throw new Refusal(409, scan.error.code, scan.error.message);
+  return scan;
+}
+
+/** A verdict sees its run only through the run's answers in the scan's `input`. */
+async function inputOfRun(db, orgId, { runId, serviceId }) {
+  if (!runId) return {};
+  const [run] = await findRuns(db, orgId, [runId]);
+  if (run?.serviceId !== serviceId) throw invalidField('runId', 'This service has no such run.');
+  const typed = run.answers.filter(({ mediaPath }) => !mediaPath);
+  return Object.fromEntries(typed.map(({ questionId, value }) => [questionId, value]));
+}
