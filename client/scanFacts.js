@@ -20,11 +20,6 @@ const CHECKERS = {
   mask: 'Checked against the pattern',
 };
 
-/** "18:00". */
-export function clockText(instant, timeZone) {
-  return localTime(instant, timeZone).toFormat('HH:mm');
-}
-
 /** "10 Jul 2027, 18:00:05". */
 export function momentText(instant, timeZone) {
   return localTime(instant, timeZone).toFormat('d MMM yyyy, HH:mm:ss');

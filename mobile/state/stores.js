@@ -21,6 +21,9 @@ const PREFERENCES = {
   /** The character that a keyboard scanner types in place of GS1's separator. */
   separatorCharacter: '',
   kioskServiceId: null,
+  /** Wrong kiosk PINs in a row, and when the last was tried. */
+  wrongPins: { count: 0, lastAt: 0 },
+  answerDrafts: [],
 };
 
 export const NOTHING_UNSENT = { scans: 0, runs: 0, media: 0, failed: 0 };

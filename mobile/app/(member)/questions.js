@@ -1,0 +1,3 @@
+import { QuestionsScreen } from '../../screens/QuestionsScreen.js';
+
+export default QuestionsScreen;
