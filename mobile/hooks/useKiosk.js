@@ -1,3 +1,56 @@
-export function useKiosk(service) {
-  return service.kiosk;
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useReducer } from 'react';
+import { BackHandler } from 'react-native';
+import { useAccount, useDevice, usePhone, usePreferences } from '../contexts/PhoneContext.js';
+
+/** The service that this phone is locked to, if any. An admin ends a lock by turning Kiosk off. */
+export function useKioskService() {
+  const lockedId = usePreferences(({ kioskServiceId }) => kioskServiceId);
+  return useAccount(({ services }) => services?.find(({ id, kiosk }) => kiosk && id === lockedId));
+}
+
+/** Locks the phone to this service if it is a kiosk, and says whether it is. KioskGate does the rest. */
+export function useKiosk({ id, kiosk }) {
+  const { preferences } = usePhone();
+  useFocusEffect(
+    useCallback(() => {
+      if (!kiosk) return undefined;
+      preferences.setState({ kioskServiceId: id });
+      return onAndroidBack(() => router.dismissTo('/'));
+    }, [preferences, id, kiosk]),
+  );
+  return kiosk;
+}
+
+/** Gives Android's back button this job in place of its own, until the returned function is called. */
+export function onAndroidBack(job) {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    job();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export function returnToKiosk(serviceId) {
+  router.dismissTo(`/scan/${serviceId}`);
+}
+
+/**
+ * In a kiosk, keeps this screen awake and returns to Scan once whoever opened it has walked away.
+ * Returns the function that says they are still there.
+ */
+export function useKioskIdle(patienceMs) {
+  const device = useDevice();
+  const serviceId = useKioskService()?.id;
+  const inFront = useIsFocused();
+  const [activity, noteActivity] = useReducer((count) => count + 1, 0);
+  const isWatching = inFront && Boolean(serviceId);
+
+  useEffect(() => (isWatching ? device.stayAwake() : undefined), [device, isWatching]);
+  useEffect(() => {
+    if (!isWatching) return undefined;
+    const timer = setTimeout(() => returnToKiosk(serviceId), patienceMs);
+    return () => clearTimeout(timer);
+  }, [isWatching, serviceId, patienceMs, activity]);
+  return noteActivity;
 }

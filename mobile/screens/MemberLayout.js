@@ -1,14 +1,21 @@
 import { Stack } from 'expo-router';
+import { KioskGate } from '../components/kiosk/KioskGate.js';
 import { useAccount } from '../contexts/PhoneContext.js';
+import { useResume } from '../hooks/useResume.js';
 
 export function MemberLayout() {
   // These screens all read the user, so they go at once on sign-out, ahead of the router's redirect.
   const isSignedIn = useAccount(({ user }) => user !== null);
+  useResume();
   if (!isSignedIn) return null;
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} screenLayout={behindKioskGate}>
       <Stack.Screen name="(tabs)" />
     </Stack>
   );
+}
+
+function behindKioskGate({ route, children }) {
+  return <KioskGate route={route}>{children}</KioskGate>;
 }
