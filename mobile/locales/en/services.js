@@ -1,1 +1,39 @@
-export default {};
+import { countOf, formatCount } from '@scanstead/core/text.js';
+
+export default {
+  choose: 'Choose a service to scan',
+  add: 'New service',
+  scansThisMonth: 'Scans this month',
+  usage: (used, limit) => `${formatCount(used)}/${formatCount(limit)}`,
+  noLimit: 'no scan limit',
+  limitResets: 'The count starts again on the 1st.',
+  noneForAdmin: {
+    title: 'No services yet',
+    message: 'A service says what your team scans and how each code is checked.',
+  },
+  createFirst: 'Create your first service',
+  noneForOperator: {
+    title: 'No services assigned',
+    message: 'Ask your administrator to assign you a service.',
+  },
+  checkAgain: 'Check again',
+
+  readyOffline: 'Ready offline',
+  updated: (age) => `Updated ${age}`,
+  notDownloaded: 'List not downloaded yet',
+  needsConnection: 'Checks need a connection',
+  downloading: 'Downloading',
+  downloadPaused: 'Download paused',
+  share: (loaded, total) => `${formatCount(loaded)} of ${formatCount(total)}`,
+
+  offline: 'You are offline. Scans are saved on this phone and sent later.',
+  unreachable: 'The server is not answering. Scans are saved on this phone and sent later.',
+  unsent: {
+    scans: (count) => countOf(count, 'unsynced scan'),
+    runs: (count) => `${countOf(count, 'run')} waiting`,
+    media: (count) => `${countOf(count, 'photo')} waiting`,
+    failed: (count) => `${countOf(count, 'upload')} failed`,
+  },
+  justNow: 'just now',
+  ago: (count, unit) => `${countOf(count, unit)} ago`,
+};

@@ -1,1 +1,36 @@
-export default {};
+export default {
+  sync: 'Sync',
+  syncNow: 'Sync now',
+  lastSync: (age) => `Last synced ${age}`,
+  neverSynced: 'Not synced yet',
+  synced: 'Sync finished',
+  scanning: 'Scanning',
+  sound: { label: 'Sound', description: 'A tone for each result' },
+  haptics: { label: 'Haptics', description: 'A vibration for each result' },
+  station: {
+    label: 'Station name',
+    whenEmpty: 'Where this phone stands',
+    field: 'Gate, store or desk',
+    hint: 'Other phones show it when they meet a code that was used here.',
+    placeholder: 'North gate',
+  },
+  separatorCharacter: {
+    label: 'GS1 separator',
+    whenEmpty: 'For keyboard scanners',
+    field: 'Separator character',
+    hint: 'Set your scanner to type this between GS1 fields. Leave it empty if the scanner sends the standard separator.',
+    placeholder: '~',
+    problem: 'Use one symbol that GS1 fields cannot hold, such as ~ or |.',
+  },
+  account: 'Account',
+  deleteAccount: 'Delete account',
+  signOut: 'Sign out',
+  unsentWarning: {
+    title: 'Sign out with unsent work?',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+  },
+  unsentStays: (work) =>
+    `${work}. This work stays on the phone, and is sent only when its author or an administrator signs in here.`,
+  version: (name, version) => `${name} ${version}`,
+};

@@ -1,0 +1,3 @@
+import { ScanRecordScreen } from '../../../screens/ScanRecordScreen.js';
+
+export default ScanRecordScreen;

@@ -1,0 +1,77 @@
+import { notableMarksOf } from '@scanstead/client/scanFacts.js';
+import { clockTime } from '@scanstead/core/days.js';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corners, heights, spacing } from '../../constants/metrics.js';
+import { usePalette } from '../../contexts/PaletteContext.js';
+import { Icon, IconTile } from '../Icon.js';
+import { TagRow } from '../TagRow.js';
+import { Tappable } from '../Tappable.js';
+import { Text } from '../Text.js';
+import { resultTag, syncTag } from './scanTags.js';
+
+/** More than fits a line. Laying out a whole QR code's text would make scrolling stutter. */
+const CHARACTERS_SHOWN = 100;
+
+/** The first and last rows of a day round off its card. */
+export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFirst, isLast }) {
+  const { card, line } = usePalette();
+  const result = resultTag(scan);
+  const sync = syncTag(scan);
+  const why = scan.result === 'invalid' ? scan.reason : scan.response;
+  const edges = [styles.edges, isFirst && styles.first, isLast && styles.last];
+
+  return (
+    <View style={[edges, { backgroundColor: card, borderColor: line }]}>
+      <Tappable onPress={() => router.navigate(`/scans/${scan.id}`)} style={styles.row}>
+        <IconTile name={result.icon} tone={scan.voided ? 'neutral' : result.tone} />
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <Text kind="code" numberOfLines={1} style={[styles.fill, scan.voided && styles.struck]}>
+              {scan.value.slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
+            </Text>
+            <Text kind="caption" muted>
+              {clockTime(scan.scannedAt, timeZone)}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text kind="detail" muted numberOfLines={1} style={styles.fill}>
+              {[result.label, why || serviceName].filter(Boolean).join(' · ')}
+            </Text>
+            <Icon name={sync.icon} tone={sync.tone} size={14} />
+            <Text kind="caption" tone={sync.tone}>
+              {sync.label}
+            </Text>
+          </View>
+          {scan.syncError ? (
+            <Text kind="detail" tone="bad" numberOfLines={3}>
+              {scan.syncError}
+            </Text>
+          ) : null}
+          <TagRow tags={notableMarksOf(scan)} />
+        </View>
+      </Tappable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  edges: { borderWidth: 1, borderBottomWidth: 0 },
+  first: { borderTopLeftRadius: corners.rowGroup, borderTopRightRadius: corners.rowGroup },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: corners.rowGroup,
+    borderBottomRightRadius: corners.rowGroup,
+  },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.betweenSections,
+    minHeight: heights.twoLineRow,
+    padding: spacing.betweenSections,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  fill: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

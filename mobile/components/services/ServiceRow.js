@@ -1,0 +1,72 @@
+import { VALIDATION_LABELS } from '@scanstead/client/labels.js';
+import { findUse } from '@scanstead/core/uses/index.js';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useStatus } from '../../contexts/PhoneContext.js';
+import { useAge } from '../../hooks/useAge.js';
+import { strings } from '../../locales/index.js';
+import { feedsOf } from '../../sync/pullFeeds.js';
+import { ListRow } from '../ListRow.js';
+import { ProgressBar } from '../ProgressBar.js';
+import { TagRow } from '../TagRow.js';
+import { Text } from '../Text.js';
+import { iconOfService } from './iconOfService.js';
+
+const words = strings.services;
+const READY = { tone: 'good', icon: 'checkmark-circle', label: words.readyOffline };
+const NOT_DOWNLOADED = { tone: 'caution', icon: 'cloud-download', label: words.notDownloaded };
+const ONLINE_ONLY = { icon: 'wifi', label: words.needsConnection };
+
+export function ServiceRow({ service }) {
+  const kind = findUse(service)?.title ?? VALIDATION_LABELS[service.validation];
+  return (
+    <ListRow
+      icon={iconOfService(service)}
+      label={service.name}
+      labelKind="strong"
+      description={service.kiosk ? `${kind} · ${strings.kiosk.title}` : kind}
+      onPress={() => router.navigate(`/scan/${service.id}`)}
+    >
+      <Readiness service={service} />
+    </ListRow>
+  );
+}
+
+function Readiness({ service }) {
+  const feeds = useStatus((status) => status.feeds);
+  const needed = feedsOf(service).map(({ id }) => feeds[id] ?? {});
+  const [oldest] = needed.map(({ refreshedAt }) => refreshedAt).sort();
+  const age = useAge(oldest);
+
+  if (service.validation === 'url' && !service.databaseId) return <TagRow tags={[ONLINE_ONLY]} />;
+  const unfinished = needed.find(({ complete }) => !complete);
+  if (unfinished?.loading) return <Download feed={unfinished} />;
+  if (unfinished) return <TagRow tags={[NOT_DOWNLOADED]} />;
+  return (
+    <TagRow tags={[READY]}>
+      {age ? (
+        <Text kind="caption" muted>
+          {words.updated(age)}
+        </Text>
+      ) : null}
+    </TagRow>
+  );
+}
+
+function Download({ feed: { loaded, total } }) {
+  const isMoving = useStatus(({ connected, syncProblem }) => connected && !syncProblem);
+  const label = isMoving ? words.downloading : words.downloadPaused;
+  const tone = isMoving ? 'accent' : 'caution';
+  return (
+    <View style={styles.download}>
+      <Text kind="caption" tone={tone}>
+        {total ? `${label} · ${words.share(loaded, total)}` : label}
+      </Text>
+      <ProgressBar label={label} done={loaded} total={total} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  download: { gap: 4, paddingVertical: 3 },
+});
