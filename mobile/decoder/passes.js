@@ -1,31 +1,61 @@
+import { grown, longSide, overlapOf } from './boxes.js';
 import { BAR_FORMATS, MATRIX_FORMATS } from './formats.js';
-import { longSide } from './picture.js';
 
+const GLANCE_SIDE = 2000;
 const OVERVIEW_SIDE = 800;
-const TILE_SIDE = 800;
+const TILE_SIDE = 1200;
+const TILE_OVERLAP = 400;
 /** Bars read up to about 10° off level, and each view is also tried a quarter turn on. */
-const TURNS = [15, 75, 30, 60, 45];
+const TURNS = [-8, 8, -20, 20, -32, 32, 45];
+const CLOSE_TURNS = [-4, 1, 4];
+const CLOSE_MARGIN = 0.3;
+const ENLARGEMENT = 2;
 
 const AS_IT_IS = { tryRotate: false, tryInvert: false, tryDownscale: false };
+/** zxing tries only the square types light on dark. */
+const LIGHT_BARS = { inverted: true, options: { formats: BAR_FORMATS } };
 
-/**
- * The passes over a region, the most rewarding first. A pass is a list of views, each with its
- * options for zxing.
- */
-export function passesOver(region) {
-  const overview = { region, scale: Math.min(1, OVERVIEW_SIDE / longSide(region)) };
-  const turned = (angle) => [
-    { region, angle, options: { ...AS_IT_IS, formats: BAR_FORMATS, tryRotate: true } },
+// A pass is a list of views of the picture, each with its options for zxing.
+
+/** Finds codes that are upright and dark on light, and any large code. */
+export function quickPasses(region) {
+  const overview = { region, scale: scaleToFit(region, OVERVIEW_SIDE) };
+  const glance = [
+    { region, scale: scaleToFit(region, GLANCE_SIDE), options: AS_IT_IS },
+    overview,
+    { ...overview, ...LIGHT_BARS },
   ];
-  return [
-    [{ region, options: AS_IT_IS }, overview],
-    [{ region }],
-    tilesOf(region).map((tile) => ({ region: tile, options: { formats: MATRIX_FORMATS } })),
-    ...TURNS.map(turned),
-  ];
+  return longSide(region) > GLANCE_SIDE ? [glance, [{ region, options: AS_IT_IS }]] : [glance];
 }
 
-/** Among many codes zxing overlooks some. Tiles overlap by half, so each code is whole in one. */
+/** Finds codes that are tilted, light on dark, crowded or tiny. */
+export function slowPasses(region) {
+  const turned = TURNS.map((angle) => [{ region, angle, options: { formats: BAR_FORMATS } }]);
+  const details =
+    longSide(region) > TILE_SIDE
+      ? tilesOf(region).map((tile) => ({
+          region: tile,
+          options: { formats: MATRIX_FORMATS, tryInvert: false },
+        }))
+      : [{ region, scale: ENLARGEMENT }];
+  return [...turned, [{ region }], [{ region, ...LIGHT_BARS }], details];
+}
+
+/** Looks again at doubtful codes, from a few degrees either side. */
+export function closeLooks(region, sightings) {
+  return sightings.flatMap(({ box, angle, inverted }) => {
+    const around = overlapOf(region, grown(box, longSide(box) * CLOSE_MARGIN));
+    const scale = Math.min(ENLARGEMENT, TILE_SIDE / longSide(around));
+    const view = { region: around, scale, inverted };
+    return CLOSE_TURNS.map((turn) => ({ ...view, angle: angle + turn }));
+  });
+}
+
+function scaleToFit(region, side) {
+  return Math.min(1, side / longSide(region));
+}
+
+/** Among many codes zxing overlooks some. Tiles overlap, so that each small code is whole in one. */
 function tilesOf({ x, y, width, height }) {
   const size = { width: Math.min(width, TILE_SIDE), height: Math.min(height, TILE_SIDE) };
   return tileStarts(height).flatMap((top) =>
@@ -36,6 +66,6 @@ function tilesOf({ x, y, width, height }) {
 function tileStarts(side) {
   if (side <= TILE_SIDE) return [0];
   const lastStart = side - TILE_SIDE;
-  const steps = Math.ceil(lastStart / (TILE_SIDE / 2));
+  const steps = Math.ceil(lastStart / (TILE_SIDE - TILE_OVERLAP));
   return Array.from({ length: steps + 1 }, (_, step) => Math.round((step * lastStart) / steps));
 }

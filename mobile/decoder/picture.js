@@ -1,4 +1,5 @@
-const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
+import { grown, longSide, overlapOf } from './boxes.js';
+
 const THUMBNAIL_SIDE = 160;
 const THUMBNAIL_MARGIN = 0.1;
 
@@ -15,30 +16,23 @@ export function loadPicture(base64) {
 
 /** The part of the picture inside `crop`, which is given in fractions, as whole pixels. */
 export function regionOf({ width, height }, crop) {
-  const { x, y, ...size } = crop ?? WHOLE;
-  const toPixels = (fraction, side) => Math.round(Math.min(Math.max(fraction, 0), 1) * side);
-  const region = { x: toPixels(x, width), y: toPixels(y, height) };
-  region.width = toPixels(x + size.width, width) - region.x;
-  region.height = toPixels(y + size.height, height) - region.y;
+  const whole = { x: 0, y: 0, width, height };
+  if (!crop) return whole;
+  const region = overlapOf(whole, stretched(crop, width, height));
   if (!(region.width > 0 && region.height > 0)) throw new Error('The crop holds no pixels.');
   return region;
 }
 
 export function inFractions(box, { width, height }) {
-  return {
-    x: box.x / width,
-    y: box.y / height,
-    width: box.width / width,
-    height: box.height / height,
-  };
+  return stretched(box, 1 / width, 1 / height);
 }
 
-export function longSide({ width, height }) {
-  return Math.max(width, height);
+function stretched({ x, y, width, height }, across, down) {
+  return { x: x * across, y: y * down, width: width * across, height: height * down };
 }
 
-/** A view is a region of a picture, scaled and turned clockwise by `angle` degrees. */
-function drawView(picture, { region, scale = 1, angle = 0 }) {
+/** A view is a region of a picture, scaled, turned clockwise by degrees, and perhaps inverted. */
+function drawView(picture, { region, scale = 1, angle = 0, inverted }) {
   const { x, y, width, height } = region;
   const turn = new DOMMatrix().rotate(angle).scale(scale);
   const canvas = document.createElement('canvas');
@@ -53,6 +47,7 @@ function drawView(picture, { region, scale = 1, angle = 0 }) {
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'medium';
+  if (inverted) context.globalCompositeOperation = 'difference';
   context.setTransform(toView);
   context.drawImage(picture, x, y, width, height, x, y, width, height);
   return { context, toPicture: (point) => toView.inverse().transformPoint(point) };
@@ -68,13 +63,7 @@ export function pixelsOf(picture, view) {
 }
 
 export function thumbnailOf(picture, box) {
-  const margin = longSide(box) * THUMBNAIL_MARGIN;
-  const region = {
-    x: box.x - margin,
-    y: box.y - margin,
-    width: box.width + 2 * margin,
-    height: box.height + 2 * margin,
-  };
+  const region = grown(box, longSide(box) * THUMBNAIL_MARGIN);
   const { context } = drawView(picture, { region, scale: THUMBNAIL_SIDE / longSide(region) });
   return context.canvas.toDataURL('image/jpeg');
 }

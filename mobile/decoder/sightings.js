@@ -1,63 +1,80 @@
+import { boxAround, centreOf, contains, grown, longSide } from './boxes.js';
 import { contentOf } from './formats.js';
 
 /** Bars read alike on this many rows of pixels need no second look. */
-const SURE_LINES = 6;
+const SURE_LINES = 8;
 /** A misread shows on far fewer rows than the true read of the same bars. */
 const MISREAD_RATIO = 3;
-/** Bars are found only on the rows that crossed all of them, which can be a mere sliver. */
-const THINNEST_BOX = 0.2;
+/** A piece of a longer code can pass for one of these. */
+const TYPES_LIKE_A_PIECE = ['itf', 'upc_e'];
+/** Such a code needs this much picture past its ends, and to be read this high, for its length. */
+const MARGIN_PER_LENGTH = 0.04;
+const HEIGHT_PER_LENGTH = 0.06;
 
-/** One read of one code in one view. A code with error correction has no lines to count. */
-export function sightingOf(result, toPicture) {
-  const corners = Object.values(result.position).map(toPicture);
-  return {
-    content: contentOf(result),
-    box: boxAround(corners),
-    lines: result.lineCount || Infinity,
-  };
+/** What zxing's results for one view show. `lines` says how well each was seen. */
+export function sightingsOf(results, { region, angle = 0, inverted }, toPicture) {
+  const sightings = results.map((result) => ({
+    ...sightingOf(result, toPicture),
+    angle,
+    inverted,
+  }));
+  return sightings.filter((sighting) => sighting.content.text && !mayBeCutOff(sighting, region));
 }
 
-/** The best sighting of each text, less the misreads. Doubtful ones wait for the last pass. */
-export function trustedSightings(sightings, { isLastPass }) {
+function sightingOf(result, toPicture) {
+  const content = contentOf(result);
+  const { topLeft, topRight, bottomRight, bottomLeft } = result.position;
+  const corners = [topLeft, topRight, bottomRight, bottomLeft].map(toPicture);
+  const isSliver = distance(topLeft, bottomLeft) < distance(topLeft, topRight) * HEIGHT_PER_LENGTH;
+  // A row that leaves tilted bars through their top has crossed only a piece of them.
+  const mayBePiece = isSliver && TYPES_LIKE_A_PIECE.includes(content.symbology);
+  const lines = mayBePiece ? 1 : linesOf(result);
+  return { content, corners, box: boxAround(corners), lines, mayBePiece };
+}
+
+/** A code with error correction has no lines. It is beyond doubt while some was left unused. */
+function linesOf({ lineCount, extra }) {
+  if (lineCount > 0) return lineCount;
+  const { UEC: unusedErrorCorrection } = JSON.parse(extra || '{}');
+  return unusedErrorCorrection === 0 ? 1 : Infinity;
+}
+
+function distance(a, b) {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+function mayBeCutOff({ content, corners, box }, region) {
+  if (!TYPES_LIKE_A_PIECE.includes(content.symbology)) return false;
+  const inner = grown(region, -longSide(box) * MARGIN_PER_LENGTH);
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  const ends = [boxAround([topLeft, bottomLeft]), boxAround([topRight, bottomRight])];
+  return !ends.every((end) => contains(inner, centreOf(end)));
+}
+
+/**
+ * The best sighting of each text, less the misreads. A `doubtful` one counts as `confirmed` when
+ * it was seen at two angles, but that is final only once no view is left to overrule it.
+ */
+export function weighSightings(sightings) {
   const best = new Map();
   for (const sighting of sightings) {
     const { text } = sighting.content;
-    if (text && sighting.lines > (best.get(text)?.lines ?? 0)) best.set(text, sighting);
+    if (sighting.lines > (best.get(text)?.lines ?? 0)) best.set(text, sighting);
   }
-  return [...best.values()]
-    .filter(({ lines }) => isLastPass || lines >= SURE_LINES)
-    .filter((sighting) => !sightings.some((other) => overrules(other, sighting)));
+  const standing = [...best.values()].filter((one) => !sightings.some((by) => overrules(by, one)));
+  const doubtful = standing.filter(({ lines }) => lines < SURE_LINES);
+  return {
+    sure: standing.filter(({ lines }) => lines >= SURE_LINES),
+    doubtful,
+    confirmed: doubtful.filter((one) => sightings.some((by) => confirms(by, one))),
+  };
 }
 
 function overrules(other, { lines, box }) {
-  return other.lines > lines * MISREAD_RATIO && overlap(other.box, box);
+  const linesToBeat = lines < SURE_LINES ? lines : lines * MISREAD_RATIO;
+  return other.lines > linesToBeat && contains(other.box, centreOf(box));
 }
 
-function overlap(a, b) {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-}
-
-function boxAround(corners) {
-  const across = spanOf(corners.map(({ x }) => x));
-  const down = spanOf(corners.map(({ y }) => y));
-  const width = Math.max(across.length, down.length * THINNEST_BOX);
-  const height = Math.max(down.length, across.length * THINNEST_BOX);
-  return { x: across.middle - width / 2, y: down.middle - height / 2, width, height };
-}
-
-function spanOf(numbers) {
-  const [low, high] = [Math.min(...numbers), Math.max(...numbers)];
-  return { middle: (low + high) / 2, length: high - low + 1 };
-}
-
-/** Row by row from the top, and from the left within a row. */
-export function inReadingOrder(sightings) {
-  const middleOf = ({ box }) => box.y + box.height / 2;
-  const rows = [];
-  for (const sighting of [...sightings].sort((a, b) => middleOf(a) - middleOf(b))) {
-    const row = rows.at(-1);
-    if (row && sighting.box.y < middleOf(row[0])) row.push(sighting);
-    else rows.push([sighting]);
-  }
-  return rows.flatMap((row) => row.sort((a, b) => a.box.x - b.box.x));
+function confirms(other, { content, angle }) {
+  return !other.mayBePiece && other.content.text === content.text && other.angle !== angle;
 }
