@@ -6,7 +6,7 @@ const shared = {
 export default {
   testTimeout: 120_000,
   projects: [
-    { preset: 'jest-expo/ios', ...shared },
-    { preset: 'jest-expo/android', ...shared },
+    { displayName: 'ios', preset: 'jest-expo/ios', ...shared },
+    { displayName: 'android', preset: 'jest-expo/android', ...shared },
   ],
 };

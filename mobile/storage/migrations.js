@@ -24,6 +24,29 @@ export const MIGRATIONS = [
   create index scans_by_service on scans (service_id, seq);
   create index scans_by_run on scans (run_id) where run_id is not null;
   create index unsent_scans on scans (sync_state, seq) where sync_state <> 'synced';
+  create index unsent_scans_by_code on scans (service_id, code) where sync_state <> 'synced';
+
+  -- Counting a long queue after each scan would slow a phone down the longer it is offline.
+  create table scan_counts (
+    org_id text not null,
+    user_id text not null,
+    sync_state text not null,
+    scans integer not null,
+    primary key (org_id, user_id, sync_state)
+  ) without rowid;
+  create trigger count_new_scan after insert on scans begin
+    insert into scan_counts values (new.org_id, new.user_id, new.sync_state, 1)
+    on conflict do update set scans = scans + excluded.scans;
+  end;
+  create trigger count_changed_scan after update of sync_state on scans begin
+    insert into scan_counts values (old.org_id, old.user_id, old.sync_state, -1),
+                                   (new.org_id, new.user_id, new.sync_state, 1)
+    on conflict do update set scans = scans + excluded.scans;
+  end;
+  create trigger count_deleted_scan after delete on scans begin
+    insert into scan_counts values (old.org_id, old.user_id, old.sync_state, -1)
+    on conflict do update set scans = scans + excluded.scans;
+  end;
 
   create table runs (
     seq integer primary key,

@@ -6,8 +6,12 @@ export const PENDING = `${UNSENT} and sync_state = 'pending'`;
 const FAILED = `${UNSENT} and sync_state = 'failed'`;
 const QUEUES = ['scans', 'runs', 'media'];
 
-const countIn = (table, state) =>
-  `(select count(*) from ${table} where ${state} and ${VISIBLE_TO_USER})`;
+const COUNTS = {
+  scans: 'coalesce(sum(scans), 0) from scan_counts',
+  runs: 'count(*) from runs',
+  media: 'count(*) from media',
+};
+const countIn = (table, state) => `(select ${COUNTS[table]} where ${state} and ${VISIBLE_TO_USER})`;
 
 /** How much of the user's work is waiting (`scans`, `runs`, `media`), and how much was refused. */
 export function countUnsent(db, user) {
@@ -35,7 +39,7 @@ export async function listPending(db, table, user, limit) {
 /** Anyone's pending scans of these codes. */
 export async function listPendingOfCodes(db, serviceId, codes) {
   const rows = await db.getAllAsync(
-    `select body, revision from scans indexed by unsent_scans
+    `select body, revision from scans indexed by unsent_scans_by_code
      where ${PENDING} and service_id = ? and code in (select value from json_each(?)) order by seq`,
     [serviceId, JSON.stringify(codes)],
   );
