@@ -24,9 +24,16 @@ export async function createDatabaseIfMissing(url) {
   try {
     await runOn(url, 'select 1');
   } catch (error) {
-    if (error.code !== NO_SUCH_DATABASE) throw error;
-    await runOn(siblingUrl(url, 'postgres'), `create database ${quotedName(url)}`);
+    if (error.code !== NO_SUCH_DATABASE) explain(error);
+    await runOn(siblingUrl(url, 'postgres'), `create database ${quotedName(url)}`).catch(explain);
   }
+}
+
+function explain({ message, code }) {
+  throw new Error(
+    `PostgreSQL cannot be used (${message || code}): start it, or set DATABASE_URL to an address ` +
+      'such as postgres://user:password@localhost/scanstead_dev whose user may create databases.',
+  );
 }
 
 export function dropDatabase(url) {
