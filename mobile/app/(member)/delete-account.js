@@ -1,0 +1,3 @@
+import { AccountDeletionScreen } from '../../screens/AccountDeletionScreen.js';
+
+export default AccountDeletionScreen;

@@ -1,0 +1,3 @@
+import { OrganisationScreen } from '../../../../screens/OrganisationScreen.js';
+
+export default OrganisationScreen;

@@ -1,0 +1,3 @@
+import { SsoSettingsScreen } from '../../../../screens/SsoSettingsScreen.js';
+
+export default SsoSettingsScreen;

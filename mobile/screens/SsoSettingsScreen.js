@@ -1,0 +1,118 @@
+import { useSso, useSsoSettings } from '@scanstead/client/account/organisation.js';
+import { useState } from 'react';
+import { StepField, Submit } from '../components/account/fields.js';
+import { Banner } from '../components/Banner.js';
+import { Button } from '../components/Button.js';
+import { ConfirmDialog } from '../components/ConfirmDialog.js';
+import { DiscardGuard } from '../components/DiscardGuard.js';
+import { Loaded } from '../components/EmptyState.js';
+import { ListRow } from '../components/ListRow.js';
+import { ListSection, SectionTitle } from '../components/ListSection.js';
+import { Screen } from '../components/Screen.js';
+import { Text } from '../components/Text.js';
+import { AS_TYPED } from '../components/TextField.js';
+import { strings } from '../locales/index.js';
+
+const words = strings.account.sso;
+
+export function SsoSettingsScreen() {
+  const query = useSso();
+  return (
+    <Screen title={words.title}>
+      {query.error?.code === 'not_set_up' ? (
+        <Banner tone="neutral" message={query.error.message} />
+      ) : (
+        <Loaded query={query}>{(state) => <Steps {...state} />}</Loaded>
+      )}
+    </Screen>
+  );
+}
+
+function Steps({ entityId, replyUrl, connection }) {
+  const { form, prove, remove } = useSsoSettings(connection);
+  return (
+    <>
+      {connection?.proved ? (
+        <Banner tone="good" message={words.on(connection.domain)} />
+      ) : (
+        <Banner tone="neutral" message={words.lead} />
+      )}
+      <ListSection title={words.addUs} note={words.addUsHint}>
+        <ValueToCopy label={words.entityId} value={entityId} />
+        <ValueToCopy label={words.replyUrl} value={replyUrl} />
+      </ListSection>
+
+      <SectionTitle>{words.connect}</SectionTitle>
+      <StepField
+        form={form}
+        name="domain"
+        label={words.domain}
+        hint={words.domainHint}
+        inputMode="url"
+        next="metadataUrl"
+        {...AS_TYPED}
+      />
+      <StepField
+        form={form}
+        name="metadataUrl"
+        label={words.metadataUrl}
+        inputMode="url"
+        {...AS_TYPED}
+      />
+      <Submit form={form} label={words.save} kind={connection ? 'secondary' : 'main'} />
+
+      {connection && !connection.proved ? <Proof connection={connection} prove={prove} /> : null}
+      {connection ? <Removal remove={remove} /> : null}
+      <DiscardGuard when={form.isDirty} />
+    </>
+  );
+}
+
+function Proof({ connection, prove }) {
+  return (
+    <>
+      <ListSection title={words.proveDomain}>
+        <ValueToCopy label={words.txtRecord(connection.domain)} value={connection.txtRecord} />
+      </ListSection>
+      <Banner message={prove.error?.message} />
+      <Button label={words.prove} busy={prove.isPending} onPress={prove.mutate} />
+    </>
+  );
+}
+
+function Removal({ remove }) {
+  const [isAsking, setIsAsking] = useState(false);
+
+  function confirm() {
+    setIsAsking(false);
+    remove.mutate();
+  }
+
+  return (
+    <>
+      <Banner message={remove.error?.message} />
+      <Button
+        kind="danger"
+        label={words.remove}
+        busy={remove.isPending}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        {...words.confirmRemoval}
+        onConfirm={confirm}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
+
+function ValueToCopy({ label, value }) {
+  return (
+    <ListRow label={label} labelKind="section">
+      <Text kind="code" muted selectable>
+        {value}
+      </Text>
+    </ListRow>
+  );
+}
