@@ -1,0 +1,43 @@
+/**
+ * What each mode accepts. An `aim` is `{ service, mode, view, window }`, the last two being the
+ * sizes of the camera's view and of the framing window. A camera's read has a `box`, or null.
+ */
+
+import { centredIn, centreOf, distanceToBox } from './boxes.js';
+import { passesRules } from './rules.js';
+
+/** iOS reports a linear code as a line with no height, so the crosshair needs some reach. */
+const CROSSHAIR_REACH = 14;
+
+const AIMS_AT = {
+  framing: ({ view, window }, box) => distanceToBox(centreOf(box), centredIn(view, window)) === 0,
+  targeting: ({ view }, box) => distanceToBox(centreOf(view), box) <= CROSSHAIR_REACH,
+};
+
+/** Whether the mode reads without a press. */
+export function isHandsFree(mode) {
+  return ['single', 'framing', 'targeting'].includes(mode);
+}
+
+/** The size of the area in the middle of the view that a still is searched in. */
+export function searchedArea({ mode, view, window }) {
+  return mode === 'framing' ? window : view;
+}
+
+/** Why a read is not taken: `filtered`, `offAim`, or `unclear` when only a still can tell. Else null. */
+export function objectionTo(aim, read) {
+  if (read.partial) return 'unclear';
+  if (!passesRules(aim.service, read)) return 'filtered';
+  const aimsAt = AIMS_AT[aim.mode];
+  if (!aimsAt) return null;
+  if (!read.box) return 'unclear';
+  return aimsAt(aim, read.box) ? null : 'offAim';
+}
+
+/** The reads that mode and rules allow, the one nearest the middle of the view first. */
+export function wantedReads(aim, reads) {
+  const offCentre = ({ box }) => (box ? distanceToBox(centreOf(aim.view), box) : 0);
+  return reads
+    .filter((read) => !objectionTo(aim, read))
+    .sort((one, other) => offCentre(one) - offCentre(other));
+}

@@ -1,0 +1,42 @@
+const LINE_END = /[\r\n]/;
+
+/** With this many lines in the field, no new scan can be mistaken for their continuation. */
+const LINES_BEFORE_CLEARING = 20;
+
+/**
+ * Cuts the text of the field that a keyboard scanner types into, into scans. A phone ignores
+ * `clear()` once the next scan has begun, so the field keeps its text and this remembers how much
+ * of it is dealt with. Each method takes the field's whole text.
+ */
+export function createLineCutter() {
+  let dealtWith = '';
+  let linesInField = 0;
+  let unfinished = '';
+
+  function unread(text) {
+    const isBackspace = text === dealtWith.slice(0, -1);
+    if (isBackspace) dealtWith = text;
+    if (!text.startsWith(dealtWith)) {
+      dealtWith = '';
+      linesInField = 0;
+    }
+    return text.slice(dealtWith.length);
+  }
+
+  function cut(text, isSubmitted) {
+    const parts = unread(text).split(LINE_END);
+    unfinished = isSubmitted ? '' : parts.pop();
+    dealtWith = text.slice(0, text.length - unfinished.length);
+    const lines = parts.filter((line) => line.trim() !== '');
+    linesInField += lines.length;
+    return lines;
+  }
+
+  return {
+    /** The new lines that end in the text itself, as when a scanner pastes. */
+    changed: (text) => cut(text, false),
+    /** The new lines, now that Enter was pressed. */
+    submitted: (text) => cut(text, true),
+    mayClear: () => linesInField >= LINES_BEFORE_CLEARING && unfinished === '',
+  };
+}

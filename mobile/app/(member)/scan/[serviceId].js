@@ -1,0 +1,3 @@
+import { ScanScreen } from '../../../screens/ScanScreen.js';
+
+export default ScanScreen;

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { strings } from '../../locales/index.js';
+import { Pill } from './Pill.js';
+
+/** How to aim, or quietly why the code in view is not being scanned. */
+export function AimHint({ sights, hint }) {
+  const objection = useStore(sights, (inView) => strings.scan.objections[inView.objection]);
+  return <Pill label={objection ?? hint} style={styles.hint} />;
+}
+
+const styles = StyleSheet.create({
+  hint: { alignSelf: 'center' },
+});

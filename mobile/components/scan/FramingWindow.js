@@ -1,0 +1,88 @@
+import { centredIn } from '@scanstead/core/boxes.js';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { corners, heights } from '../../constants/metrics.js';
+import { atBox, overCamera } from '../../constants/overCamera.js';
+import { strings } from '../../locales/index.js';
+import { Icon } from '../Icon.js';
+import { Corners } from './AimFrame.js';
+import { Segments } from './Segments.js';
+
+export const WINDOW_SHAPES = {
+  square: { width: 200, height: 200 },
+  band: { width: 300, height: 90 },
+};
+
+const SMALLEST_SIDE = 64;
+/** Keeps the handle clear of the screen's edge and of the bars above and below. */
+const LARGEST_SHARE = { width: 0.88, height: 0.5 };
+
+/** Dims all but a window of `size` in the middle of the view. */
+export function Cutout({ view, size }) {
+  const boxShadow = `0 0 0 ${view.height}px ${overCamera.shade}`;
+  return (
+    <View style={[atBox(centredIn(view, size)), styles.cutout, { boxShadow }]}>
+      <Corners colour={overCamera.ink} />
+    </View>
+  );
+}
+
+export function FramingWindow({ view, size, onResize }) {
+  const { x, y, width } = centredIn(view, size);
+  // The window stays in the middle, so it grows on both sides of the finger's move.
+  const drag = Gesture.Pan()
+    .withTestId('resize-window')
+    .runOnJS(true)
+    .onChange(({ changeX, changeY }) =>
+      onResize((before) => ({
+        width: limited(before.width + 2 * changeX, view.width * LARGEST_SHARE.width),
+        height: limited(before.height - 2 * changeY, view.height * LARGEST_SHARE.height),
+      })),
+    );
+  const shapes = Object.entries(WINDOW_SHAPES).map(([name, shape]) => ({
+    value: shape,
+    label: strings.scan.window[name],
+  }));
+
+  return (
+    <>
+      <Cutout view={view} size={size} />
+      <View style={[styles.shapes, { top: y }]}>
+        <Segments options={shapes} value={size} onChange={onResize} />
+      </View>
+      <GestureDetector gesture={drag}>
+        <View
+          aria-label={strings.scan.window.resize}
+          style={[styles.handle, { left: x + width, top: y }]}
+        >
+          <View style={styles.knob}>
+            <Icon name="resize" size={16} color={overCamera.onInk} />
+          </View>
+        </View>
+      </GestureDetector>
+    </>
+  );
+}
+
+function limited(side, largest) {
+  return Math.min(Math.max(side, SMALLEST_SIDE), largest);
+}
+
+const styles = StyleSheet.create({
+  cutout: { borderRadius: corners.button, pointerEvents: 'none' },
+  shapes: { position: 'absolute', alignSelf: 'center', marginTop: -heights.twoLineRow },
+  handle: {
+    position: 'absolute',
+    width: heights.touch,
+    height: heights.touch,
+    margin: -heights.touch / 2,
+    padding: 8,
+  },
+  knob: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: heights.touch / 2,
+    backgroundColor: overCamera.ink,
+  },
+});

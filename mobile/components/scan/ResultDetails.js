@@ -1,0 +1,76 @@
+import { lastUseText, marksOf } from '@scanstead/client/scanFacts.js';
+import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
+import { QUOTA_REFUSAL } from '@scanstead/core/quota.js';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/metrics.js';
+import { useAccount } from '../../contexts/PhoneContext.js';
+import { strings } from '../../locales/index.js';
+import { Tag } from '../Tag.js';
+import { Text } from '../Text.js';
+import { remarksOn } from './outcomeFacts.js';
+
+/** The body of a saved scan's card, with what its use adds as `children`. */
+export function ScanDetails({ service, scan, children }) {
+  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  // A use shows the response itself, as the name of what was scanned.
+  const remarks = remarksOn({ scan: service.use ? { ...scan, response: '' } : scan });
+  const [lead, ...others] = [...remarks, lastUseText(scan, timeZone)].filter(Boolean);
+  const marks = marksOf(scan).filter(({ id }) => id !== 'voided');
+
+  return (
+    <>
+      {lead ? (
+        <Text kind="heading" tone={scan.warning ? 'caution' : null}>
+          {lead}
+        </Text>
+      ) : null}
+      {others.map((remark, index) => (
+        <Text key={index}>{remark}</Text>
+      ))}
+      {children}
+      <Value value={scan.value} muted={Boolean(lead || service.use)} />
+      {describeGs1Fields(scan.gs1, scan.scannedAt).map(({ id, label, text }) => (
+        <View key={id} style={styles.field}>
+          <Text kind="detail" muted style={styles.label}>
+            {label}
+          </Text>
+          <Text kind="section" style={styles.fieldText}>
+            {text}
+          </Text>
+        </View>
+      ))}
+      {marks.length > 0 ? (
+        <View style={styles.marks}>
+          {marks.map(({ id, label, tone, icon }) => (
+            <Tag key={id} label={label} tone={tone} icon={icon} />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function RefusalDetails({ read, refusal }) {
+  return (
+    <>
+      <Text kind="heading">{refusal.message}</Text>
+      {refusal.code === QUOTA_REFUSAL.code ? <Text>{strings.scan.quotaAdvice}</Text> : null}
+      <Value value={read.value} muted />
+    </>
+  );
+}
+
+function Value({ value, muted }) {
+  return (
+    <Text kind="code" muted={muted} numberOfLines={2}>
+      {value}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', gap: spacing.gutter },
+  label: { maxWidth: '55%' },
+  fieldText: { flex: 1, textAlign: 'right' },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
+});

@@ -1,0 +1,116 @@
+import { CAPTURE_LABELS, MODE_DESCRIPTIONS, MODE_LABELS } from '@scanstead/client/labels.js';
+import { MODES } from '@scanstead/core/schemas/service.js';
+import { StyleSheet, View } from 'react-native';
+import { heights, spacing } from '../../constants/metrics.js';
+import { overCamera } from '../../constants/overCamera.js';
+import { strings } from '../../locales/index.js';
+import { Icon } from '../Icon.js';
+import { ListRow } from '../ListRow.js';
+import { ListSection } from '../ListSection.js';
+import { Sheet } from '../Sheet.js';
+import { Tappable } from '../Tappable.js';
+import { Text } from '../Text.js';
+import { smoked } from './Pill.js';
+import { Segments } from './Segments.js';
+
+const MODE_ICONS = {
+  single: 'scan-outline',
+  batch: 'grid-outline',
+  framing: 'crop-outline',
+  targeting: 'locate-outline',
+  selecting: 'checkbox-outline',
+  triggering: 'radio-button-on-outline',
+};
+
+export const CAPTURE_ICONS = {
+  camera: 'camera-outline',
+  keyboard: 'barcode-outline',
+  nfc: 'radio-outline',
+  ocr: 'text-outline',
+};
+
+/** The mode chip and the capture type, in thumb reach. */
+export function ScanDock({ scanner }) {
+  const { mode, captureType, kiosk, tags, choose } = scanner;
+  const offered = { camera: true, keyboard: true, nfc: tags.supported, ocr: !kiosk };
+  const captureTypes = Object.entries(CAPTURE_ICONS)
+    .filter(([type]) => offered[type])
+    .map(([type, icon]) => ({ value: type, icon, label: CAPTURE_LABELS[type] }));
+
+  return (
+    <View style={styles.dock}>
+      {captureType === 'camera' && !kiosk ? (
+        <ModeChip mode={mode} onPress={() => scanner.setChoosingMode(true)} />
+      ) : (
+        <Text kind="strong" numberOfLines={1} style={styles.name}>
+          {CAPTURE_LABELS[captureType]}
+        </Text>
+      )}
+      <Segments
+        label={strings.scan.captureType}
+        options={captureTypes}
+        value={captureType}
+        onChange={(type) => choose({ captureType: type })}
+      />
+      <Sheet
+        visible={scanner.choosingMode}
+        title={strings.scan.mode}
+        onClose={() => scanner.setChoosingMode(false)}
+      >
+        <ListSection>
+          {MODES.map((option) => (
+            <ListRow
+              key={option}
+              role="radio"
+              aria-label={MODE_LABELS[option]}
+              aria-checked={option === mode}
+              icon={MODE_ICONS[option]}
+              label={MODE_LABELS[option]}
+              description={MODE_DESCRIPTIONS[option]}
+              trailing={option === mode ? <Icon name="checkmark" tone="accent" /> : null}
+              onPress={() => choose({ mode: option })}
+            />
+          ))}
+        </ListSection>
+      </Sheet>
+    </View>
+  );
+}
+
+function ModeChip({ mode, onPress }) {
+  const label = MODE_LABELS[mode];
+  return (
+    <Tappable
+      aria-label={strings.scan.modeIs(label)}
+      onPress={onPress}
+      style={[styles.chip, smoked]}
+    >
+      <Icon name={MODE_ICONS[mode]} size={18} color={overCamera.ink} />
+      <Text kind="strong" numberOfLines={1} style={styles.name}>
+        {label}
+      </Text>
+      <Icon name="chevron-up" size={14} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.betweenSections,
+    paddingVertical: spacing.gap,
+  },
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 6,
+    paddingHorizontal: spacing.betweenSections,
+    borderRadius: heights.touch,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import { formatCount } from '@scanstead/core/text.js';
+import { StyleSheet, View } from 'react-native';
+import { useStatus } from '../../contexts/PhoneContext.js';
+import { strings } from '../../locales/index.js';
+import { Pill } from './Pill.js';
+
+const words = strings.scan.pills;
+
+/** What the operator should know about this phone's sync, and the running `tally` if there is one. */
+export function StatusPills({ service, tally }) {
+  const isOffline = useStatus(({ connected, reachable }) => !connected || !reachable);
+  const unsent = useStatus((status) => status.unsent.scans);
+  const failed = useStatus((status) => status.unsent.failed);
+  const percent = useStatus(({ feeds }) => percentDownloaded(service, feeds));
+
+  const pills = [
+    tally && {
+      icon: 'checkmark-circle',
+      tone: 'good',
+      label: words.accepted(formatCount(tally.accepted)),
+    },
+    tally?.refused && {
+      icon: 'close-circle',
+      tone: 'bad',
+      label: words.refused(formatCount(tally.refused)),
+    },
+    isOffline && { icon: 'cloud-offline', tone: 'caution', label: words.offline },
+    percent !== null && { icon: 'download', tone: 'caution', label: words.downloading(percent) },
+    failed && { icon: 'alert-circle', tone: 'bad', label: words.failed(formatCount(failed)) },
+    unsent && { icon: 'cloud-upload', tone: 'neutral', label: words.unsent(formatCount(unsent)) },
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.pills}>
+      {pills.map((pill) => (
+        <Pill key={pill.icon} {...pill} />
+      ))}
+    </View>
+  );
+}
+
+/** Null when there is no list to wait for. */
+function percentDownloaded({ databaseId }, feeds) {
+  const feed = feeds[databaseId];
+  if (!databaseId || feed?.complete) return null;
+  return feed?.total ? Math.floor(100 * Math.min(feed.loaded / feed.total, 1)) : 0;
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, pointerEvents: 'none' },
+});
