@@ -36,6 +36,7 @@ function decide({ scan, row }, checked) {
 const STOCK = {
   shape: 'expected',
   section: 'bin',
+  oneRunEach: true,
   countsUnits: true,
   words: { found: 'Correct', missing: 'Not found', extra: 'Extra' },
 };

@@ -63,7 +63,12 @@ function asksAtEnd({ id }, { input, missing }) {
 }
 
 const MANIFEST = { shape: 'expected', section: 'route' };
-const LOADING = { ...MANIFEST, foundBy: { stage: 'Load' }, words: { found: 'Loaded' } };
+const LOADING = {
+  ...MANIFEST,
+  foundBy: { stage: 'Load' },
+  oneRunEach: true,
+  words: { found: 'Loaded' },
+};
 const DELIVERY = {
   ...MANIFEST,
   foundBy: { stage: 'Deliver' },

@@ -17,6 +17,7 @@ export function newStatement(subject) {
   const placeholders = new Map();
   const relations = new Map();
 
+  /** PostgreSQL refuses a statement that does not use every placeholder that was made for it. */
   function bind(value, type = 'text') {
     const key = JSON.stringify([type, value]);
     if (!placeholders.has(key)) placeholders.set(key, `$${values.push(value)}::${type}`);
@@ -74,13 +75,14 @@ function isAboutRun({ source }) {
 
 /**
  * Sets up a transaction for a report. Right after an import PostgreSQL still takes a list for
- * empty, and would join it to the scans in nested loops, which take hours. Hash and merge joins are
+ * empty, and would join it to the scans in nested loops, which take hours. Hash joins are
  * right at every size, and compiling these long statements costs more than it saves.
  */
 export function prepareForReport(db, timeZone) {
   return db.query(
     `select set_config('timezone', $1, true), set_config('enable_nestloop', 'off', true),
-            set_config('jit', 'off', true), set_config('work_mem', '64MB', true)`,
+            set_config('enable_mergejoin', 'off', true), set_config('jit', 'off', true),
+            set_config('work_mem', '64MB', true)`,
     [timeZone],
   );
 }

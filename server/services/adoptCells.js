@@ -1,7 +1,7 @@
 import { readColumns } from '@scanstead/core/cells.js';
 import { columnsOfServices } from '@scanstead/core/useSetup.js';
-import { lockDatabase, updateTotals } from '../databases/queries.js';
-import { upsertRows } from '../databases/valueQueries.js';
+import { mergeValues } from '../databases/mergeValues.js';
+import { lockDatabase } from '../databases/queries.js';
 import { invalidField } from '../errors.js';
 
 /**
@@ -17,16 +17,10 @@ export async function adoptCells(db, service) {
     [database.id, definitions.map(({ name }) => name)],
   );
 
-  const respelled = [];
-  for (const { value, columns: typed } of rows) {
+  const respelled = rows.map(({ value, columns: typed }) => {
     const { columns, problem } = readColumns(definitions, typed);
     if (problem) throw invalidField('databaseId', `Fix the row ${value} first. ${problem}`);
-    if (definitions.some(({ name }) => columns[name] !== typed[name]))
-      respelled.push({ value, columns });
-  }
-  await upsertRows(db, database, respelled);
-  await updateTotals(db, database.id, {
-    ...database,
-    version: database.version + respelled.length,
+    return { value, columns };
   });
+  await mergeValues(db, database, respelled);
 }

@@ -6,8 +6,9 @@ import { intoSections } from './sections.js';
  * that was accepted, with its latest scan.
  *
  * Options: `section` or `roundsOn` compare within each bin, route or round; `foundBy` takes only scans
- * with those details; `flag` names a detail that marks a line; `countsUnits` compares quantities in
- * each section's latest run, and adds the fields `expected`, `counted`, `difference` and `value`.
+ * with those details; `flag` names a detail that marks a line; `oneRunEach` puts what is missing down to
+ * its section's latest run; `countsUnits` compares quantities in that run alone, and adds the fields
+ * `expected`, `counted`, `difference` and `value`.
  */
 export const expected = {
   statuses: {
@@ -58,7 +59,7 @@ function compare(options, scope) {
            coalesce(wanted.section, found.section) as section,
            coalesce(wanted.code, found.code) as code,
            coalesce(wanted.name, found.name) as name,
-           coalesce(found.run_id, sections.run_id) as run_id,
+           ${options.oneRunEach ? 'coalesce(found.run_id, sections.run_id)' : 'found.run_id'} as run_id,
            case when wanted.code is null then 'extra'
                 when ${isFlagged} then 'flagged'
                 when scan_id is not null then 'found'

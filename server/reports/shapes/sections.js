@@ -53,14 +53,14 @@ function byName({ section, foundBy = {}, countsUnits }, scope) {
     order by section_key, run_id is null, is_closed desc, started_at desc`;
 
   // A count is taken whole, also past midnight, with any missed scans that were added since.
-  const scansOfLatestCount = `
+  const scansOfLatestCount = () => `
     select scans.* from (${scansOf(allBefore(period.cutOff))}) as scans join sections using (section_key)
     where scans.run_id = sections.run_id or (scans.run_id is null and time >= started_at)`;
 
   return {
     sections,
     rows: `select *, ${sectionFields(`cells ->> ${bind(section)}`)} from ${listedRows(scope)}`,
-    scans: countsUnits ? scansOfLatestCount : scansOf(period),
+    scans: countsUnits ? scansOfLatestCount() : scansOf(period),
   };
 }
 
