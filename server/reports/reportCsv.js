@@ -1,4 +1,3 @@
-import { exactNumber } from '../exports/csv.js';
 import { createTimeWriter } from '../exports/times.js';
 import { presentRow } from './rows.js';
 import { newStatement, prepareForReport, rowsSql } from './statement.js';
@@ -15,7 +14,7 @@ export async function* csvBatches(pool, subject, linkTo) {
   const writeTime = createTimeWriter(subject.timeZone);
   function cellOf({ type, blank = '' }, value) {
     if (value === null) return blank;
-    if (type === 'money') return exactNumber(value);
+    if (type === 'money') return Number(value);
     if (type === 'time') return writeTime(Date.parse(value));
     return type === 'minutes' ? asHoursAndMinutes(value) : value;
   }
