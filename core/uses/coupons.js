@@ -61,8 +61,7 @@ const allowedUses = (cells, service) => Number(cells.uses || service.limit.times
 
 function decide(facts, checked) {
   if (checked.result === 'invalid') return {};
-  // Until the list has arrived this may be a card, and its stamp must not be lost.
-  if (!facts.row && checked.result === 'recorded') return { details: { stamps: 1 } };
+  if (!facts.row && checked.result === 'recorded') return {};
   const { cells, problem } = cellsOf(facts.row, columns);
   const reason = problem ?? outsideValidDays(cells, facts);
   if (reason) return refuse(reason);
@@ -141,6 +140,7 @@ export const coupons = {
   history: 'ever',
   needsServer: asksForReward,
   decide,
+  detailsNeedRow: true,
   findRepeat: findRepeatedUse,
   card,
 

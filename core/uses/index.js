@@ -1,3 +1,4 @@
+import { REASONS } from '../results.js';
 import { access } from './access.js';
 import { assets } from './assets.js';
 import { attendance } from './attendance.js';
@@ -18,6 +19,7 @@ import { tickets } from './tickets.js';
  * - `history`, optional: how far back it needs a code's accepted scans, `day` or `ever`.
  * - `asks(question, scan)`, optional: whether a question applies to this scan.
  * - `needsServer(scan)`, optional: whether only the server may accept this scan.
+ * - `detailsNeedRow`, optional: see `detailsOfOfflineScan`.
  */
 export const USES = [
   tickets,
@@ -36,4 +38,13 @@ export const USES = [
 /** The use that a service was made from, or undefined for a blank service. */
 export function findUse(service) {
   return USES.find(({ id }) => id === service.use);
+}
+
+/**
+ * The details to store with an offline scan, given the server's own verdict. They are the phone's,
+ * unless its list was unfinished, so that it could not know a pack size or a price.
+ */
+export function detailsOfOfflineScan(service, upload, verdict) {
+  const lackedRow = upload.reason === REASONS.listDownloading && findUse(service)?.detailsNeedRow;
+  return lackedRow && verdict.result !== 'invalid' ? verdict.details : upload.details;
 }

@@ -93,6 +93,7 @@ export const inventory = {
   input: QUANTITY,
   run: { noun: 'count', hasQuantities: true },
   decide,
+  detailsNeedRow: true,
 
   card: ({ details }, { settings, line }) => ({
     headline: line && `${line.units} counted`,

@@ -84,6 +84,7 @@ export const orders = {
   input: QUANTITY,
   run: { noun: 'order', hasQuantities: true, hasPrices: true },
   decide,
+  detailsNeedRow: true,
 
   card: ({ details }, { line }) => ({
     headline: line && `${line.units} in the basket`,

@@ -175,6 +175,7 @@ export const patrols = {
   history: 'day',
   requestLabel: 'Report an incident',
   decide,
+  detailsNeedRow: true,
 
   card: ({ details }) => ({
     facts: { Instructions: details.instructions, Location: details.location },

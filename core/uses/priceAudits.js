@@ -24,9 +24,10 @@ function decide(facts, checked) {
   if (checked.result === 'invalid') return {};
   const { cells, problem } = cellsOf(facts.row, columns);
   if (problem) return refuse(problem);
-  const listed = priceOn(dayOfScan(facts), cells);
-  if (!listed) return refuse(checked.reason || 'No price on the list');
   const typed = numberInput(facts.scan.input, 'shelfPrice', 'price');
+  if (!facts.row) return { details: { shelfPrice: typed.value ?? '' } };
+  const listed = priceOn(dayOfScan(facts), cells);
+  if (!listed) return refuse('No price on the list');
   if (!typed.value) return refuse(`Shelf price ${typed.problem ?? 'is missing.'}`);
 
   const price = formatPrice(listed);
@@ -34,13 +35,14 @@ function decide(facts, checked) {
   const difference = priceDifference(shelfPrice, price);
   const mismatch = shelfPrice !== price;
   return {
-    details: { price, shelfPrice, difference, mismatch },
+    details: { price, shelfPrice, difference, mismatch, compared: true },
     warning: mismatch ? `Expected ${price}, ${difference}` : '',
   };
 }
 
 const ITEMS = {
   shape: 'expected',
+  foundBy: { compared: true },
   flag: 'mismatch',
   words: { found: 'Match', flagged: 'Mismatch', missing: 'Not checked', extra: 'No longer listed' },
 };
@@ -73,10 +75,11 @@ export const priceAudits = {
   // Colleagues' scans count toward the day's progress.
   history: 'day',
   decide,
+  detailsNeedRow: true,
   asks: ({ id }, { details }) => id !== 'labelPhoto' || Boolean(details.mismatch),
 
   card: ({ details }) => ({
-    headline: details.mismatch ? 'Mismatch' : 'Match',
+    headline: details.compared && (details.mismatch ? 'Mismatch' : 'Match'),
     facts: { 'On the shelf': details.shelfPrice, 'Right price': details.price },
   }),
 

@@ -7,22 +7,25 @@ const PICTURE_QUESTIONS = ['photo', 'signature'];
 const RUN_MOMENTS = ['runStart', 'runEnd'];
 
 /** A view's own columns, then one for each question of the service that it does not show already. */
-export function columnsOf({ columns, answers = [] }, service) {
+export function columnsOf({ lines, columns, answers = [] }, service) {
   const isShown = ({ id }) => columns.some(({ source, key }) => source !== 'field' && key === id);
   const questions = [...service.questions, ...service.archivedQuestions].filter(
     (question) => answers.includes(question.askAt) && !isShown(question),
   );
-  return [...columns, ...questions.map(answerColumn)];
+  return [...columns, ...questions.map((question) => answerColumn(question, lines))];
 }
 
-function answerColumn({ id, prompt, type, askAt }) {
-  return {
-    source: RUN_MOMENTS.includes(askAt) ? 'runAnswer' : 'answer',
+function answerColumn({ id, prompt, type, askAt }, { shape }) {
+  const isPicture = PICTURE_QUESTIONS.includes(type);
+  const column = {
     key: `answer:${id}`,
     questionId: id,
     label: prompt,
-    type: PICTURE_QUESTIONS.includes(type) ? 'link' : 'text',
+    type: isPicture ? 'link' : 'text',
   };
+  if (RUN_MOMENTS.includes(askAt)) return { ...column, source: 'runAnswer' };
+  // A state's details hold the latest answer of all its scans.
+  return { ...column, source: shape === 'state' && !isPicture ? 'detail' : 'answer' };
 }
 
 /** The SQL for a column's value in one line. */
@@ -31,7 +34,7 @@ export function valueOf({ source, key, questionId, type }, { bind }) {
   if (source === 'runState') return 'run_state';
   if (source === 'answer') return `answers_by_id(nullif(answers, '[]')) ->> ${bind(questionId)}`;
   if (source === 'runAnswer') return `run_answers ->> ${bind(questionId)}`;
-  const text = `${source === 'cell' ? 'cells' : 'details'} ->> ${bind(key)}`;
+  const text = `${source === 'cell' ? 'cells' : 'details'} ->> ${bind(questionId ?? key)}`;
   return NUMERIC_TYPES.includes(type) ? `as_number(${text})` : text;
 }
 

@@ -6,7 +6,7 @@ const ROWS_PER_FETCH = 2_000;
 const HOUR_MINUTES = 60;
 
 export function csvHeader({ view }) {
-  return [...view.columns.map(({ label }) => label), 'Correction'];
+  return [...view.columns.map(({ label }) => label), 'Correction', 'Run id'];
 }
 
 /** Every row of the subject's view, in batches for `sendCsv`. */
@@ -21,10 +21,11 @@ export async function* csvBatches(pool, subject, linkTo) {
 
   for await (const rows of fetchRows(pool, subject)) {
     yield rows.map((row) => {
-      const { cells, correction } = presentRow(row, subject, linkTo);
+      const { cells, correction, runId } = presentRow(row, subject, linkTo);
       return [
         ...subject.view.columns.map((column) => cellOf(column, cells[column.key])),
         correction,
+        runId,
       ];
     });
   }
