@@ -2,21 +2,17 @@ import { BarChart } from '@mantine/charts';
 import { formatCount } from '@scanstead/core/text.js';
 import { Section } from '../../components/Page.jsx';
 
-const SERIES_TONES = ['accent', 'good', 'caution', 'bad', 'neutral'];
+const PLAIN_TONES = ['accent', 'neutral'];
 
-export function ReportChart({ chart }) {
+export function ReportChart({ chart, figures }) {
   if (!chart || chart.points.length === 0) return null;
 
-  // The chart reads a dot in a key as a path, and keys can be people's words, such as a gate's name.
-  const series = chart.series.map(({ label }, index) => ({
-    name: `series${index}`,
-    label,
-    color: `var(--mantine-color-${SERIES_TONES[index % SERIES_TONES.length]}-text)`,
-  }));
-  const data = chart.points.map(({ label, values }) => {
-    const bars = chart.series.map(({ key }, index) => [series[index].name, values[key] ?? 0]);
-    return { label, ...Object.fromEntries(bars) };
+  const series = chart.series.map(({ key, label }, index) => {
+    const figure = figures.find(({ id }) => id === key);
+    const tone = (figure && toneOf(figure)) ?? PLAIN_TONES[index % PLAIN_TONES.length];
+    return { name: key, label, color: `var(--mantine-color-${tone}-text)` };
   });
+  const data = chart.points.map(({ label, values }) => ({ ...values, label }));
 
   return (
     <Section title={chart.title}>

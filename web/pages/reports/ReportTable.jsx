@@ -6,6 +6,8 @@ import { DataTable, Pager } from '../../components/DataTable.jsx';
 import { EmptyState } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
 
+const ONE_LINE = { whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' };
+
 export function ReportTable({ title, table, timeZone, onFilter }) {
   const { columns, rows } = table;
   if (table.total === 0) {
@@ -18,14 +20,12 @@ export function ReportTable({ title, table, timeZone, onFilter }) {
     );
   }
 
-  const hasCorrections = rows.some(({ correction }) => correction);
   const headings = [
     ...columns.map((column) => (
       <Box key={column.key} ta={alignmentOf(column)}>
         {column.label}
       </Box>
     )),
-    ...(hasCorrections ? ['Correction'] : []),
     <VisuallyHidden key="more">More</VisuallyHidden>,
   ];
 
@@ -37,14 +37,10 @@ export function ReportTable({ title, table, timeZone, onFilter }) {
             {columns.map((column) => (
               <Table.Td key={column.key} ta={alignmentOf(column)}>
                 <Cell row={row} column={column} timeZone={timeZone} />
+                {column === columns[0] ? <Correction words={row.correction} /> : null}
               </Table.Td>
             ))}
-            {hasCorrections ? (
-              <Table.Td>
-                <Correction words={row.correction} />
-              </Table.Td>
-            ) : null}
-            <Table.Td w={1} py={0} pl={0}>
+            <Table.Td w={1} py={0} px={6} pos="sticky" right={0} bg="var(--card)">
               <LineMenu row={row} onFilter={onFilter} />
             </Table.Td>
           </Table.Tr>
@@ -64,7 +60,7 @@ function Cell({ row, column, timeZone }) {
   const words = formatValue(value, column, timeZone);
   if (value === '')
     return (
-      <Text size="sm" c="dimmed">
+      <Text size="sm" c="dimmed" style={ONE_LINE}>
         {words}
       </Text>
     );
@@ -85,13 +81,20 @@ function Cell({ row, column, timeZone }) {
   }
   if (column.type === 'text') {
     return (
-      <Text size="sm" maw={280} lineClamp={3} title={words} style={{ overflowWrap: 'break-word' }}>
+      <Text
+        size="sm"
+        w="max-content"
+        maw={240}
+        lineClamp={3}
+        title={words}
+        style={{ overflowWrap: 'break-word' }}
+      >
         {words}
       </Text>
     );
   }
   return (
-    <Text size="sm" style={{ whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' }}>
+    <Text size="sm" style={ONE_LINE}>
       {words}
     </Text>
   );
@@ -100,12 +103,9 @@ function Cell({ row, column, timeZone }) {
 function Correction({ words }) {
   if (!words) return null;
   return (
-    <Box miw={160} maw={280}>
-      <Tag tone="caution" icon={IoCreateOutline} label="Edited" />
-      <Text size="xs" c="dimmed" mt={4} lineClamp={3} title={words}>
-        {words}
-      </Text>
-    </Box>
+    <Text size="xs" c="caution" fw={500} w={200} mt={2} lineClamp={3} title={words}>
+      <IoCreateOutline aria-hidden /> {words}
+    </Text>
   );
 }
 

@@ -17,6 +17,8 @@ import { ReportFilters } from './ReportFilters.jsx';
 import { ReportTable } from './ReportTable.jsx';
 import { useFilters } from './useFilters.js';
 
+const MOST_FIGURES_IN_A_ROW = 5;
+
 export function ServiceReport({ services, service }) {
   const api = useApi();
   const { timeZone } = useSession().organisation;
@@ -72,10 +74,11 @@ export function ServiceReport({ services, service }) {
 
 function Report({ report, timeZone, onFilter }) {
   const { figures, chart, views, view, table, unsyncedPhones } = report;
+  const figureRows = Math.ceil(figures.length / MOST_FIGURES_IN_A_ROW);
   return (
     <>
       <Banner tone="caution" message={describeUnsynced(unsyncedPhones, timeZone)} />
-      <SimpleGrid minColWidth="min(180px, 45%)" autoFlow="auto-fit" spacing="sm">
+      <SimpleGrid cols={{ base: 2, md: Math.ceil(figures.length / figureRows) }} spacing="sm">
         {figures.map((figure) => (
           <Figure
             key={figure.id}
@@ -85,7 +88,7 @@ function Report({ report, timeZone, onFilter }) {
           />
         ))}
       </SimpleGrid>
-      <ReportChart chart={chart} />
+      <ReportChart chart={chart} figures={figures} />
       <Tabs value={view} onChange={(id) => onFilter({ view: id })}>
         <Tabs.List>
           {views.map(({ id, title }) => (
