@@ -34,7 +34,7 @@ export function InputControl({ workflow: { use, input, setInput, openSheet } }) 
     <View style={styles.frame}>
       <Segment
         aria-label={words.nextQuantity(quantity)}
-        label={words.times(quantity)}
+        label={words.quantity(quantity)}
         lit={Boolean(input)}
         onPress={() => openSheet({ kind: 'beforeRead' })}
       />
@@ -46,7 +46,7 @@ function Segment({ label, lit, ...button }) {
   return (
     <Tappable style={[styles.segment, lit && styles.lit]} {...button}>
       <Text
-        kind="title"
+        kind="strong"
         numberOfLines={1}
         style={{ color: lit ? overCamera.onInk : overCamera.ink }}
       >

@@ -63,6 +63,7 @@ export function RunSheet({ service, workflow, onChanged, onClose }) {
         <Button
           label={isWarned ? words.closeAnyway : words.close(noun)}
           busy={ending.isPending}
+          disabled={!contents.hasScans && !progress}
           onPress={missing > 0 && !isWarned ? showMissing : () => ending.mutate(close)}
           style={styles.wide}
         />

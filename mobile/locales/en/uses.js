@@ -32,8 +32,8 @@ export default {
       `${formatCount(count)} on the list ${count === 1 ? 'was' : 'were'} not scanned.`,
     total: 'Total',
     earlierLines: 'Show earlier lines',
-    lineAmount: ({ price, unit, amount }) =>
-      `${amount} at ${price} ${unit ? `per ${unit}` : 'each'}`,
+    lineAmount: ({ units, price, unit, amount }) =>
+      `${units} × ${price}${unit && `/${unit}`} = ${amount}`,
     changeQuantity: 'Change quantity',
     changeQuantityOf: (name, units) => `Change the quantity of ${name}: ${units}`,
     lineQuantity: 'Total quantity',
@@ -49,7 +49,7 @@ export default {
   pad: {
     nextScan: 'The next scan',
     nextQuantity: (quantity) => `Quantity of the next scan: ${quantity}`,
-    times: (quantity) => `× ${quantity}`,
+    quantity: (quantity) => `Qty ${quantity}`,
     point: 'Decimal point',
     erase: 'Erase',
   },
