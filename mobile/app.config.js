@@ -6,7 +6,6 @@ const PURPOSES = {
   camera: `${brand.name} uses the camera to read barcodes and printed text, and to take the photos that a scan asks for.`,
   location: `${brand.name} saves where each scan was made, so that your organisation can see it.`,
   nfc: `${brand.name} reads the NFC tags and cards that you hold to the phone.`,
-  photos: `${brand.name} lets you choose a photo to attach to a scan.`,
 };
 
 /** Expo's template and libraries' own manifests ask for these, and the app uses none. */
@@ -47,7 +46,7 @@ const plugins = [
     'expo-image-picker',
     {
       cameraPermission: PURPOSES.camera,
-      photosPermission: PURPOSES.photos,
+      photosPermission: false,
       microphonePermission: false,
     },
   ],

@@ -80,6 +80,8 @@ export const accountWords = {
     txtRecord: (domain) => `DNS TXT record for ${domain}`,
     prove: 'Check the record',
     on: (domain) => `Single sign-on is on for ${domain}.`,
+    copy: (label) => `Copy ${label}`,
+    copied: 'Copied',
     remove: 'Remove connection',
     confirmRemoval: {
       title: 'Remove single sign-on?',

@@ -1,9 +1,9 @@
+import { DEMO_LOGINS } from '../demo/index.js';
 import { startMailbox } from './mailbox.js';
 import { startOpenIdProvider } from './openIdProvider.js';
 import { LOOPBACK } from './pages.js';
 import { startSamlProvider } from './samlProvider.js';
 import { startTxtRecords } from './txtRecords.js';
-import { DEMO_LOGINS } from '../demo/index.js';
 
 /** One address that the demo knows, and one to see a refusal with. */
 const EMAILS = [DEMO_LOGINS.admin.username, 'stranger@example.com'];

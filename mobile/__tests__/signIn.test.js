@@ -3,23 +3,172 @@ import { createFakeServer } from '../../test/fakeApi/index.js';
 import { newAdmin, PASSWORD } from '../../test/support/callers.js';
 import { renderApp, tap, testPhone, typeInto } from './support/renderApp.js';
 
-async function signInWith(password) {
+const servicesHeading = () => screen.findByRole('heading', { name: 'Services' });
+
+/** The Sign-in screen, with a known user's address typed in. */
+async function signInScreen() {
   const server = createFakeServer();
   const admin = await newAdmin(server);
-  await renderApp(await testPhone(server));
+  const phone = await testPhone(server);
+  await renderApp(phone);
   await typeInto('E-mail or username', admin.user.username);
+  return { server, admin, device: phone.device };
+}
+
+async function signedIn() {
+  const server = createFakeServer();
+  return { server, phone: await testPhone(server, await newAdmin(server)) };
+}
+
+async function submitPassword(password) {
   await typeInto('Password', password);
   await tap('Sign in');
 }
 
 test('signing in leads to Services', async () => {
-  await signInWith(PASSWORD);
+  await signInScreen();
 
-  expect(await screen.findByRole('heading', { name: 'Services' })).toBeOnTheScreen();
+  await submitPassword(PASSWORD);
+
+  expect(await servicesHeading()).toBeOnTheScreen();
 });
 
 test('a wrong password gets a clear message', async () => {
-  await signInWith('not the password');
+  await signInScreen();
+
+  await submitPassword('not the password');
 
   expect(await screen.findByText('Wrong username or password.')).toBeOnTheScreen();
+});
+
+test('an unreachable server gets a clear message, and what was typed stays', async () => {
+  const { device } = await signInScreen();
+  device.network.connected = false;
+
+  await submitPassword(PASSWORD);
+
+  expect(await screen.findByText(/Cannot reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
+});
+
+test('a session that the server ended is explained', async () => {
+  const { server, phone } = await signedIn();
+  server.data.tokens.clear();
+
+  await renderApp(phone);
+
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+test("registering sends the phone's time zone", async () => {
+  const { server } = await signInScreen();
+  const zone = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ locale: 'en', timeZone: 'Asia/Tokyo' });
+  await tap('Create an account');
+  await typeInto('Organisation name', 'Quay Market');
+  await typeInto('E-mail', 'ada@quay.example');
+  await typeInto('Password', PASSWORD);
+
+  await tap('Create account');
+
+  zone.mockRestore();
+  expect(server.data.organisations[1]).toMatchObject({
+    name: 'Quay Market',
+    timeZone: 'Asia/Tokyo',
+  });
+});
+
+test('a reset is not offered for a username that is no e-mail address', async () => {
+  await signInScreen();
+
+  await typeInto('E-mail or username', 'north-gate');
+
+  expect(screen.queryByText('Forgot password?')).toBeNull();
+});
+
+test('the mailed code and a new password lead to Services', async () => {
+  const { server, admin } = await signInScreen();
+  const confirm = jest.fn(() => admin.session);
+  Object.assign(server.calls, {
+    'POST /auth/reset': () => ({}),
+    'POST /auth/reset/confirm': confirm,
+  });
+  await tap('Forgot password?');
+  await tap('Send code');
+  await typeInto('Code', '12345678');
+  await typeInto('New password', PASSWORD);
+
+  await tap('Set password and sign in');
+
+  expect(await servicesHeading()).toBeOnTheScreen();
+  expect(confirm.mock.lastCall[0].body).toEqual({
+    email: admin.user.username,
+    code: '12345678',
+    password: PASSWORD,
+  });
+});
+
+test("Google's code is exchanged with the verifier behind the challenge", async () => {
+  const { server, admin, device } = await signInScreen();
+  const start = jest.fn(() => ({ url: 'https://provider.example/' }));
+  const exchange = jest.fn(() => admin.session);
+  Object.assign(server.calls, { 'POST /auth/google': start, 'POST /auth/exchange': exchange });
+  device.signInBrowser.open.mockResolvedValue('scanstead://signed-in?code=abc123#');
+
+  await tap('Google');
+
+  const { code, verifier } = exchange.mock.lastCall[0].body;
+  expect(code).toBe('abc123');
+  expect(await device.sha256(verifier)).toBe(start.mock.lastCall[0].body.challenge);
+});
+
+test('a confirmed deletion of the account ends at Sign-in', async () => {
+  const { server, phone } = await signedIn();
+  const outcome = () => ({ deletesOrganisation: false });
+  Object.assign(server.calls, {
+    'GET /account/deletion': outcome,
+    'POST /account/deletion': outcome,
+  });
+  await renderApp(phone, '/delete-account');
+  await tap('Delete my account');
+
+  await tap('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('a screen that throws', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  async function brokenScreen() {
+    const { server, phone } = await signedIn();
+    const report = jest.fn(() => ({}));
+    const unshowable = () => ({ entityId: { not: 'text' } });
+    Object.assign(server.calls, {
+      'GET /organisation/sso': unshowable,
+      'POST /diagnostics': report,
+    });
+    await renderApp(phone, '/manage/organisation/sso');
+    await screen.findByText('Something went wrong');
+    return report;
+  }
+
+  test('is reported without the token', async () => {
+    const report = await brokenScreen();
+
+    expect(report.mock.lastCall[0]).toMatchObject({
+      token: undefined,
+      body: { appVersion: '1.0.0' },
+    });
+  });
+
+  test('offers a way back to Services', async () => {
+    await brokenScreen();
+
+    await tap('Back to the app');
+
+    expect(await servicesHeading()).toBeOnTheScreen();
+  });
 });

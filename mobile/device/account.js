@@ -1,4 +1,3 @@
-/* global ErrorUtils */
 import Constants from 'expo-constants';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import brand from '../brand/brand.json';

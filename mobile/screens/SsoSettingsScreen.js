@@ -2,15 +2,17 @@ import { useSso, useSsoSettings } from '@scanstead/client/account/organisation.j
 import { useState } from 'react';
 import { StepField, Submit } from '../components/account/fields.js';
 import { Banner } from '../components/Banner.js';
-import { Button } from '../components/Button.js';
+import { Button, IconButton } from '../components/Button.js';
 import { ConfirmDialog } from '../components/ConfirmDialog.js';
 import { DiscardGuard } from '../components/DiscardGuard.js';
 import { Loaded } from '../components/EmptyState.js';
 import { ListRow } from '../components/ListRow.js';
 import { ListSection, SectionTitle } from '../components/ListSection.js';
+import { showNotice } from '../components/Notices.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { AS_TYPED } from '../components/TextField.js';
+import { useDevice } from '../contexts/PhoneContext.js';
 import { strings } from '../locales/index.js';
 
 const words = strings.account.sso;
@@ -108,9 +110,17 @@ function Removal({ remove }) {
 }
 
 function ValueToCopy({ label, value }) {
+  const { otherApps } = useDevice();
+
+  async function copy() {
+    await otherApps.copyText(value);
+    showNotice(words.copied);
+  }
+
+  const button = <IconButton icon="copy-outline" label={words.copy(label)} onPress={copy} />;
   return (
-    <ListRow label={label} labelKind="section">
-      <Text kind="code" muted selectable>
+    <ListRow label={label} labelKind="section" trailing={button}>
+      <Text kind="code" muted>
         {value}
       </Text>
     </ListRow>

@@ -14,9 +14,10 @@ export async function deleteAccount(phone, confirmation) {
 
   const { deletesOrganisation } = await requestDeletion(api, confirmation);
   await endSession(phone);
+  // A sync that met the revoked token first would have Sign-in blame the server.
+  phone.status.setState({ sessionEnded: false });
   if (deletesOrganisation) {
-    for (const file of await deleteOrganisationWork(db, user.orgId))
-      await device.mediaFiles.remove(file);
+    for (const file of await deleteOrganisationWork(db, user.orgId)) device.mediaFiles.remove(file);
   } else {
     await renameDeletedUser(db, user);
   }

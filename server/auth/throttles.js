@@ -29,7 +29,11 @@ export async function checkThrottles(db, throttles, now) {
 
 /** Counts a try against each, and refuses at the first for which it is one too many. */
 export async function countTry(db, throttles, now) {
-  await db.query('delete from throttles where resets_at <= $1', [now]);
+  await db.query(
+    `delete from throttles
+     where key in (select key from throttles where resets_at <= $1 for update skip locked)`,
+    [now],
+  );
   for (const throttle of throttles) {
     const { rows } = await db.query(
       `insert into throttles (key, tries, resets_at) values ($1, 1, $2)

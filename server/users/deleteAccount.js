@@ -11,6 +11,9 @@ import {
 } from './deletionQueries.js';
 import { lockActiveAdminIds } from './queries.js';
 
+/** Keyboards disagree on capitals and apostrophes. */
+const NAMES = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+
 export async function isLastAdmin(db, user) {
   const adminIds = await lockActiveAdminIds(db, user.orgId);
   return adminIds.length === 1 && adminIds[0] === user.id;
@@ -27,11 +30,10 @@ export function deleteAccount(pool, user, { organisationName }, now) {
 
 async function deleteIfNamed(db, orgId, typedName, now) {
   const { name } = await findOrganisation(db, orgId, now);
-  if (typedName !== name)
-    throw invalidField(
-      'organisationName',
-      `You are the last administrator. Type “${name}” to delete the organisation.`,
-    );
+  if (!typedName || NAMES.compare(typedName, name) !== 0) {
+    const message = `You are the last administrator. Type “${name}” to delete the organisation.`;
+    throw invalidField('organisationName', message);
+  }
   await deleteOrganisation(db, orgId);
 }
 

@@ -107,7 +107,7 @@ function ValueToCopy({ label, value, description }) {
       {({ copied, copy }) => (
         <ActionIcon
           variant="subtle"
-          aria-label={copied ? 'Copied' : `Copy ${label}`}
+          aria-label={copied ? words.copied : words.copy(label)}
           onClick={copy}
         >
           {copied ? <IoCheckmark /> : <IoCopyOutline />}
