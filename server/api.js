@@ -37,17 +37,15 @@ const FEATURES = [
   ssoRoutes,
   organisationRoutes,
   diagnosticRoutes,
-  importRoutes,
-  scanReviewRoutes,
   runRoutes,
   mediaRoutes,
-  exportRoutes,
-  reportRoutes,
-  overviewRoutes,
   postbackRoutes,
   developerRoutes,
   planRoutes,
 ];
+
+/** Their queries can take seconds, so they get connections of their own and never starve a gate. */
+const BULK_FEATURES = [importRoutes, scanReviewRoutes, exportRoutes, reportRoutes, overviewRoutes];
 
 /** Every route of the API. Callers are authenticated before their request's body is read. */
 export async function api(app, parts) {
@@ -55,4 +53,5 @@ export async function api(app, parts) {
   app.decorateRequest('organisation', null);
   app.addHook('onRequest', (request) => authenticate(parts.pool, request));
   for (const routes of FEATURES) app.register(routes, parts);
+  for (const routes of BULK_FEATURES) app.register(routes, { ...parts, pool: parts.bulkPool });
 }

@@ -28,6 +28,7 @@ const COMPRESSION = {
  * @param {object} parts
  * @param {object} parts.config from `readConfig`
  * @param {import('pg').Pool} parts.pool
+ * @param {import('pg').Pool} parts.bulkPool for imports, exports, searches and reports
  * @param {() => Date} parts.now
  * @param {Function} parts.callCustomer from `createCustomerCaller`
  * @param {object} parts.mediaLinks from `createMediaLinks`

@@ -5,33 +5,50 @@ import { updateTotals } from './queries.js';
 import { findStoredRows, insertRows, keyOf, updateRows } from './valueQueries.js';
 
 /** Small enough that live scans get their turn between two batches. */
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 1000;
 const BLANK_ROW = { response: '', status: 'valid', columns: {} };
 
 /**
  * Merges values into a database whose lock the caller holds. No two may have the same key.
  *
+ * @param {Iterable<object>} values
  * @returns {Promise<object[]>} each row as stored, with its `change`: new, changed or unchanged
  */
 export async function mergeValues(db, database, values, { isPreview = false } = {}) {
-  const columnNames = columnNamesWith(database, values);
+  const names = new Set(database.columnNames);
   const merged = [];
-  for (let start = 0; start < values.length; start += BATCH_SIZE) {
-    const batch = values.slice(start, start + BATCH_SIZE);
+  let { version } = database;
+  let writing;
+  // PostgreSQL writes one batch while the next is being read from `values`.
+  for (const batch of inBatches(values)) {
+    await writing;
+    addColumnNames(names, batch);
     const keys = batch.map(({ value }) => keyOf(value));
     const stored = database.version > 0 ? await findStoredRows(db, database.id, keys) : new Map();
-    const rows = batch.map((given, index) => {
-      const place = { key: keys[index], version: database.version + start + index + 1 };
-      return mergeRow(given, stored.get(place.key), place);
-    });
-    if (!isPreview) await writeRows(db, database.id, rows, stored);
+    const rows = batch.map((given, index) =>
+      mergeRow(given, stored.get(keys[index]), { key: keys[index], version: version + index + 1 }),
+    );
+    if (!isPreview) writing = writeRows(db, database.id, rows, stored);
     merged.push(...rows);
+    version += rows.length;
   }
+  await writing;
 
-  const version = database.version + values.length;
   const rowCount = database.rowCount + countChanges(merged).added;
-  if (!isPreview) await updateTotals(db, database.id, { version, rowCount, columnNames });
+  if (!isPreview)
+    await updateTotals(db, database.id, { version, rowCount, columnNames: [...names] });
   return merged;
+}
+
+function* inBatches(values) {
+  let batch = [];
+  for (const value of values) {
+    batch.push(value);
+    if (batch.length < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
 }
 
 export function countChanges(rows) {
@@ -47,6 +64,7 @@ function mergeRow(given, stored, { key, version }) {
     key,
     version,
     change: 'new',
+    line: given.line,
     value: old.value ?? given.value,
     response: given.response ?? old.response,
     status: given.status ?? old.status,
@@ -57,6 +75,7 @@ function mergeRow(given, stored, { key, version }) {
 }
 
 function withoutBlanks(columns) {
+  if (!Object.values(columns).includes('')) return columns;
   return Object.fromEntries(Object.entries(columns).filter(([, cell]) => cell !== ''));
 }
 
@@ -71,12 +90,11 @@ async function writeRows(db, databaseId, rows, stored) {
   await updateRows(db, databaseId, rewritten);
 }
 
-function columnNamesWith(database, values) {
-  const names = new Set(database.columnNames);
+function addColumnNames(names, values) {
   for (const { columns } of values) {
     for (const name in columns) names.add(name);
   }
-  if (names.size <= MAX_EXTRA_COLUMNS) return [...names];
+  if (names.size <= MAX_EXTRA_COLUMNS) return;
   const message = `A database can have at most ${MAX_EXTRA_COLUMNS} columns beside value, response and status.`;
   throw new Refusal(400, 'too_many_columns', message);
 }

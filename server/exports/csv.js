@@ -7,11 +7,6 @@ const LINE_END = '\r\n';
 /** Some spreadsheets take the full-width signs for the plain ones. */
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
-/** A cell for a number that must keep its digits, such as -3.30, and is no formula. */
-export function exactNumber(digits) {
-  return { toString: () => digits };
-}
-
 /**
  * Streams a CSV download. Text that starts like a formula gets an apostrophe.
  *

@@ -1,7 +1,4 @@
 import { GS1_IDENTIFIERS } from '@scanstead/core/gs1Table.js';
-import { exactNumber } from './csv.js';
-
-const PLAIN_NUMBER = /^-?\d+(\.\d+)?$/;
 
 /**
  * The columns that differ from export to export: one for each GS1 field and each question.
@@ -17,8 +14,8 @@ export function layOutFields(services, fieldsInUse, mediaBase) {
   function answerTo(question, scan) {
     const answer = scan.answers?.find(({ questionId }) => questionId === question.id);
     if (answer?.mediaPath) return `${mediaBase}/${scan.id}/${question.id}`;
-    const isNumber = question.type === 'number' && PLAIN_NUMBER.test(answer?.value);
-    return isNumber ? exactNumber(answer.value) : answer?.value;
+    const isNumber = question.type === 'number' && String(Number(answer?.value)) === answer?.value;
+    return isNumber ? Number(answer.value) : answer?.value;
   }
 
   return {

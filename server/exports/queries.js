@@ -1,4 +1,4 @@
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 400;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Cheaper to read than a formatted time, which would be parsed only to be written again. */
@@ -29,11 +29,16 @@ export async function* readPages(db, expressions, { serviceId, from, to }) {
     where service_id = $1 and scanned_at < $2 and (scanned_at, id) >= ($3, $4)
     order by scanned_at, id limit ${PAGE_SIZE + 1}`;
 
-  let start = [from, FIRST_ID];
-  while (start) {
-    const { rows } = await db.query({ text, values: [serviceId, to, ...start], rowMode: 'array' });
+  const readFrom = (time, id) =>
+    db.query({ text, values: [serviceId, to, time, id], rowMode: 'array' });
+
+  let reading = readFrom(from, FIRST_ID);
+  while (reading) {
+    const { rows } = await reading;
     const [nextId, nextTime] = rows[PAGE_SIZE] ?? [];
-    start = nextId && [new Date(nextTime), nextId];
+    // PostgreSQL reads the next page while this one is written. A failure surfaces at its turn.
+    reading = nextId && readFrom(new Date(nextTime), nextId);
+    reading?.catch(() => {});
     yield rows.slice(0, PAGE_SIZE);
   }
 }

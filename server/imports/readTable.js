@@ -1,3 +1,4 @@
+import { MAX_IMPORT_ROWS } from '@scanstead/core/limits.js';
 import { formatCount } from '@scanstead/core/text.js';
 import Papa from 'papaparse';
 import { Refusal } from '../errors.js';
@@ -17,15 +18,15 @@ export function badFile(message) {
 /**
  * Opens a CSV file as people save it.
  *
- * @returns its `header`, and `eachRow(visit)`, which calls `visit(cells, line)` for each row below
- *   that is not empty. Cells are trimmed, and lines are numbered as an editor shows them.
+ * @returns its `header`, and the `rows` below it that are not empty, each `{ cells, line }`.
+ *   Cells are trimmed, and lines are numbered as an editor shows them.
  */
 export function readTable(bytes) {
   const text = decode(bytes).replace(/\r(?!\n)/g, '\n');
   const topLines = text.split('\n', LINES_ABOVE_HEADER + 1);
   const { cells, delimiter, line } = findHeader(topLines);
   const body = text.slice(topLines.slice(0, line).join('\n').length + 1);
-  return { header: cells, eachRow: (visit) => readRows(body, delimiter, line + 1, visit) };
+  return { header: cells, rows: readRows(body, delimiter, line + 1) };
 }
 
 function decode(bytes) {
@@ -61,8 +62,9 @@ function findHeader(lines) {
   );
 }
 
-function readRows(body, delimiter, firstLine, visit) {
+function readRows(body, delimiter, firstLine) {
   const text = withQuotesAtStart(body, delimiter);
+  const rows = [];
   let line = firstLine;
   let nextLineEnd = text.indexOf('\n');
 
@@ -70,13 +72,15 @@ function readRows(body, delimiter, firstLine, visit) {
     if (errors.length > 0) throw badQuote(line);
     if (line > MAX_LINES) throw badFile(`A file can have at most ${formatCount(MAX_LINES)} lines.`);
     const cells = data.map((cell) => cell.trim());
-    if (cells.some(Boolean)) visit(cells, line);
+    if (cells.some(Boolean)) rows.push({ cells, line });
+    if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
     while (nextLineEnd >= 0 && nextLineEnd < meta.cursor) {
       line += 1;
       nextLineEnd = text.indexOf('\n', nextLineEnd + 1);
     }
   }
   Papa.parse(`${text}\n`, { delimiter, newline: '\n', fastMode: false, step });
+  return rows;
 }
 
 /** In `A1, "Smith, Jo"` the space would make the quotes part of the text, and the comma split it. */
@@ -91,4 +95,9 @@ function badQuote(line) {
     `Line ${line} has a quotation mark that does not close its cell. ` +
       'Write one that belongs to the text twice, as in "a 12"" pipe".',
   );
+}
+
+function tooManyRows() {
+  const message = `A file can have at most ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and import each part.`;
+  return new Refusal(413, 'too_many_rows', message);
 }

@@ -1,46 +1,30 @@
 import { readColumns } from '@scanstead/core/cells.js';
-import { MAX_IMPORT_ROWS } from '@scanstead/core/limits.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 import { VALUE_STATUSES, valueInputSchema } from '@scanstead/core/schemas/database.js';
-import { formatCount } from '@scanstead/core/text.js';
 import { keyOf } from '../databases/valueQueries.js';
-import { Refusal } from '../errors.js';
-import { readHeader } from './readHeader.js';
-import { readTable } from './readTable.js';
 
 /** What a spreadsheet makes of a long code that it takes for a number: 9.52E+12 or 9520000000011.0 */
 const DAMAGED_NUMBER = /^(?:\d(?:[.,]\d+)?E\+\d+|\d[.,]\d+E\d+|\d{8,}[.,]0+)$/i;
 const LONGEST_QUOTE = 40;
 
 /**
- * Reads an import file into the `values` to merge, each with its `line`, and the `skipped` lines.
- * `definitions` are the typed columns of the uses that read this database.
+ * Yields the value that each good row gives, with its `line`, and calls `onSkip({ line, reason })`
+ * for the others. `definitions` are the typed columns of the uses that read the database.
  */
-export function readValues(bytes, database, definitions) {
-  const { header, eachRow } = readTable(bytes);
-  const layout = readHeader(header, [
-    ...definitions.map(({ name }) => name),
-    ...database.columnNames,
-  ]);
-  const byKey = new Map();
-  const skipped = [];
-
-  eachRow((cells, line) => {
-    if (byKey.size + skipped.length === MAX_IMPORT_ROWS) throw tooManyRows();
+export function* readValues(rows, { layout, definitions }, onSkip) {
+  const firstLines = new Map();
+  for (const { cells, line } of rows) {
     const { row, reason } = readRow(cells, layout, definitions);
-    if (reason) return skipped.push({ line, reason });
-
-    const key = keyOf(row.value);
-    const first = byKey.get(key);
-    if (first) return skipped.push({ line, reason: `Repeats the value on line ${first.line}.` });
-    row.line = line;
-    byKey.set(key, row);
-  });
-  return {
-    values: [...byKey.values()],
-    skipped,
-    columnNames: layout.further.map(({ name }) => name),
-  };
+    const key = row && keyOf(row.value);
+    if (reason) {
+      onSkip({ line, reason });
+    } else if (firstLines.has(key)) {
+      onSkip({ line, reason: `Repeats the value on line ${firstLines.get(key)}.` });
+    } else {
+      firstLines.set(key, line);
+      yield { line, ...row };
+    }
+  }
 }
 
 function readRow(cells, layout, definitions) {
@@ -85,9 +69,4 @@ function problemWith({ value, status, columns }) {
 
 function quoted(cell) {
   return `"${cell.slice(0, LONGEST_QUOTE)}"`;
-}
-
-function tooManyRows() {
-  const message = `A file can have at most ${formatCount(MAX_IMPORT_ROWS)} rows. Split it, and import each part.`;
-  return new Refusal(413, 'too_many_rows', message);
 }

@@ -1,0 +1,135 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createPool } from '../../server/db/pool.js';
+import { unlockJobsHeldFor } from '../../server/jobs/queries.js';
+import { callerFor, newAdmin, newService } from '../support/callers.js';
+import {
+  ALLOW_LOOPBACK,
+  answerWith,
+  eventually,
+  startCustomerServer,
+} from '../support/customerServer.js';
+import { createThrowawayDatabase } from '../support/database.js';
+import { csvOfTickets, importCsv, send } from '../support/dataFlow.js';
+import { startServerProcess } from '../support/serverProcess.js';
+
+let database;
+let db;
+
+beforeAll(async () => {
+  database = await createThrowawayDatabase();
+  db = createPool(database.url, { max: 2, application_name: 'the test' });
+});
+
+afterAll(async () => {
+  await db.end();
+  await database.drop();
+});
+
+async function start() {
+  const server = await startServerProcess(database.url, { ...ALLOW_LOOPBACK, LOG_LEVEL: 'silent' });
+  onTestFinished(() => server.kill());
+  return server;
+}
+
+/** A server whose postback has reached the customer, who has not yet answered. */
+async function inMidDelivery() {
+  const server = await start();
+  const waiting = [];
+  const customer = await startCustomerServer((response) => waiting.push(response));
+  const admin = await newAdmin(server, { plan: 'free' });
+  const service = await newService(admin, { postbackUrl: customer.url });
+  await admin.scan(service, 'A1');
+  await customer.heard('scan.created');
+  customer.answer = answerWith(200);
+  return { server, customer, admin, service, response: waiting[0] };
+}
+
+async function postbackStates({ user }) {
+  const { rows } = await db.query('select state from postbacks where org_id = $1', [user.orgId]);
+  return rows.map(({ state }) => state);
+}
+
+/** Makes a writer of this value wait until the returned function is called. */
+async function holdUp(databaseId, value) {
+  const client = await db.connect();
+  await client.query('begin');
+  await client.query(
+    `insert into database_values (database_id, key, value, response, status, columns, version)
+     values ($1, $2, $2, '', 'valid', '{}', 1)`,
+    [databaseId, value],
+  );
+  return () => client.query('rollback').finally(() => client.release());
+}
+
+async function isSomeoneWaiting() {
+  const { rowCount } = await db.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount > 0;
+}
+
+const isHealthy = (server) =>
+  send(server, null, '/health').then(
+    ({ ok }) => ok,
+    () => false,
+  );
+
+test('two servers can start together on an empty database', async () => {
+  const servers = await Promise.all([start(), start()]);
+
+  expect(await Promise.all(servers.map(isHealthy))).toEqual([true, true]);
+});
+
+test("a server killed at an import's last row has stored none of it", async () => {
+  const server = await start();
+  const admin = await newAdmin(server, { plan: 'free' });
+  const { id } = await admin.post('/databases', { name: 'Tickets' });
+  const letGo = await holdUp(id, 'T4999');
+  const importing = importCsv(admin, id, csvOfTickets(5000)).catch(({ kind }) => kind);
+  await eventually(isSomeoneWaiting);
+
+  await server.kill();
+  await letGo();
+
+  const again = await importCsv(callerFor(await start(), admin.session), id, csvOfTickets(5000));
+  expect(await importing).toBe('unavailable');
+  expect(again).toMatchObject({ added: 5000 });
+});
+
+test('a postback whose server was killed is sent again under the same id', async () => {
+  const { server, customer, admin } = await inMidDelivery();
+
+  await server.kill();
+  await unlockJobsHeldFor(db, 0);
+  await start();
+
+  await eventually(async () => (await postbackStates(admin)).includes('delivered'));
+  const [first, second] = customer.calls;
+  expect(second.headers['webhook-id']).toBe(first.headers['webhook-id']);
+});
+
+test('a server that is told to stop finishes its delivery and ends cleanly', async () => {
+  const { server, admin, response } = await inMidDelivery();
+
+  const stopping = server.stop();
+  await eventually(async () => !(await isHealthy(server)));
+  response.end();
+
+  expect(await stopping).toBe(0);
+  expect(await postbackStates(admin)).toEqual(['delivered']);
+});
+
+test('after PostgreSQL drops its connections, the server takes scans and delivers again', async () => {
+  const { server, customer, admin, service, response } = await inMidDelivery();
+
+  await db.query(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+     where datname = current_database() and usename = user and application_name <> 'the test'`,
+  );
+  response.end();
+  await eventually(() => isHealthy(server));
+  const { id } = await admin.scan(service, 'A2');
+
+  const { body } = await eventually(() => customer.calls.find((call) => call.body.id === id));
+  expect(body.value).toBe('A2');
+});

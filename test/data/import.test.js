@@ -1,0 +1,302 @@
+import { describe, expect, test } from 'vitest';
+import { newAdmin, serviceWithRows } from '../support/callers.js';
+import { csvOfTickets, importCsv } from '../support/dataFlow.js';
+import { serverForTests } from '../support/server.js';
+
+const server = serverForTests();
+let sharedAdmin;
+
+/** Each test has a database of its own, empty or made for a use. */
+async function newList(use) {
+  sharedAdmin ??= await newAdmin(server);
+  const admin = sharedAdmin;
+  const id = use
+    ? (await admin.post('/services/from-use', { use })).databaseId
+    : (await admin.post('/databases', { name: 'Tickets' })).id;
+  const search = (params) => admin.get(`/databases/${id}/search`, { params });
+  return {
+    admin,
+    id,
+    search,
+    import: (file, params) => importCsv(admin, id, file, params),
+    save: (values, params) => admin.post(`/databases/${id}/values`, { values }, { params }),
+    rows: async () => (await search()).values,
+  };
+}
+
+async function imported(file, use) {
+  const list = await newList(use);
+  return { ...(await list.import(file)), rows: await list.rows() };
+}
+
+test('a file of three rows, one blank, adds two values and reports one skip', async () => {
+  const list = await newList();
+
+  const reply = await list.import('value,response,status\nA1,Ada,valid\n,Bo,valid\nA3,Cy,invalid');
+
+  expect(reply).toEqual({
+    added: 2,
+    updated: 0,
+    skipped: [{ line: 3, reason: 'The value is empty.' }],
+  });
+});
+
+describe('files as people save them', () => {
+  const CLEAN = 'value,response,status\n007,Ada,valid\nA2,Bo Li,invalid\n';
+
+  test.each([
+    ['semicolons', CLEAN.replaceAll(',', ';')],
+    ['tabs', CLEAN.replaceAll(',', '\t')],
+    ['a sep= line', `sep=;\r\n${CLEAN.replaceAll(',', ';')}`],
+    ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
+    ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+    ['mixed line ends', 'value,response,status\r007,Ada,"valid"\r\nA2,Bo Li,invalid\n'],
+    ['a byte-order mark', `\uFEFF${CLEAN}`],
+    ['title rows', `Tickets; "final, value for money\nValue\n\n${CLEAN}`],
+    ['empty rows', CLEAN.replaceAll('\n', '\n\n,,\n \n')],
+    ['capitals', 'VALUE,Response,STATUS\n007,Ada,Valid\nA2,Bo Li,INVALID'],
+    ['spaces', ' value , response , status\n 007 , Ada , valid\nA2\u00A0, "Bo Li" , "invalid" '],
+    ['reordered columns', 'status,value,response\nvalid,007,Ada\ninvalid,A2,Bo Li'],
+    ['unnamed columns', ',value,response,status,\n0,007,Ada,valid,\n1,A2,Bo Li,invalid,'],
+  ])('a file with %s gives the result of the clean one', async (_, file) => {
+    expect(await imported(file)).toEqual({
+      added: 2,
+      updated: 0,
+      skipped: [],
+      rows: [
+        { value: '007', response: 'Ada', status: 'valid', columns: {} },
+        { value: 'A2', response: 'Bo Li', status: 'invalid', columns: {} },
+      ],
+    });
+  });
+
+  test('a decimal comma in a file with semicolons stays in its cell', async () => {
+    const { rows } = await imported('value;response;status\nA1;1,50 €;valid');
+
+    expect(rows).toMatchObject([{ value: 'A1', response: '1,50 €' }]);
+  });
+
+  test.each([
+    ['a comma', '"Row 4, seat 9"', 'Row 4, seat 9'],
+    ['nothing', '""', ''],
+    ['doubled quotes', '"the ""red"" door"', 'the "red" door'],
+    ['JSON', '"{""seats"": [4, 9]}"', '{"seats": [4, 9]}'],
+    ['a line end', '"Gate B \nupstairs"', 'Gate B \nupstairs'],
+    ['a Windows line end', '"Gate B\r\nupstairs"', 'Gate B\r\nupstairs'],
+    ['quotes after a line end', '"say,\n ""hello"""', 'say,\n "hello"'],
+    ['letters beyond ASCII', '"Zoë 入場"', 'Zoë 入場'],
+  ])('a quoted cell holding %s is read whole', async (_, cell, response) => {
+    const { rows } = await imported(`value,response,status\nA1,${cell},invalid\n`);
+
+    expect(rows).toMatchObject([{ response, status: 'invalid' }]);
+  });
+});
+
+describe('skipped rows', () => {
+  test.each([
+    ['a number that a spreadsheet shortened', '9.52E+12,Bo', /damaged by a spreadsheet/],
+    ['the same with a decimal comma', '"9,52E+12",Bo', /damaged by a spreadsheet/],
+    ['a repeated value', '042100005264,Bo', /Repeats the value on line 2/],
+    ["a UPC-A's other spelling", '0042100005264,Bo', /Repeats the value on line 2/],
+    ['an unknown status', 'A2,Bo,refunded', /Unknown status "refunded"/],
+    ['an unquoted comma', 'A2,Li, Bo,valid', /more cells than the header/],
+    ['a value past the limit', 'A'.repeat(8001), /at most 8,000 characters/],
+  ])('a row with %s is reported', async (_, row, reason) => {
+    const { added, skipped } = await imported(`value,response,status\n042100005264,Ada\n${row}`);
+
+    expect({ added, skipped }).toEqual({
+      added: 1,
+      skipped: [{ line: 3, reason: expect.stringMatching(reason) }],
+    });
+  });
+
+  test('lines are numbered as an editor shows them', async () => {
+    const { skipped } = await imported(
+      'Tickets\r\n\r\nvalue,response\r\nA1,"two\r\nlines"\r\n\r\n,Bo',
+    );
+
+    expect(skipped).toMatchObject([{ line: 7 }]);
+  });
+
+  test('a hexadecimal code with an E in it is not taken for damage', async () => {
+    expect(await imported('value\n4E12\n12345E67')).toMatchObject({ added: 2 });
+  });
+});
+
+describe('refused files', () => {
+  test.each([
+    ['in a Windows code page', Buffer.from('value\nA1\nMüller', 'latin1'), /CSV UTF-8/],
+    ['in UTF-16', Buffer.from('\uFEFFvalue\nA1', 'utf16le'), /CSV UTF-8/],
+    ['without a header', 'A1,Ada\nA2,Bo', /no column named "value"/],
+    ['that is empty', '', /no column named "value"/],
+    ['with an unclosed quote', 'value,response\nA1,Ada\nA2,"Bo\nA3,Cy', /Line 3 .* quotation mark/],
+    ['with one column twice', 'value,Value\nA1,A2', /Two columns are named "value"/],
+    ['of 100,001 rows', csvOfTickets(100_001), /at most 100,000 rows/],
+  ])('a file %s is refused, and nothing is stored', async (_, file, message) => {
+    const list = await newList();
+
+    await expect(list.import(file)).rejects.toThrow(message);
+    expect(await list.rows()).toEqual([]);
+  });
+
+  test('a file of exactly 100,000 rows is taken', async () => {
+    const list = await newList();
+
+    expect(await list.import(csvOfTickets(100_000))).toMatchObject({ added: 100_000 });
+  });
+});
+
+describe('merging', () => {
+  test('a preview tells new, changed and unchanged rows apart and stores nothing', async () => {
+    const list = await newList();
+    await list.import('value,response\nA1,Ada\nA2,Bo');
+
+    const preview = await list.import('value,response\nA1,Ada\nA2,Bob\nA3,Cy', { preview: true });
+
+    expect(preview).toMatchObject({ added: 1, updated: 1, unchanged: 1 });
+    expect(preview.sample.map(({ line, change }) => `${line} ${change}`)).toEqual([
+      '2 unchanged',
+      '3 changed',
+      '4 new',
+    ]);
+    expect(await list.rows()).toMatchObject([{ response: 'Ada' }, { response: 'Bo' }]);
+  });
+
+  test.each([
+    ['blank', 'value,status\nT1,'],
+    ['missing', 'value\nT1'],
+  ])('a %s status does not revive a refunded ticket', async (_, file) => {
+    const list = await newList();
+    await list.save([{ value: 'T1', status: 'invalid', response: 'Refunded' }]);
+
+    await list.import(file);
+
+    expect(await list.rows()).toMatchObject([{ status: 'invalid', response: 'Refunded' }]);
+  });
+
+  test('a blank cell clears its column, and a column that the file lacks stays', async () => {
+    const list = await newList();
+    await list.import('value,Seat,Meal\nT1,4A,Fish');
+
+    await list.import('value,SEAT\nT1,');
+
+    expect((await list.rows())[0].columns).toEqual({ Meal: 'Fish' });
+  });
+
+  test('a deleted value comes back as a new one', async () => {
+    const list = await newList();
+    await list.save([{ value: 'T1', status: 'invalid' }]);
+    await list.admin.post(`/databases/${list.id}/values/delete`, { values: ['T1'] });
+
+    await list.import('value\nT1');
+
+    expect(await list.search()).toMatchObject({ total: 1, values: [{ status: 'valid' }] });
+  });
+
+  test('phones are sent only the rows that a second import changed', async () => {
+    const list = await newList();
+    await list.import('value,response\nA1,Ada\nA2,Bo');
+    const { cursor } = await list.admin.get(`/databases/${list.id}/values`);
+
+    await list.import('value,response\nA1,Ada\nA2,Bob');
+
+    const { values } = await list.admin.get(`/databases/${list.id}/values`, { params: { cursor } });
+    expect(values).toMatchObject([{ value: 'A2' }]);
+  });
+
+  test('two imports of one file at once add each value once', async () => {
+    const list = await newList();
+
+    await Promise.all([list.import(csvOfTickets(1500)), list.import(csvOfTickets(1500))]);
+
+    expect(await list.search()).toMatchObject({ total: 1500 });
+  });
+});
+
+describe("a use's columns", () => {
+  test('headings, prices and dates get their one spelling', async () => {
+    const { rows } = await imported('value;Price;Offer From\nA1;2,49 €;1.3.2027', 'priceAudits');
+
+    expect(rows[0].columns).toEqual({ price: '2.49', offerFrom: '2027-03-01' });
+  });
+
+  test('a date that could be read in two ways is reported', async () => {
+    const { skipped } = await imported('value,validFrom\nT1,01/02/2027', 'tickets');
+
+    expect(skipped[0].reason).toMatch(/validFrom: "01\/02\/2027" could have the day or the month/);
+  });
+
+  test('a price sent through the API is checked too', async () => {
+    const list = await newList('orders');
+
+    const saving = list.save([{ value: 'A1', columns: { price: 'cheap' } }]);
+
+    await expect(saving).rejects.toMatchObject({ field: 'values.0.columns.price' });
+  });
+});
+
+describe('the database editor', () => {
+  test('pages hold every value once', async () => {
+    const list = await newList();
+    await list.import(csvOfTickets(3));
+
+    const first = await list.search({ limit: 2 });
+    const second = await list.search({ limit: 2, cursor: first.cursor });
+
+    expect([...first.values, ...second.values].map(({ value }) => value)).toEqual([
+      'T0',
+      'T1',
+      'T2',
+    ]);
+    expect([first.more, second.more]).toEqual([true, false]);
+  });
+
+  test.each([
+    [{ q: 'lovel' }, 'A1'],
+    [{ q: 'balc' }, 'A2'],
+    [{ q: '%' }, 'A3'],
+    [{ status: 'invalid' }, 'A2'],
+  ])('a search for %o finds only %s', async (params, value) => {
+    const list = await newList();
+    await list.import(
+      'value,response,status,seat\nA1,Ada Lovelace\nA2,Bo,invalid,Balcony\nA3,10% off',
+    );
+
+    expect(await list.search(params)).toMatchObject({ total: 1, values: [{ value }] });
+  });
+
+  test('adding a value that is listed already leaves its row alone', async () => {
+    const list = await newList();
+    await list.save([{ value: 'T1', response: 'Ada' }]);
+
+    await expect(list.save([{ value: 'T1', response: 'Bo' }], { onlyNew: true })).rejects.toThrow(
+      /already/,
+    );
+    expect(await list.rows()).toMatchObject([{ response: 'Ada' }]);
+  });
+
+  test('a request that gives one value twice is refused', async () => {
+    const list = await newList();
+
+    await expect(list.save([{ value: 'T1' }, { value: 'T1' }])).rejects.toThrow(/given twice/);
+  });
+
+  test('a database that a service checks cannot be deleted', async () => {
+    const { admin } = await newList();
+    const { databaseId } = await serviceWithRows(admin, ['T1']);
+
+    await expect(admin.delete(`/databases/${databaseId}`)).rejects.toThrow(/Main gate/);
+  });
+
+  test('a database can be deleted once its service is archived', async () => {
+    const { admin } = await newList();
+    const { id, databaseId } = await serviceWithRows(admin, ['T1']);
+    await admin.delete(`/services/${id}`);
+
+    await admin.delete(`/databases/${databaseId}`);
+
+    await expect(admin.get(`/databases/${databaseId}`)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+});

@@ -1,0 +1,304 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import {
+  callerFor,
+  newAdmin,
+  newOperator,
+  newService,
+  scanOf,
+  serviceWithRows,
+} from '../support/callers.js';
+import { eventually } from '../support/customerServer.js';
+import { closed, PICTURE, postPicture, postRun, runOf, send } from '../support/dataFlow.js';
+import { serverForTests } from '../support/server.js';
+
+const NOW = '2027-07-10T12:00:00.000Z';
+const clock = { time: NOW };
+const mails = [];
+const server = serverForTests({
+  settings: {
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'app@example.com',
+    ORDERS_EMAIL: 'sales@example.com',
+  },
+  world: {
+    now: () => new Date(clock.time),
+    mailer: { sendMail: async (mail) => mails.push(mail) },
+  },
+});
+
+async function gate(fields) {
+  const admin = await newAdmin(server);
+  const service = await serviceWithRows(
+    admin,
+    [{ value: 'T1', response: 'Ada Lovelace' }, 'T10'],
+    fields,
+  );
+  const valuesOf = async (params) =>
+    (await admin.get('/scans', { params })).scans.map(({ value }) => value);
+  return { admin, service, valuesOf };
+}
+
+const at = (time) => ({ scannedAt: `2027-07-${time}:00Z` });
+
+describe('the list of scans', () => {
+  test('pages run newest first across services', async () => {
+    const { admin, service, valuesOf } = await gate();
+    const other = await newService(admin);
+    await admin.postScans([
+      scanOf(service, 'A', at('10T08:00')),
+      scanOf(other, 'B', at('10T09:00')),
+      scanOf(service, 'C', at('10T10:00')),
+    ]);
+
+    const { scans, cursor } = await admin.get('/scans', { params: { limit: 2 } });
+
+    expect(scans).toMatchObject([{ value: 'C' }, { value: 'B' }]);
+    expect(await valuesOf({ cursor })).toEqual(['A']);
+  });
+
+  test.each([
+    [{ result: 'invalid' }, ['X9']],
+    [{ flag: 'conflict' }, ['T10']],
+    [{ from: '2027-07-09', to: '2027-07-09' }, ['T1']],
+    [{ q: 'T1' }, ['T1']],
+    [{ q: 'X9' }, ['X9']],
+    [{ q: 'lovelace' }, ['T1']],
+  ])('the filter %o finds %o', async (params, values) => {
+    const { admin, service, valuesOf } = await gate();
+    await admin.postScans([
+      scanOf(service, 'T1', at('08T22:30')),
+      scanOf(service, 'X9', at('10T08:00')),
+      scanOf(service, 'T10', at('10T09:00')),
+      scanOf(service, 'T10', { ...at('10T09:01'), offline: true, result: 'valid' }),
+    ]);
+
+    expect(await valuesOf(params)).toEqual(values);
+  });
+
+  test('the changes cursor misses none of the scans that arrive while it is followed', async () => {
+    const { admin, service } = await gate();
+    const seen = new Set();
+    let cursor;
+    async function follow() {
+      const page = await admin.get('/scans/changes', { params: { cursor, limit: 7 } });
+      page.scans.forEach(({ id }) => seen.add(id));
+      cursor = page.cursor;
+      return seen.size === 60;
+    }
+
+    const posting = Promise.all(
+      Array.from({ length: 60 }, (_, index) => admin.scan(service, `X${index}`)),
+    );
+    await eventually(follow);
+
+    expect(seen).toEqual(new Set((await posting).map(({ id }) => id)));
+  });
+
+  test('the changes cursor brings a scan again once it is voided', async () => {
+    const { admin, service } = await gate();
+    const [{ id }] = await admin.postScans([scanOf(service, 'T1'), scanOf(service, 'T10')]);
+    const { cursor } = await admin.get('/scans/changes');
+
+    await admin.post(`/scans/${id}/void`, { reason: 'Wrong guest' });
+
+    expect((await admin.get('/scans/changes', { params: { cursor } })).scans).toMatchObject([
+      { id },
+    ]);
+  });
+
+  test("the overview counts results by the organisation's days", async () => {
+    const { admin, service } = await gate();
+    await admin.postScans([
+      scanOf(service, 'T1', at('09T21:59')),
+      scanOf(service, 'T1', at('09T22:00')),
+    ]);
+
+    expect(await admin.get('/overview?days=2')).toMatchObject({
+      days: [
+        { day: '2027-07-09', valid: 1, duplicate: 0 },
+        { day: '2027-07-10', valid: 0, duplicate: 1 },
+      ],
+      services: [{ name: 'Main gate', scans: 2 }],
+    });
+  });
+});
+
+describe('corrections', () => {
+  test('a second void keeps who, when and why of the first', async () => {
+    const { admin, service } = await gate();
+    const { id } = await admin.scan(service, 'T1');
+    await admin.post(`/scans/${id}/void`, { reason: 'Wrong guest' });
+
+    const { voided } = await admin.post(`/scans/${id}/void`, { reason: 'Again' });
+
+    expect(voided).toEqual({ by: admin.user.username, at: NOW, reason: 'Wrong guest' });
+  });
+
+  test('a void frees the ticket', async () => {
+    const { admin, service } = await gate();
+    const { id } = await admin.scan(service, 'T1');
+
+    await admin.post(`/scans/${id}/void`, { reason: 'Wrong guest' });
+
+    expect(await admin.scan(service, 'T1')).toMatchObject({ result: 'valid' });
+  });
+
+  test('a missed scan is decided, and keeps who, when and why', async () => {
+    const { admin, service } = await gate();
+
+    const scan = await admin.post('/scans/missed', {
+      serviceId: service.id,
+      value: 'T1',
+      note: 'Flat battery',
+      ...at('09T18:00'),
+    });
+
+    expect(scan).toMatchObject({
+      result: 'valid',
+      captureType: 'manual',
+      username: admin.user.username,
+      receivedAt: NOW,
+      note: 'Flat battery',
+    });
+  });
+});
+
+describe('runs', () => {
+  test('a late upload of the open run does not reopen it', async () => {
+    const { admin, service } = await gate();
+    const run = runOf(service);
+    await postRun(admin, closed(run, 0));
+
+    expect(await postRun(admin, run)).toMatchObject({
+      closedAt: expect.any(String),
+      completedAt: NOW,
+    });
+  });
+
+  test('a malformed run stops no other', async () => {
+    const { admin, service } = await gate();
+
+    const { runs } = await admin.post('/runs', { runs: [null, runOf(service, { name: 'A1' })] });
+
+    expect(runs).toMatchObject([{ error: { code: 'invalid_input' } }, { name: 'A1' }]);
+  });
+
+  test("an operator cannot close a colleague's run", async () => {
+    const { admin, service } = await gate();
+    const run = await postRun(admin, runOf(service));
+
+    const answer = await postRun(await newOperator(server, admin, [service]), closed(run, 0));
+
+    expect(answer.error.code).toBe('id_taken');
+  });
+});
+
+describe('media', () => {
+  async function scanWithPicture() {
+    const { admin, service } = await gate();
+    const { id } = await admin.scan(service, 'T1');
+    await postPicture(admin, { scanId: id });
+    const { media } = await admin.get(`/scans/${id}`);
+    return { admin, id, link: media[0].url };
+  }
+
+  test('a signed link opens the picture without a token', async () => {
+    const { link } = await scanWithPicture();
+
+    const reply = await send(server, null, link);
+
+    expect(reply.headers.get('content-type')).toBe('image/jpeg');
+    expect(Buffer.from(await reply.arrayBuffer())).toEqual(PICTURE);
+  });
+
+  test('a signed link stops working after an hour', async () => {
+    const { link } = await scanWithPicture();
+    onTestFinished(() => Object.assign(clock, { time: NOW }));
+
+    clock.time = '2027-07-10T13:00:01Z';
+
+    expect((await send(server, null, link)).status).toBe(403);
+  });
+
+  test('a signed link opens no other picture', async () => {
+    const { id, link } = await scanWithPicture();
+
+    expect((await send(server, null, link.replace(id, randomUUID()))).status).toBe(403);
+  });
+
+  test("one upload gives each of a batch's scans the picture", async () => {
+    const { admin, service } = await gate();
+    const scans = await admin.postScans([scanOf(service, 'T1'), scanOf(service, 'T10')]);
+
+    await postPicture(admin, { scanId: scans.map(({ id }) => id) });
+
+    expect((await admin.get(`/scans/${scans[1].id}`)).media).toMatchObject([
+      { questionId: 'photo' },
+    ]);
+  });
+
+  test('a page that calls itself a picture is refused', async () => {
+    const { admin, id } = await scanWithPicture();
+
+    await expect(postPicture(admin, { scanId: id }, '<svg><script/></svg>')).rejects.toMatchObject({
+      code: 'not_an_image',
+    });
+  });
+});
+
+describe('the API key', () => {
+  test('it is shown once, and later only by its ending', async () => {
+    const { admin } = await gate();
+
+    const { key } = await admin.post('/developer/api-key');
+
+    expect((await admin.get('/developer')).apiKey).toEqual({
+      ending: key.slice(-4),
+      createdAt: NOW,
+    });
+  });
+
+  test('a new one stops the old one', async () => {
+    const { admin } = await gate();
+    const script = callerFor(server, { token: (await admin.post('/developer/api-key')).key });
+    await script.get('/scans');
+
+    await admin.post('/developer/api-key');
+
+    await expect(script.get('/scans')).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+});
+
+describe('ordering the paid plan', () => {
+  const details = {
+    company: 'Harbour Ltd',
+    contactName: 'Ada',
+    email: 'ada@example.com',
+    address: '1 Quay',
+  };
+
+  test('an order is stored and leaves the plan as it is', async () => {
+    const admin = await newAdmin(server, { plan: 'free' });
+
+    await admin.post('/plan-orders', details);
+
+    expect((await admin.get('/plan-orders')).orders).toMatchObject([details]);
+    expect((await admin.get('/account')).organisation.plan).toBe('free');
+  });
+
+  test('an order is mailed as plain text to whoever runs the service', async () => {
+    const admin = await newAdmin(server, { plan: 'free' });
+
+    await admin.post('/plan-orders', { ...details, note: '<script>' });
+
+    const mail = await eventually(() =>
+      mails.find(({ text }) => text.includes(admin.user.username)),
+    );
+    expect(mail).toMatchObject({
+      to: 'sales@example.com',
+      text: expect.stringContaining('Note: <script>'),
+    });
+    expect(mail.html).toBeUndefined();
+  });
+});
