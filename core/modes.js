@@ -9,14 +9,11 @@ import { passesRules } from './rules.js';
 /** iOS reports a linear code as a line with no height, so the crosshair needs some reach. */
 const CROSSHAIR_REACH = 14;
 
-const AIMS_AT = {
-  framing: ({ view, window }, box) => distanceToBox(centreOf(box), centredIn(view, window)) === 0,
-  targeting: ({ view }, box) => distanceToBox(centreOf(view), box) <= CROSSHAIR_REACH,
-};
+const AIMED_MODES = ['framing', 'targeting'];
 
 /** Whether the mode reads without a press. */
 export function isHandsFree(mode) {
-  return ['single', 'framing', 'targeting'].includes(mode);
+  return mode === 'single' || AIMED_MODES.includes(mode);
 }
 
 /** The size of the area in the middle of the view that a still is searched in. */
@@ -28,10 +25,14 @@ export function searchedArea({ mode, view, window }) {
 export function objectionTo(aim, read) {
   if (read.partial) return 'unclear';
   if (!passesRules(aim.service, read)) return 'filtered';
-  const aimsAt = AIMS_AT[aim.mode];
-  if (!aimsAt) return null;
-  if (!read.box) return 'unclear';
-  return aimsAt(aim, read.box) ? null : 'offAim';
+  if (!read.box) return AIMED_MODES.includes(aim.mode) ? 'unclear' : null;
+  return isAimedAt(aim, read.box) ? null : 'offAim';
+}
+
+/** Android also reports codes that its sensor sees beyond the edges of the view. */
+function isAimedAt(aim, box) {
+  if (aim.mode === 'targeting') return distanceToBox(centreOf(aim.view), box) <= CROSSHAIR_REACH;
+  return distanceToBox(centreOf(box), centredIn(aim.view, searchedArea(aim))) === 0;
 }
 
 /** The reads that mode and rules allow, the one nearest the middle of the view first. */

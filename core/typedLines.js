@@ -6,7 +6,7 @@ const LINES_BEFORE_CLEARING = 20;
 /**
  * Cuts the text of the field that a keyboard scanner types into, into scans. A phone ignores
  * `clear()` once the next scan has begun, so the field keeps its text and this remembers how much
- * of it is dealt with. Each method takes the field's whole text.
+ * of it is dealt with.
  */
 export function createLineCutter() {
   let dealtWith = '';
@@ -37,6 +37,11 @@ export function createLineCutter() {
     changed: (text) => cut(text, false),
     /** The new lines, now that Enter was pressed. */
     submitted: (text) => cut(text, true),
+    /** Drops a line that was cut off, so that it cannot join the next. */
+    interrupted() {
+      dealtWith += unfinished;
+      unfinished = '';
+    },
     mayClear: () => linesInField >= LINES_BEFORE_CLEARING && unfinished === '',
   };
 }

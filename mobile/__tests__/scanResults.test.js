@@ -1,23 +1,247 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { scanOf } from '../../test/support/callers.js';
 import { scanByKeyboard, showToCamera } from './support/captureParts.js';
 import { findCard, openScan } from './support/openScan.js';
+import { letTimePass, tap } from './support/renderApp.js';
 
 const ADA = { value: 'A100', response: 'Ada Lovelace' };
 
-test('a code in the database gets a Valid card with its response', async () => {
-  const { stored } = await openScan({ rows: [ADA] });
+const goOffline = (device) => act(() => device.network.setConnected(false));
 
+async function afterSecondScan(duplicates) {
+  const scan = await openScan({ rows: [ADA], plan: 'free', duplicates, autoNext: true });
   await showToCamera('A100');
+  await letTimePass(3_000);
+  await showToCamera('A100');
+  return scan;
+}
 
-  expect(await findCard('Valid')).toBeOnTheScreen();
-  expect(screen.getByText('Ada Lovelace')).toBeOnTheScreen();
-  expect(await stored()).toMatchObject([{ value: 'A100', captureType: 'camera', lat: 52.52 }]);
+describe('the result card', () => {
+  test('a code in the database gets a Valid card with its response', async () => {
+    await openScan({ rows: [ADA] });
+
+    await showToCamera('A100');
+
+    expect(await findCard('Valid')).toBeOnTheScreen();
+    expect(screen.getByText('Ada Lovelace')).toBeOnTheScreen();
+  });
+
+  test('a code that misses the mask is Invalid with "Pattern mismatch"', async () => {
+    await openScan({ validation: 'mask', maskPattern: '^TKT\\d{6}$' });
+
+    await showToCamera('TKT12345');
+
+    expect(await findCard('Invalid')).toBeOnTheScreen();
+    expect(screen.getByText('Pattern mismatch')).toBeOnTheScreen();
+  });
+
+  test('at 50 scans on the free plan, the limit message appears and nothing is saved', async () => {
+    const arrange = ({ admin, service }) =>
+      admin.postScans(Array.from({ length: 50 }, () => scanOf(service, 'EARLIER')));
+    const { storedValues, phone } = await openScan({ plan: 'free', arrange });
+
+    await showToCamera('A100');
+
+    expect(await screen.findByText('Monthly scan limit reached')).toBeOnTheScreen();
+    expect(await storedValues()).not.toContain('A100');
+    expect(phone.status.getState().unsent.scans).toBe(0);
+  });
+
+  test('GS1 fields are shown by name', async () => {
+    await openScan();
+
+    await scanByKeyboard(']d2010952000000001110L7\u001d17271231');
+
+    expect(await screen.findByText('Lot')).toBeOnTheScreen();
+    expect(screen.getByText('31 December 2027')).toBeOnTheScreen();
+  });
+
+  test('Undo voids the scan', async () => {
+    const { stored } = await openScan({ rows: [ADA] });
+    await showToCamera('A100');
+
+    await tap('Undo');
+
+    expect(await findCard('Undone')).toBeOnTheScreen();
+    expect(await stored()).toMatchObject([{ voided: { reason: 'Undone on the phone' } }]);
+  });
+
+  test('the verdict is announced to screen readers', async () => {
+    await openScan({ rows: [ADA] });
+
+    await showToCamera('A100');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Valid. Ada Lovelace',
+    );
+  });
+
+  test('with sound switched off, a result gives only its haptic', async () => {
+    const arrange = ({ phone }) => phone.preferences.setState({ sound: false });
+    const { device } = await openScan({ rows: [ADA], arrange });
+
+    await showToCamera('Z999');
+
+    expect(device.feedback.haptic.mock.calls).toEqual([['bad']]);
+    expect(device.feedback.sound).not.toHaveBeenCalled();
+  });
+
+  test('a scan that the phone cannot store says so, in place of the last card', async () => {
+    const { phone } = await openScan();
+    await scanByKeyboard('A1');
+    await phone.db.execAsync(
+      "create trigger full before insert on scans begin select raise(fail, 'disk full'); end",
+    );
+
+    await scanByKeyboard('A2');
+
+    expect(await screen.findByText(/could not save the scan/)).toBeOnTheScreen();
+    expect(screen.queryByText('Recorded')).toBeNull();
+  });
 });
 
-test('a keyboard scanner’s code is saved with the capture type keyboard', async () => {
-  const { stored } = await openScan();
+describe('duplicates', () => {
+  test('a rejected second scan is a Duplicate and is not counted twice', async () => {
+    const { stored } = await afterSecondScan('reject');
 
-  await scanByKeyboard('B77');
+    expect(await findCard('Duplicate')).toBeOnTheScreen();
+    expect(await stored()).toMatchObject([{ counted: true }, { counted: false }]);
+  });
 
-  expect(await stored()).toMatchObject([{ value: 'B77', captureType: 'keyboard' }]);
+  test('the card says when and by whom the code was last used', async () => {
+    const { admin } = await afterSecondScan('reject');
+
+    expect(await screen.findByText(/^Used \d\d:\d\d by/)).toHaveTextContent(admin.user.username, {
+      exact: false,
+    });
+  });
+
+  test('Record anyway accepts a duplicate that was only warned of', async () => {
+    const { stored } = await afterSecondScan('warn');
+
+    await tap('Record anyway');
+
+    expect((await stored())[1]).toMatchObject({ result: 'duplicate', recordedAnyway: true });
+  });
+
+  test('auto-next waits for the choice between Record anyway and Skip', async () => {
+    const { storedValues } = await afterSecondScan('warn');
+
+    await showToCamera('NEXT', 2_000);
+
+    expect(await storedValues()).not.toContain('NEXT');
+  });
+
+  test('Skip leaves the duplicate refused and re-arms the camera', async () => {
+    const { stored } = await afterSecondScan('warn');
+
+    await tap('Skip');
+    await showToCamera('NEXT');
+
+    expect((await stored()).slice(1)).toMatchObject([{ recordedAnyway: false }, { value: 'NEXT' }]);
+  });
+});
+
+describe('what a scan records', () => {
+  test('a scan holds who, what, where, how and which service', async () => {
+    const { stored, admin, service } = await openScan();
+
+    await showToCamera('A100');
+
+    expect(await stored()).toMatchObject([
+      {
+        username: admin.user.username,
+        value: 'A100',
+        symbology: 'qr',
+        lat: 52.52,
+        captureType: 'camera',
+        mode: 'single',
+        serviceId: service.id,
+      },
+    ]);
+  });
+
+  test('without location the scan is saved and marked "No location"', async () => {
+    const { device, stored } = await openScan();
+    device.location.moveTo(null);
+
+    await showToCamera('A100');
+
+    expect(await screen.findByText('No location')).toBeOnTheScreen();
+    expect(await stored()).toMatchObject([{ lat: null }]);
+  });
+
+  test('a UPC-A matches its 13-digit row and is stored as printed', async () => {
+    const { stored } = await openScan({ rows: ['0042100005264'] });
+
+    await showToCamera({ value: '042100005264', symbology: 'upc_a' });
+
+    expect(await stored()).toMatchObject([
+      { result: 'valid', value: '042100005264', symbology: 'upc_a' },
+    ]);
+  });
+
+  test('a contact code is stored whole, not as the name that Android displays', async () => {
+    const { storedValues } = await openScan();
+    const card = 'MECARD:N:Okafor,Ben;TEL:+15550100;;';
+
+    await showToCamera({ value: card, summary: 'Ben Okafor' });
+
+    expect(await storedValues()).toEqual([card]);
+  });
+
+  test('offline, the pills say so and count what is unsent', async () => {
+    const { device } = await openScan({ rows: [ADA] });
+    await goOffline(device);
+
+    await showToCamera('A100');
+
+    expect(await screen.findByText('1 unsent')).toBeOnTheScreen();
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+});
+
+describe('questions', () => {
+  const questions = [{ type: 'text', prompt: 'Any damage?' }];
+
+  test('an accepted scan opens its questions, and the camera stops', async () => {
+    await openScan({ questions });
+
+    await showToCamera('A100');
+
+    expect(await screen.findByLabelText('Any damage?')).toBeOnTheScreen();
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a refused scan is asked nothing', async () => {
+    const { app, service } = await openScan({ rows: [ADA], questions });
+
+    await showToCamera('Z999');
+
+    expect(app.getPathname()).toBe(`/scan/${service.id}`);
+  });
+});
+
+describe('a kiosk', () => {
+  const KIOSK = { rows: [ADA], kiosk: true, kioskPin: '2468' };
+
+  test('its card clears itself', async () => {
+    await openScan(KIOSK);
+    await showToCamera('A100');
+    await findCard('Valid');
+
+    await letTimePass(4_000);
+
+    expect(screen.queryByText('Ada Lovelace')).toBeNull();
+  });
+
+  test('it offers neither Undo nor another mode', async () => {
+    await openScan(KIOSK);
+
+    await showToCamera('A100');
+
+    expect(await findCard('Valid')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Undo|Mode/ })).toBeNull();
+  });
 });

@@ -5,13 +5,15 @@ import { feedback } from './feedback.js';
 import { location } from './location.js';
 import { nfc } from './nfc.js';
 
-const AWAKE_TAG = 'scan';
+let awakeRequests = 0;
 
 /** Android refuses both calls once the app's window is gone, and then there is nothing to do. */
 function stayAwake() {
-  Promise.allSettled([activateKeepAwakeAsync(AWAKE_TAG)]);
+  awakeRequests += 1;
+  const tag = `request-${awakeRequests}`;
+  Promise.allSettled([activateKeepAwakeAsync(tag)]);
   return () => {
-    Promise.allSettled([deactivateKeepAwake(AWAKE_TAG)]);
+    Promise.allSettled([deactivateKeepAwake(tag)]);
   };
 }
 

@@ -19,18 +19,19 @@ export function awaitsChoice(service, outcome) {
  * the operator instead: auto-next is off, or there is something to decide.
  */
 export function useAutoNext({ service, kiosk, paused, results }) {
-  const { outcome, savesUnderWay } = results;
+  const { outcome, problem, savesUnderWay } = results;
+  const news = outcome ?? problem;
   const goesOn = kiosk || (service.autoNext && !awaitsChoice(service, outcome));
   const isTiming = goesOn && !paused && savesUnderWay === 0;
   const release = useEffectEvent(() => results.release());
   const clear = useEffectEvent(() => results.clear());
 
   useEffect(() => {
-    if (!outcome || !isTiming) return undefined;
+    if (!news || !isTiming) return undefined;
     const timers = [setTimeout(() => release(), AUTO_NEXT_MS)];
     if (kiosk) timers.push(setTimeout(() => clear(), KIOSK_CARD_MS));
     return () => timers.forEach((timer) => clearTimeout(timer));
-  }, [outcome, isTiming, kiosk]);
+  }, [news, isTiming, kiosk]);
 
   return goesOn;
 }

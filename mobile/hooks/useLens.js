@@ -8,9 +8,9 @@ export function useLens() {
   const [zoomLevel, setZoomLevel] = useState(0);
   return {
     torch,
-    zoomLevel,
+    isClosest: zoomLevel === ZOOM_STEPS.length - 1,
     zoom: ZOOM_STEPS[zoomLevel],
     toggleTorch: () => setTorch(!torch),
-    zoomFurther: () => setZoomLevel((zoomLevel + 1) % ZOOM_STEPS.length),
+    stepZoom: () => setZoomLevel((zoomLevel + 1) % ZOOM_STEPS.length),
   };
 }

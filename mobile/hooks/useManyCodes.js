@@ -8,18 +8,24 @@ const { problems } = strings.scan;
  * Batch and Selecting. `found` is what `readManyCodes` has reported, with `finished` once the
  * decoder is done and `choosing` until the operator has ticked the codes to scan.
  */
-export function useManyCodes({ service, mode, camera, results }) {
+export function useManyCodes({ service, workflow, mode, camera, results }) {
   const [found, setFound] = useState(null);
   const stopRef = useRef(null);
   const update = (changes) => setFound((before) => before && { ...before, ...changes });
 
   useEffect(() => () => stopRef.current?.abort(), []);
 
+  /** Every pass of a batch is saved with the input, such as a quantity, that was set at the press. */
+  function savePass(reads) {
+    workflow.setInput(workflow.input);
+    return results.save(reads);
+  }
+
   async function start() {
     stopRef.current = new AbortController();
     const { signal } = stopRef.current;
     const choosing = mode === 'selecting';
-    const save = choosing ? null : results.save;
+    const save = choosing ? null : savePass;
     setFound({ reads: [], outcomes: [], choosing });
 
     const last = await readManyCodes({ service, camera, save, signal, onChange: update });
@@ -61,6 +67,7 @@ export function useManyCodes({ service, mode, camera, results }) {
   function close() {
     stopRef.current.abort();
     setFound(null);
+    results.clear();
     results.askQuestions(found.outcomes);
   }
 

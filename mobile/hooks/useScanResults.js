@@ -1,9 +1,9 @@
 import { countsAsUse, isAccepted } from '@scanstead/core/results.js';
 import { passesRules } from '@scanstead/core/rules.js';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import { openQuestions } from '../components/questions/openQuestions.js';
 import { countVerdicts, spokenText } from '../components/scan/outcomeFacts.js';
 import { usePhone } from '../contexts/PhoneContext.js';
 import { strings } from '../locales/index.js';
@@ -38,7 +38,8 @@ export function useScanResults({ service, workflow, mode, currentPlace }) {
 
   /** Takes the last card away, so that it cannot pass for the verdict on a read that was not saved. */
   function fail(problem) {
-    store.setState({ problem, outcome: null, holding: false });
+    clear();
+    store.setState({ problem });
     signal('bad', problem);
     return [];
   }
@@ -76,9 +77,8 @@ export function useScanResults({ service, workflow, mode, currentPlace }) {
   function askQuestions(outcomes) {
     const unanswered = scansOf(outcomes).filter((scan) => scan.unanswered);
     if (unanswered.length === 0) return;
-    const scanIds = unanswered.map(({ id }) => id).join();
-    const params = { serviceId: service.id, scanIds, askAt: 'scan' };
-    router.push({ pathname: '/questions', params });
+    const scanIds = unanswered.map(({ id }) => id);
+    openQuestions({ serviceId: service.id, scanIds, askAt: 'scan' });
   }
 
   function show(outcomes) {
@@ -111,7 +111,7 @@ export function useScanResults({ service, workflow, mode, currentPlace }) {
   }
 
   function clear() {
-    if (store.getState().outcome?.canRetry) giveUpRetry(phone);
+    if (phone.awaitingRetry.size > 0) giveUpRetry(phone);
     store.setState({ outcome: null, holding: false, problem: null });
   }
 

@@ -20,10 +20,8 @@ export function useScanner(service) {
   const kiosk = useKiosk(service);
   const workflow = useWorkflow(service);
   const currentPlace = useScanSurroundings(service.id, inFront);
-  const [{ mode, captureType }, setMeans] = useState({
-    mode: service.defaultMode,
-    captureType: 'camera',
-  });
+  const [chosen, setChosen] = useState({ mode: service.defaultMode, captureType: 'camera' });
+  const { mode, captureType } = kiosk ? kioskChoice(service) : chosen;
   const [window, setWindow] = useState(WINDOW_SHAPES.square);
   const [choosingMode, setChoosingMode] = useState(false);
 
@@ -31,7 +29,7 @@ export function useScanner(service) {
   const results = useScanResults({ service, workflow, mode, currentPlace });
   const goesOn = useAutoNext({ service, kiosk, paused: !inFront || workflow.covered, results });
   const press = useTriggerPress(results);
-  const many = useManyCodes({ service, mode, camera, results });
+  const many = useManyCodes({ service, workflow, mode, camera, results });
   const entry = useTextEntry(camera, results);
 
   const mayRead = inFront && workflow.ready && !choosingMode && !entry.draft && !many.busy;
@@ -52,7 +50,7 @@ export function useScanner(service) {
   });
   const tags = useTagReader({
     free: mayRead && results.isIdle(),
-    goesOn: kiosk || service.autoNext,
+    goesOn: service.autoNext && !kiosk,
     onRead: record,
     onProblem: results.report,
   });
@@ -61,7 +59,7 @@ export function useScanner(service) {
     press.end();
     tags.stop();
     results.clear();
-    setMeans({ mode, captureType, ...change });
+    setChosen({ ...chosen, ...change });
     setChoosingMode(false);
   }
 
@@ -71,7 +69,7 @@ export function useScanner(service) {
     selecting: many,
     triggering: press,
     ocr: entry.printed,
-    keyboard: kiosk ? null : entry.typed,
+    keyboard: entry.typed,
     nfc: tags,
   };
   const means = captureType === 'camera' ? mode : captureType;
@@ -100,4 +98,9 @@ export function useScanner(service) {
     results,
     goesOn,
   };
+}
+
+/** Nobody stands by a kiosk to press a trigger or close a list. */
+function kioskChoice({ defaultMode }) {
+  return { mode: isHandsFree(defaultMode) ? defaultMode : 'single', captureType: 'camera' };
 }

@@ -16,6 +16,7 @@ export function createLiveReader(device) {
   let setting = null;
   let fading = null;
   let isTakingStill = false;
+  let lastStillFailed = false;
   let isRunning = false;
 
   function sightOf(reads) {
@@ -58,8 +59,11 @@ export function createLiveReader(device) {
     isTakingStill = true;
     try {
       const { read } = lookout.seeStill(sightOf(await readsInStill(setting)));
+      if (lastStillFailed) setting.onProblem(null);
+      lastStillFailed = false;
       if (read) setting.onRead(read);
     } catch (error) {
+      lastStillFailed = true;
       if (isRunning) setting.onProblem(error.message);
     } finally {
       isTakingStill = false;

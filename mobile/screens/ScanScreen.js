@@ -85,7 +85,7 @@ function Scanner({ service }) {
           />
         </View>
       </Viewfinder>
-      <ScanDock scanner={scanner} />
+      {kiosk ? null : <ScanDock scanner={scanner} />}
       {many.found ? <ManyCodes scanner={scanner} /> : null}
       {entry.draft ? (
         <TextEntrySheet service={service} entry={entry} onRead={scanner.record} />

@@ -31,18 +31,17 @@ export const CAPTURE_ICONS = {
 
 /** The mode chip and the capture type, in thumb reach. */
 export function ScanDock({ scanner }) {
-  const { mode, captureType, kiosk, tags, choose } = scanner;
-  const offered = { camera: true, keyboard: true, nfc: tags.supported, ocr: !kiosk };
+  const { mode, captureType, tags, choose } = scanner;
   const captureTypes = Object.entries(CAPTURE_ICONS)
-    .filter(([type]) => offered[type])
+    .filter(([type]) => type !== 'nfc' || tags.supported)
     .map(([type, icon]) => ({ value: type, icon, label: CAPTURE_LABELS[type] }));
 
   return (
     <View style={styles.dock}>
-      {captureType === 'camera' && !kiosk ? (
+      {captureType === 'camera' ? (
         <ModeChip mode={mode} onPress={() => scanner.setChoosingMode(true)} />
       ) : (
-        <Text kind="strong" numberOfLines={1} style={styles.name}>
+        <Text kind="strong" numberOfLines={2} style={[styles.name, styles.captureName]}>
           {CAPTURE_LABELS[captureType]}
         </Text>
       )}
@@ -113,4 +112,5 @@ const styles = StyleSheet.create({
     borderRadius: heights.touch,
   },
   name: { flexShrink: 1 },
+  captureName: { paddingLeft: spacing.gap },
 });

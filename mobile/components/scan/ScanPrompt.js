@@ -32,10 +32,15 @@ function News({ scanner: { service, workflow, kiosk, results, camera, reader, me
 
 function NextStep({ scanner }) {
   const { service, workflow, results, camera, tags, trigger, means, captureType } = scanner;
-  const lacksCamera = scanner.usesCamera && !camera.running;
-  if (!workflow.ready || lacksCamera || awaitsChoice(service, results.outcome)) return null;
+  if (!workflow.ready || awaitsChoice(service, results.outcome)) return null;
 
   if (tags.started) return <TriggerButton label={words.nfc.stop} icon="stop" onPress={tags.stop} />;
+  if (scanner.kiosk && tags.supported) {
+    return (
+      <TriggerButton label={words.triggers.nfc} icon={CAPTURE_ICONS.nfc} onPress={tags.start} />
+    );
+  }
+  if (scanner.usesCamera && !camera.running) return null;
   if (!trigger) {
     const waits = results.holding && !scanner.goesOn;
     return waits ? <TriggerButton label={words.scanNext} onPress={results.clear} /> : null;

@@ -1,25 +1,33 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { heights, spacing } from '../../constants/metrics.js';
 import { overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
-import { IconButton } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { goBack } from '../Screen.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
 import { smoked } from './Pill.js';
 
-/** The service, which is also the way back, and the controls of `lens` while the camera runs. */
+const BACK = { label: strings.common.back, icon: 'chevron-back', go: goBack };
+const OUT_OF_KIOSK = {
+  label: strings.common.tabs.settings,
+  icon: 'lock-closed',
+  go: () => router.dismissTo('/settings'),
+};
+
+/** The service, which is also the way out, and the controls of `lens` while the camera runs. */
 export function ScanTopBar({ service, kiosk, lens }) {
+  const wayOut = kiosk ? OUT_OF_KIOSK : BACK;
   return (
     <View style={styles.bar}>
       <Tappable
-        aria-label={strings.common.back}
+        aria-label={wayOut.label}
         accessibilityHint={service.name}
-        onPress={goBack}
+        onPress={wayOut.go}
         style={[styles.service, smoked]}
       >
-        <Icon name={kiosk ? 'lock-closed' : 'chevron-back'} size={18} color={overCamera.ink} />
+        <Icon name={wayOut.icon} size={18} color={overCamera.ink} />
         <Text kind="strong" numberOfLines={1} style={styles.name}>
           {service.name}
         </Text>
@@ -27,16 +35,17 @@ export function ScanTopBar({ service, kiosk, lens }) {
       {lens ? (
         <View style={styles.lens}>
           <LensButton
-            icon={lens.zoom > 0 ? 'search' : 'search-outline'}
-            label={strings.scan.zoom(strings.scan.zoomLevels[lens.zoomLevel])}
+            aria-label={lens.isClosest ? strings.scan.zoomOut : strings.scan.zoomIn}
+            icon="search-outline"
+            sign={lens.isClosest ? 'remove' : 'add'}
             isOn={lens.zoom > 0}
-            onPress={lens.zoomFurther}
+            onPress={lens.stepZoom}
           />
           <LensButton
-            icon={lens.torch ? 'flashlight' : 'flashlight-outline'}
-            label={strings.scan.torch}
             role="switch"
+            aria-label={strings.scan.torch}
             aria-checked={lens.torch}
+            icon={lens.torch ? 'flashlight' : 'flashlight-outline'}
             isOn={lens.torch}
             onPress={lens.toggleTorch}
           />
@@ -46,9 +55,19 @@ export function ScanTopBar({ service, kiosk, lens }) {
   );
 }
 
-function LensButton({ isOn, ...button }) {
+/** `sign` is a small icon inside the magnifier's glass. */
+function LensButton({ icon, sign, isOn, ...button }) {
   const color = isOn ? overCamera.onInk : overCamera.ink;
-  return <IconButton color={color} style={[smoked, isOn && styles.on]} {...button} />;
+  return (
+    <Tappable style={[styles.round, smoked, isOn && styles.on]} {...button}>
+      <Icon name={icon} size={22} color={color} />
+      {sign ? (
+        <View style={styles.sign}>
+          <Icon name={sign} size={12} color={color} />
+        </View>
+      ) : null}
+    </Tappable>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -65,5 +84,13 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1, color: overCamera.ink },
   lens: { flexDirection: 'row', gap: spacing.gap },
+  round: {
+    width: heights.touch,
+    height: heights.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: heights.touch / 2,
+  },
   on: { backgroundColor: overCamera.ink },
+  sign: { position: 'absolute', paddingRight: 3, paddingBottom: 3 },
 });

@@ -17,6 +17,7 @@ export function ScannerInput({ service, onRead }) {
   const inputRef = useRef(null);
   const [cutter] = useState(createLineCutter);
 
+  // After every render too, since closing one of Scan's own sheets causes one.
   useEffect(() => {
     function takeFocus() {
       if (!hasFocusedField()) inputRef.current?.focus();
@@ -50,6 +51,7 @@ export function ScannerInput({ service, onRead }) {
       {...AS_TYPED}
       onChangeText={(text) => readLines(cutter.changed(text))}
       onSubmitEditing={({ nativeEvent }) => readLines(cutter.submitted(nativeEvent.text))}
+      onBlur={cutter.interrupted}
       style={styles.hidden}
     />
   );

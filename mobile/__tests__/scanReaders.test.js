@@ -1,0 +1,269 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import {
+  pasteFromScanner,
+  pressKeys,
+  scanByKeyboard,
+  showToCamera,
+} from './support/captureParts.js';
+import { hardware } from './support/expoCamera.js';
+import { findCard, openScan } from './support/openScan.js';
+import { letTimePass, tap, typeInto } from './support/renderApp.js';
+
+function denyCamera() {
+  hardware.permission = 'denied';
+}
+
+describe('a keyboard scanner', () => {
+  test.each([
+    ['LF', '\n'],
+    ['CR', '\r'],
+    ['CRLF', '\r\n'],
+  ])('B77 and the keys %s make one scan with the capture type keyboard', async (_, end) => {
+    const { stored } = await openScan();
+
+    await pressKeys(`B77${end}`);
+
+    expect(await stored()).toMatchObject([{ value: 'B77', captureType: 'keyboard' }]);
+  });
+
+  test.each([
+    ['LF', '\n'],
+    ['CR', '\r'],
+    ['CRLF', '\r\n'],
+  ])('B77 and %s in one paste make one scan', async (_, end) => {
+    const { storedValues } = await openScan();
+
+    await pasteFromScanner(`B77${end}`);
+
+    expect(await storedValues()).toEqual(['B77']);
+  });
+
+  test('two codes with no pause are two scans', async () => {
+    const { storedValues } = await openScan();
+
+    await pressKeys('A1\nA2\n');
+
+    expect(await storedValues()).toEqual(['A1', 'A2']);
+  });
+
+  test('the character chosen in Settings stands for the GS1 separator', async () => {
+    const arrange = ({ phone }) => phone.preferences.setState({ separatorCharacter: '~' });
+    const { stored } = await openScan({ arrange });
+
+    await scanByKeyboard('010952000000001110L7~17271231');
+
+    expect(await stored()).toMatchObject([{ gs1: { 10: 'L7', 17: '271231' } }]);
+  });
+
+  test('a code that the rules filter out is refused aloud', async () => {
+    const rules = [{ field: 'prefix', op: 'startsWith', value: 'T' }];
+    const { stored, device } = await openScan({ rules });
+
+    await scanByKeyboard('B77');
+
+    expect(await stored()).toEqual([]);
+    expect(device.feedback.sound).toHaveBeenCalledWith('bad');
+  });
+
+  test('its field takes the focus back as soon as a dialog closes', async () => {
+    const hasFocusedField = jest.fn(() => true);
+    await openScan({ parts: { hasFocusedField } });
+    await tap('Mode: Single');
+    hasFocusedField.mockReturnValue(false);
+    TextInput.prototype.focus.mockClear();
+
+    await tap('Close');
+
+    expect(TextInput.prototype.focus).toHaveBeenCalled();
+  });
+
+  test('a damaged code can be typed, and is marked as entered by hand', async () => {
+    const { stored } = await openScan();
+    await tap('Keyboard scanner', 'radio');
+
+    await tap('Type a code');
+    await typeInto('Code', ' B77 ');
+    await tap('Save scan');
+
+    expect(await stored()).toMatchObject([{ value: 'B77', captureType: 'manual' }]);
+  });
+});
+
+describe('NFC', () => {
+  /** Presses Read a tag on a phone whose reader gives these results and then waits. */
+  async function readTags(results, fields) {
+    const waiting = [...results];
+    const readTag = async () => waiting.shift() ?? new Promise(() => {});
+    const parts = { nfc: { isSupported: async () => true, readTag } };
+    const scan = await openScan({ parts, ...fields });
+    await tap('NFC tag', 'radio');
+    await tap('Read a tag');
+    return scan;
+  }
+
+  test('it is not offered on a phone without it', async () => {
+    await openScan();
+
+    expect(await screen.findByRole('radio', { name: 'Camera' })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'NFC tag' })).toBeNull();
+  });
+
+  test('a tag is saved with the capture type nfc', async () => {
+    const { stored } = await readTags([{ text: 'C1' }]);
+
+    expect(await stored()).toMatchObject([{ value: 'C1', captureType: 'nfc' }]);
+  });
+
+  test('with auto-next, a tag that stays against the phone is one scan', async () => {
+    const tags = [{ text: 'C1' }, { text: 'C1' }, { text: 'C2' }];
+    const { storedValues } = await readTags(tags, { autoNext: true });
+
+    await letTimePass(1_500);
+
+    expect(await storedValues()).toEqual(['C1', 'C2']);
+  });
+
+  test('a cancelled read says so and can be started again', async () => {
+    await readTags([{ problem: 'cancelled' }]);
+
+    expect(screen.getByText('Reading stopped. No tag was read.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Read a tag' })).toBeOnTheScreen();
+  });
+});
+
+describe('printed text', () => {
+  async function readText(text) {
+    const scan = await openScan();
+    scan.device.textReader.readText.mockResolvedValue({ text });
+    await tap('Printed text', 'radio');
+    await tap('Read text');
+    return scan;
+  }
+
+  test('it is shown for checking before anything is saved', async () => {
+    const { stored } = await readText('SN-1O4');
+
+    expect(await screen.findByDisplayValue('SN-1O4')).toBeOnTheScreen();
+    expect(await stored()).toEqual([]);
+  });
+
+  test('the corrected text is saved with the capture type ocr', async () => {
+    const { stored } = await readText('SN-1O4');
+
+    await typeInto('Text', 'SN-104');
+    await tap('Save scan');
+
+    expect(await stored()).toMatchObject([{ value: 'SN-104', captureType: 'ocr' }]);
+  });
+
+  test('an empty guide box says that no text was found', async () => {
+    await readText('');
+
+    expect(await screen.findByText(/^No text found/)).toBeOnTheScreen();
+  });
+});
+
+describe('the camera', () => {
+  test('the torch switch lights the torch', async () => {
+    await openScan();
+
+    await tap('Torch', 'switch');
+
+    expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
+  });
+
+  test('Zoom in moves the lens', async () => {
+    await openScan();
+
+    await tap('Zoom in');
+
+    expect(screen.getByTestId('camera').props.zoom).toBeGreaterThan(0);
+  });
+
+  test('when it is denied, a banner leads to the system’s settings', async () => {
+    const { device } = await openScan({ arrange: denyCamera });
+
+    await tap('Open settings');
+
+    expect(device.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('when it is denied, a keyboard scanner still works', async () => {
+    await openScan({ arrange: denyCamera });
+
+    await scanByKeyboard('B77');
+
+    expect(await findCard('Recorded')).toBeOnTheScreen();
+  });
+
+  test('when it cannot start, a banner says so', async () => {
+    await openScan();
+
+    await act(async () => fireEvent(screen.getByTestId('camera'), 'mountError'));
+
+    expect(screen.getByText(/^The camera could not start/)).toBeOnTheScreen();
+  });
+});
+
+describe('stills', () => {
+  const T1 = { value: 'T1', symbology: 'qr', box: { x: 0.4, y: 0.4, width: 0.1, height: 0.1 } };
+
+  async function scanAllWith(readCodes) {
+    const scan = await openScan({ defaultMode: 'batch' });
+    scan.device.stillDecoder.readCodes.mockImplementationOnce(readCodes);
+    await showToCamera('T1');
+    await tap('Scan all');
+    return scan;
+  }
+  const deadWebView = () => Promise.reject(new Error('The page is gone.'));
+
+  test('a failed capture gets a plain message and frees the button', async () => {
+    await openScan({ defaultMode: 'batch' });
+    hardware.takePicture.mockRejectedValueOnce(new Error('ImageCaptureFailed'));
+
+    await tap('Scan all');
+
+    expect(screen.getByText(/^The camera could not take a picture/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan all' })).not.toBeBusy();
+  });
+
+  test('a dead WebView gets a plain message', async () => {
+    await scanAllWith(deadWebView);
+
+    expect(screen.getByText('The picture could not be read. Try again.')).toBeOnTheScreen();
+  });
+
+  test('the next try after a dead WebView works', async () => {
+    const { storedValues } = await scanAllWith(deadWebView);
+
+    await tap('Scan all');
+
+    expect(await storedValues()).toEqual(['T1']);
+  });
+
+  test('first results show with progress while slower passes run', async () => {
+    await scanAllWith((_, { onProgress }) => {
+      onProgress({ codes: [T1], progress: 0.25 });
+      return new Promise(() => {});
+    });
+
+    expect(await screen.findByText('1 recorded')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
+  });
+
+  test('a code that two passes report is saved once', async () => {
+    const { storedValues } = await scanAllWith(async (_, { onProgress }) => {
+      onProgress({ codes: [T1], progress: 0.25 });
+      return { codes: [T1, { ...T1, value: 'T2' }] };
+    });
+
+    expect(await storedValues()).toEqual(['T1', 'T2']);
+  });
+
+  test('more than 100 codes in view get a clear word', async () => {
+    await scanAllWith(async () => ({ codes: [T1], tooMany: true }));
+
+    expect(await screen.findByText(/^More than 100 codes are in view/)).toBeOnTheScreen();
+  });
+});
