@@ -6,7 +6,7 @@ import { HISTORY_PAGE, listHistory } from '../storage/history.js';
 
 const allScans = ({ pages }) => pages.flat();
 
-/** `query.data` is the scans loaded so far. It rests while another screen is in front. */
+/** `query.data` is the scans loaded so far. Nothing is read again while another screen is in front. */
 export function useHistory(filter) {
   const { db } = usePhone();
   const user = useAccount((account) => account.user);

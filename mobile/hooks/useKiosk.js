@@ -1,12 +1,22 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useReducer } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useAccount, useDevice, usePhone, usePreferences } from '../contexts/PhoneContext.js';
 
-/** The service that this phone is locked to, if any. An admin ends a lock by turning Kiosk off. */
+/** The service that this phone is locked to, if any. */
 export function useKioskService() {
   const lockedId = usePreferences(({ kioskServiceId }) => kioskServiceId);
   return useAccount(({ services }) => services?.find(({ id, kiosk }) => kiosk && id === lockedId));
+}
+
+/** Forgets a lock whose service is gone or no kiosk any more, so that it cannot come back by itself. */
+export function useKioskRelease() {
+  const { preferences } = usePhone();
+  const hasLock = usePreferences(({ kioskServiceId }) => kioskServiceId !== null);
+  const hasLapsed = !useKioskService() && hasLock;
+  useEffect(() => {
+    if (hasLapsed) preferences.setState({ kioskServiceId: null });
+  }, [preferences, hasLapsed]);
 }
 
 /** Locks the phone to this service if it is a kiosk, and says whether it is. KioskGate does the rest. */
@@ -24,6 +34,7 @@ export function useKiosk({ id, kiosk }) {
 
 /** Gives Android's back button this job in place of its own, until the returned function is called. */
 export function onAndroidBack(job) {
+  if (Platform.OS !== 'android') return undefined;
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     job();
     return true;

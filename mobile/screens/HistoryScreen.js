@@ -54,7 +54,9 @@ export function HistoryScreen() {
           maxLength={MAX_NAME_LENGTH}
           onChangeText={setTyped}
         />
-        <ChipRow options={chips} value={chip.value} onChange={setChosen} />
+        {chips.length > 1 ? (
+          <ChipRow options={chips} value={chip.value} onChange={setChosen} />
+        ) : null}
       </View>
       <Loaded query={query}>
         {(scans) => (

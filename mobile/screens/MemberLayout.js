@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router';
 import { KioskGate } from '../components/kiosk/KioskGate.js';
 import { useAccount } from '../contexts/PhoneContext.js';
+import { useKioskRelease } from '../hooks/useKiosk.js';
 import { useResume } from '../hooks/useResume.js';
 
 export function MemberLayout() {
   // These screens all read the user, so they go at once on sign-out, ahead of the router's redirect.
   const isSignedIn = useAccount(({ user }) => user !== null);
   useResume();
+  useKioskRelease();
   if (!isSignedIn) return null;
 
   return (

@@ -1,5 +1,6 @@
 import { CAPTURE_LABELS, MODE_LABELS } from '@scanstead/client/labels.js';
 import { checkedText, momentText, notableMarksOf } from '@scanstead/client/scanFacts.js';
+import { cardFor } from '@scanstead/core/cards.js';
 import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
 import { symbologyLabel, UNKNOWN_SYMBOLOGY } from '@scanstead/core/symbologies.js';
 import { useLocalSearchParams } from 'expo-router';
@@ -42,6 +43,7 @@ function ScanRecord({ scan }) {
   const { timeZone } = useAccount((account) => account.organisation);
   const service = useAccount(({ services }) => services?.find(({ id }) => id === scan.serviceId));
   const gs1Fields = describeGs1Fields(scan.gs1, scan.scannedAt);
+  const card = service && cardFor(service, scan, { timeZone });
 
   function resume() {
     const alone = { serviceId: scan.serviceId, scanIds: [scan.id], askAt: 'scan' };
@@ -51,7 +53,7 @@ function ScanRecord({ scan }) {
 
   return (
     <>
-      <VerdictCard scan={scan} timeZone={timeZone} />
+      <VerdictCard scan={scan} headline={card?.headline} timeZone={timeZone} />
       {scan.syncError ? <RetryBanner message={words.notSent(scan.syncError)} /> : null}
       {notableMarksOf(scan).map(({ id, tone, icon, explanation }) => (
         <Banner key={id} tone={tone} icon={icon} message={explanation} />
@@ -59,6 +61,7 @@ function ScanRecord({ scan }) {
       {service && scan.unanswered && !scan.voided ? (
         <Button label={words.resume} onPress={resume} />
       ) : null}
+      {card ? <FactList facts={card.facts} /> : null}
       <FactList
         title={words.gs1}
         facts={gs1Fields.map(({ label, text }) => ({ label, value: text }))}

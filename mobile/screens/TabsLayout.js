@@ -19,6 +19,7 @@ export function TabsLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.accent.ink,
         tabBarInactiveTintColor: palette.textMuted,
         tabBarLabelStyle: styles.label,

@@ -1,5 +1,8 @@
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
+import { Text } from '../Text.js';
+
+const LONGEST_BESIDE_LABEL = 21;
 
 /** A section of those `{ label, value }` that have a value. With none, nothing. */
 export function FactList({ title, facts }) {
@@ -8,8 +11,17 @@ export function FactList({ title, facts }) {
   return (
     <ListSection title={title}>
       {known.map(({ label, value }, index) => (
-        <ListRow key={index} label={label} value={value} />
+        <Fact key={index} label={label} value={value} />
       ))}
     </ListSection>
+  );
+}
+
+function Fact({ label, value }) {
+  if (value.length <= LONGEST_BESIDE_LABEL) return <ListRow label={label} value={value} />;
+  return (
+    <ListRow label={label}>
+      <Text muted>{value}</Text>
+    </ListRow>
   );
 }

@@ -12,7 +12,8 @@ import { resultTag, syncTag } from './scanTags.js';
 const words = strings.history;
 const LONGEST_LARGE_VALUE = 60;
 
-export function VerdictCard({ scan, timeZone }) {
+/** `headline` is what the service's use made of the scan, such as "In at 09:00". */
+export function VerdictCard({ scan, headline, timeZone }) {
   const { copyText } = useDevice();
   const result = resultTag(scan);
   const notes = [scan.reason, scan.warning, lastUseText(scan, timeZone)].filter(Boolean);
@@ -31,6 +32,7 @@ export function VerdictCard({ scan, timeZone }) {
       {scan.response && scan.response !== scan.reason ? (
         <Text kind="title">{scan.response}</Text>
       ) : null}
+      {headline ? <Text kind="strong">{headline}</Text> : null}
       {notes.length > 0 ? <Text tone={result.tone}>{notes.join('\n')}</Text> : null}
       <Button kind="secondary" icon="copy-outline" label={words.copy} onPress={copy} />
     </Card>

@@ -18,11 +18,12 @@ const words = strings.kiosk;
 const SHORTEST_PIN = 4;
 const LONGEST_PIN = 8;
 const PATIENCE_MS = 20 * SECOND_MS;
+const PAUSE_TICK_MS = 5 * SECOND_MS;
 
 export function PinPrompt({ service }) {
   const phone = usePhone();
   const wrongPins = usePreferences((preferences) => preferences.wrongPins);
-  const pauseLeft = pinPauseLeft(wrongPins, useNow(5 * SECOND_MS));
+  const pauseLeft = pinPauseLeft(wrongPins, useNow(PAUSE_TICK_MS));
   const [pin, setPin] = useState('');
   const noteActivity = useKioskIdle(PATIENCE_MS);
 

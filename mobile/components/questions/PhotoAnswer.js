@@ -10,11 +10,12 @@ import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { AnswerPicture, usePictureFrame } from './AnswerPicture.js';
 import { ClearAnswer } from './ClearAnswer.js';
+import { DeniedBanner } from './DeniedBanner.js';
 
 const words = strings.questions;
 
 export function PhotoAnswer({ ref, question, answer, onChange }) {
-  const { photos, mediaFiles, openSystemSettings } = useDevice();
+  const { photos, mediaFiles } = useDevice();
   const frame = usePictureFrame('photo');
   const underWay = useRef(null);
 
@@ -42,11 +43,7 @@ export function PhotoAnswer({ ref, question, answer, onChange }) {
   return (
     <>
       <Banner message={shot.isError && words.photo.failed} />
-      <Banner
-        tone="caution"
-        message={shot.data?.denied && words.photo.denied}
-        action={{ label: words.openSettings, onPress: openSystemSettings }}
-      />
+      <DeniedBanner message={shot.data?.denied && words.photo.denied} />
       {answer.mediaPath ? (
         <AnswerPicture type="photo" prompt={question.prompt} mediaPath={answer.mediaPath} />
       ) : (

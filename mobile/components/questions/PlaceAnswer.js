@@ -4,15 +4,15 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
-import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
+import { DeniedBanner } from './DeniedBanner.js';
 
 const words = strings.questions;
 
 export function PlaceAnswer({ answer, onChange }) {
-  const { location, openSystemSettings } = useDevice();
+  const { location } = useDevice();
   const { accent } = usePalette();
   const [unavailable, setUnavailable] = useState(false);
   const isFinding = !answer.value && !unavailable;
@@ -28,11 +28,7 @@ export function PlaceAnswer({ answer, onChange }) {
   if (unavailable) {
     return (
       <>
-        <Banner
-          tone="caution"
-          message={words.place.unavailable}
-          action={{ label: words.openSettings, onPress: openSystemSettings }}
-        />
+        <DeniedBanner message={words.place.unavailable} />
         <Button
           kind="secondary"
           label={strings.common.tryAgain}
