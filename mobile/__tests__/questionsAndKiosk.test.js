@@ -1,0 +1,3 @@
+// Jest loads the whole app anew for each test file, so these suites share one.
+import './suites/questions.js';
+import './suites/kiosk.js';

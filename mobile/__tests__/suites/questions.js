@@ -1,0 +1,224 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { scanByKeyboard, showToCamera } from '../support/captureParts.js';
+import { openScan } from '../support/openScan.js';
+import { letTimePass, tap, typeInto } from '../support/renderApp.js';
+import { restartApp } from '../support/restartApp.js';
+
+const DAMAGE = [
+  { id: 'damaged', type: 'choice', prompt: 'Damaged?', options: ['Yes', 'No'], required: true },
+  {
+    id: 'how',
+    type: 'text',
+    prompt: 'How?',
+    required: true,
+    showIf: { questionId: 'damaged', equals: 'Yes' },
+  },
+];
+
+/** Scans A100 with a service that has these questions. */
+async function ask(questions, fields) {
+  const opened = await openScan({ questions, ...fields });
+  await scanByKeyboard('A100');
+  await screen.findByText(/^Question 1 of/);
+  return { ...opened, answers: async () => (await opened.stored())[0].answers };
+}
+
+function askOne(type, question, fields) {
+  return ask([{ id: 'q', type, prompt: 'The question', ...question }], fields);
+}
+
+async function resumeFromHistory(value) {
+  await act(async () => router.navigate('/history'));
+  await tap(value);
+  await tap('Answer questions');
+}
+
+test('answering No skips the dependent question and submit works', async () => {
+  const { answers } = await ask(DAMAGE);
+
+  await tap('No', 'radio');
+  await tap('Submit');
+
+  expect(await answers()).toEqual([{ questionId: 'damaged', value: 'No' }]);
+  expect(screen.queryByText('Damaged?')).not.toBeOnTheScreen();
+});
+
+test('a required follow-up blocks submit', async () => {
+  const { answers } = await ask(DAMAGE);
+  await tap('Yes', 'radio');
+  await tap('Next');
+
+  await tap('Submit');
+
+  expect(screen.getByText('Question 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('This question needs an answer.')).toBeOnTheScreen();
+  expect(await answers()).toEqual([]);
+});
+
+test('going back and hiding a question drops its answer', async () => {
+  const { answers } = await ask(DAMAGE);
+  await tap('Yes', 'radio');
+  await tap('Next');
+  await typeInto('How?', 'Dented');
+
+  await tap('Previous');
+  await tap('No', 'radio');
+  await tap('Submit');
+
+  expect(await answers()).toEqual([{ questionId: 'damaged', value: 'No' }]);
+});
+
+test('a number typed 1,5 is stored as 1.5', async () => {
+  const { answers } = await askOne('number', { min: 1, max: 2 });
+
+  await typeInto('The question', '1,5');
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ value: '1.5' }]);
+});
+
+test('a drop-down stores the chosen option', async () => {
+  const { answers } = await askOne('dropdown', { options: ['Van', 'Lorry'] });
+  const picker = screen.getByLabelText('The question');
+
+  if (Platform.OS === 'ios')
+    fireEvent(picker, 'change', { nativeEvent: { newValue: 'Lorry', newIndex: 2 } });
+  else fireEvent(picker, 'select', { nativeEvent: { position: 2 } });
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ value: 'Lorry' }]);
+});
+
+test("a secondary scan obeys the service's rules and is no scan of its own", async () => {
+  const rules = [{ field: 'prefix', op: 'startsWith', value: 'A' }];
+  const { stored } = await askOne('secondaryScan', {}, { rules });
+
+  await scanByKeyboard('B7');
+  await scanByKeyboard('A7');
+  await tap('Submit');
+
+  expect(await stored()).toMatchObject([{ value: 'A100', answers: [{ value: 'A7' }] }]);
+});
+
+test('a second photo takes the place of the first', async () => {
+  const { answers, device } = await askOne('photo');
+  await tap('Take photo');
+
+  await tap('Take another');
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ mediaPath: '2.jpg' }]);
+  expect([...device.mediaFiles.kept]).toEqual(['2.jpg']);
+});
+
+test('submit waits for a photo that is still being shrunk', async () => {
+  const { answers, device } = await askOne('photo');
+  const slowly = (resolve) => setTimeout(resolve, 500, { uri: 'file:///cache/photo.jpg' });
+  device.photos.take.mockImplementation(() => new Promise(slowly));
+  await tap('Take photo');
+
+  await tap('Submit');
+  await letTimePass(500);
+
+  expect(await answers()).toMatchObject([{ mediaPath: '1.jpg' }]);
+});
+
+test('a denied camera leads to the system settings', async () => {
+  const { device } = await askOne('photo');
+  device.photos.take.mockResolvedValue({ denied: true });
+
+  await tap('Take photo');
+  await tap('Open settings');
+
+  expect(device.openSystemSettings).toHaveBeenCalled();
+});
+
+test('a photo during which the app was killed is in its question at the next start', async () => {
+  const { answers, device, phone } = await askOne('photo');
+  device.photos.recover.mockResolvedValue({ uri: 'file:///cache/photo.jpg' });
+
+  await restartApp(phone);
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ mediaPath: '1.jpg' }]);
+});
+
+test('a drawn signature is stored as a picture', async () => {
+  const { answers } = await askOne('signature', { required: true });
+  const stroke = [10, 40, 90].map((x) => ({ x, y: 50 }));
+
+  await act(async () => fireGestureHandler(getByGestureTestId('pen'), stroke));
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ mediaPath: '1.png' }]);
+});
+
+test('a GPS question stores the place', async () => {
+  const { answers } = await askOne('gps');
+
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ value: '52.52000, 13.40500 (±12 m)' }]);
+});
+
+test('a GPS question says when location is denied', async () => {
+  await askOne('gps', {}, { arrange: ({ phone }) => phone.device.location.moveTo(null) });
+
+  expect(screen.getByText(/Location is off or not allowed/)).toBeOnTheScreen();
+});
+
+test('leaving the questions keeps the scan, marked unanswered', async () => {
+  const { stored } = await ask(DAMAGE);
+
+  await tap('Back');
+
+  expect(await stored()).toMatchObject([{ value: 'A100', unanswered: true }]);
+});
+
+test('after a crash, History resumes the questions with what was typed', async () => {
+  const { answers, phone } = await ask(DAMAGE);
+  await tap('Yes', 'radio');
+  await tap('Next');
+  await typeInto('How?', 'Dented');
+
+  await restartApp(phone);
+  await resumeFromHistory('A100');
+  await tap('Submit');
+
+  expect(await answers()).toMatchObject([{ value: 'Yes' }, { value: 'Dented' }]);
+});
+
+test('a batch is asked once, also when it is resumed from one of its scans', async () => {
+  const { stored } = await openScan({ questions: DAMAGE, defaultMode: 'batch' });
+  await showToCamera(['A1', 'A2', 'A3']);
+  await tap('Scan all');
+  await tap('Answer questions');
+  await screen.findByText('These answers go to all 3 scans');
+  await tap('Back');
+
+  await resumeFromHistory('A2');
+  await tap('No', 'radio');
+  await tap('Submit');
+
+  expect((await stored()).map(({ answers }) => answers[0].value)).toEqual(['No', 'No', 'No']);
+});
+
+test('a kiosk asks its questions without the PIN', async () => {
+  const { answers } = await ask(DAMAGE, { kiosk: true, kioskPin: '2468' });
+
+  await tap('No', 'radio');
+  await tap('Submit');
+
+  expect(await answers()).toHaveLength(1);
+});
+
+test('a kiosk closes the questions of a visitor who walked away', async () => {
+  const { app, service } = await ask(DAMAGE, { kiosk: true, kioskPin: '2468' });
+
+  await letTimePass(120_000);
+
+  expect(app.getPathname()).toBe(`/scan/${service.id}`);
+});
