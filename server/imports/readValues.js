@@ -5,6 +5,7 @@ import { keyOf } from '../databases/valueQueries.js';
 
 /** What a spreadsheet makes of a long code that it takes for a number: 9.52E+12 or 9520000000011.0 */
 const DAMAGED_NUMBER = /^(?:\d(?:[.,]\d+)?E\+\d+|\d[.,]\d+E\d+|\d{8,}[.,]0+)$/i;
+const TOTALS_LABEL = /^(?:grand |sub)?total:?$/i;
 const LONGEST_QUOTE = 40;
 
 /**
@@ -57,6 +58,8 @@ function widthProblem(cells, { width }) {
 function problemWith({ value, status, columns }) {
   if (value === '') return 'The value is empty.';
   if (value.toLowerCase() === 'value') return 'Repeats the header.';
+  if (TOTALS_LABEL.test(value))
+    return 'Looks like a line of totals. If it is a code, add it by hand.';
   const damaged = [value, columns?.sameAs].find((code) => DAMAGED_NUMBER.test(code ?? ''));
   if (damaged) {
     return `${quoted(damaged)} was damaged by a spreadsheet. Format the column as Text and enter the codes again.`;

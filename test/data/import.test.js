@@ -98,6 +98,7 @@ describe('skipped rows', () => {
     ['the same with a decimal comma', '"9,52E+12",Bo', /damaged by a spreadsheet/],
     ['a repeated value', '042100005264,Bo', /Repeats the value on line 2/],
     ["a UPC-A's other spelling", '0042100005264,Bo', /Repeats the value on line 2/],
+    ['totals', 'Total,1', /line of totals/],
     ['an unknown status', 'A2,Bo,refunded', /Unknown status "refunded"/],
     ['an unquoted comma', 'A2,Li, Bo,valid', /more cells than the header/],
     ['a value past the limit', 'A'.repeat(8001), /at most 8,000 characters/],
