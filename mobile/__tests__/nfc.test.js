@@ -13,6 +13,7 @@ beforeEach(() => {
   Object.assign(NfcManager, {
     start: async () => {},
     isEnabled: async () => true,
+    ndefHandler: { getNdefStatus: jest.fn(async () => ({ status: 1, capacity: 0 })) },
     requestTechnology: jest.fn(async () => 'Ndef'),
     cancelTechnologyRequest: jest.fn(async () => {}),
   });
@@ -58,6 +59,14 @@ test('an ISO 15693 tag has one value on both platforms', async () => {
   });
 
   expect(await read(tag)).toEqual({ text: 'E004010011223344' });
+});
+
+test('on iOS, a tag pulled away before its records were read is not taken for its id', async () => {
+  NfcManager.ndefHandler.getNdefStatus.mockRejectedValue(new NfcError.TagConnectionLost());
+
+  expect(await read()).toEqual(
+    Platform.select({ ios: { problem: 'failed' }, android: { text: '04A1B2C3' } }),
+  );
 });
 
 test('NFC that is switched off is named as the problem', async () => {

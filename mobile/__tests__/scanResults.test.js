@@ -67,6 +67,20 @@ describe('the result card', () => {
     expect(await stored()).toMatchObject([{ voided: { reason: 'Undone on the phone' } }]);
   });
 
+  test('Retry asks the server again under the same id', async () => {
+    const rows = [{ value: 'L1', columns: { stamps: '10' } }];
+    const { device, stored } = await openScan({ rows, use: 'coupons' });
+    await tap('Reward', 'radio');
+    await goOffline(device);
+    await showToCamera('L1');
+    await act(() => device.network.setConnected(true));
+
+    await tap('Retry');
+
+    expect(await findCard('Valid')).toBeOnTheScreen();
+    expect(await stored()).toMatchObject([{ result: 'valid' }]);
+  });
+
   test('the verdict is announced to screen readers', async () => {
     await openScan({ rows: [ADA] });
 
@@ -191,6 +205,15 @@ describe('what a scan records', () => {
     expect(await storedValues()).toEqual([card]);
   });
 
+  test('a pill shows how far the list’s first download is', async () => {
+    const { phone, service } = await openScan({ rows: [ADA] });
+    const feeds = { [service.databaseId]: { complete: false, loaded: 400, total: 1_000 } };
+
+    await act(async () => phone.status.setState({ feeds }));
+
+    expect(screen.getByText('List downloading 40%')).toBeOnTheScreen();
+  });
+
   test('offline, the pills say so and count what is unsent', async () => {
     const { device } = await openScan({ rows: [ADA] });
     await goOffline(device);
@@ -212,6 +235,17 @@ describe('questions', () => {
 
     expect(await screen.findByLabelText('Any damage?')).toBeOnTheScreen();
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a secondary scan passes over the first code while that is still in view', async () => {
+    const { stored } = await openScan({ questions: [{ type: 'secondaryScan', prompt: 'Seal' }] });
+    await showToCamera('PALLET');
+    await showToCamera('PALLET', 500);
+
+    await showToCamera('SEAL');
+    await tap('Submit');
+
+    expect(await stored()).toMatchObject([{ value: 'PALLET', answers: [{ value: 'SEAL' }] }]);
   });
 
   test('a refused scan is asked nothing', async () => {

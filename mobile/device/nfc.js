@@ -1,4 +1,5 @@
 import { spellTagId } from '@scanstead/core/reads.js';
+import { Platform } from 'react-native';
 import NfcManager, { Ndef, NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
 import { createTurns } from '@scanstead/core/turns.js';
 
@@ -49,8 +50,19 @@ async function read(alertMessage, signal) {
   if (signal.aborted) return { problem: 'cancelled' };
 
   const tag = await NfcManager.getTag();
+  if (!tag.ndefMessage && Platform.OS === 'ios') await checkStillThere();
   const text = tag.ndefMessage?.map(textOfRecord).find(Boolean) ?? (tag.id && spellTagId(tag));
   return text ? { text } : { problem: 'failed' };
+}
+
+/** iOS gives a tag that was pulled away too soon as one without records, whose id would be scanned. */
+async function checkStillThere() {
+  try {
+    await NfcManager.ndefHandler.getNdefStatus();
+  } catch (error) {
+    const { TagConnectionLost, TagNotConnected } = NfcError;
+    if (error instanceof TagConnectionLost || error instanceof TagNotConnected) throw error;
+  }
 }
 
 function asProblem(error) {

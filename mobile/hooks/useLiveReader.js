@@ -7,9 +7,9 @@ import { createLiveReader } from '../scanning/liveReader.js';
 const STILL_PACE_MS = 1_000;
 
 /** A live reader that follows `{ aim, camera, isArmed, onRead, onProblem }` and the camera's state. */
-export function useLiveReader(setting) {
+export function useLiveReader(setting, { secondary = false } = {}) {
   const device = useDevice();
-  const [reader] = useState(() => createLiveReader(device));
+  const [reader] = useState(() => createLiveReader(device, { secondary }));
   const { running, symbologies } = setting.camera;
   const isPaced = running && needsStills(symbologies);
 

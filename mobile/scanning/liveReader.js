@@ -5,13 +5,18 @@ import { createStore } from 'zustand/vanilla';
 
 const NOTHING_IN_VIEW = { codes: [], objection: null };
 
+const latestLookouts = new WeakMap();
+
 /**
  * Turns camera frames into reads to scan, and takes a still when frames are not enough.
  *
  * `sights` is a store of what is in view, so that a frame redraws only what is drawn from it.
+ * A `secondary` reader shares the repeat rule with the Scan screen behind it, so that neither takes
+ * the code that is still in view from the other.
  */
-export function createLiveReader(device) {
-  const lookout = createLookout();
+export function createLiveReader(device, { secondary }) {
+  if (!secondary || !latestLookouts.has(device)) latestLookouts.set(device, createLookout());
+  const lookout = latestLookouts.get(device);
   const sights = createStore(() => NOTHING_IN_VIEW);
   let setting = null;
   let fading = null;

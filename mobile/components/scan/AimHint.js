@@ -6,7 +6,8 @@ import { Pill } from './Pill.js';
 /** How to aim, or quietly why the code in view is not being scanned. */
 export function AimHint({ sights, hint }) {
   const objection = useStore(sights, (inView) => strings.scan.objections[inView.objection]);
-  return <Pill label={objection ?? hint} style={styles.hint} />;
+  const label = objection ?? hint;
+  return label ? <Pill label={label} style={styles.hint} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -30,13 +30,14 @@ export function CodeCatcher({ service, onRead }) {
     if (passes) onRead(read);
   }
 
-  const reader = useLiveReader({
+  const setting = {
     aim: { service, mode: 'single', view: camera.view },
     camera,
     isArmed: () => true,
     onRead: take,
     onProblem: setProblem,
-  });
+  };
+  const reader = useLiveReader(setting, { secondary: true });
 
   return (
     <PaletteProvider scheme="dark">

@@ -2,6 +2,7 @@ import { countsAsUse } from '@scanstead/core/results.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
 import { verdictColours } from '../../constants/overCamera.js';
+import { usePalette } from '../../contexts/PaletteContext.js';
 import { usePhone } from '../../contexts/PhoneContext.js';
 import { offersRecordAnyway } from '../../hooks/useAutoNext.js';
 import { useStored } from '../../hooks/useStored.js';
@@ -33,6 +34,7 @@ export function ResultCard({ service, workflow, kiosk, results }) {
     <Card style={styles.card}>
       <Headline
         verdict={verdictOf(outcome)}
+        isFresh={results.holding}
         onUndo={mayUndo ? () => changeScan(undoScan(phone, scan.id)) : null}
         onClose={kiosk ? null : results.clear}
       />
@@ -73,8 +75,10 @@ function useAsStored(outcome) {
   return stored ? { ...outcome, scan: stored } : outcome;
 }
 
-function Headline({ verdict: { word, tone, icon }, onUndo, onClose }) {
-  const { fill, onFill: color } = verdictColours[tone];
+/** It fades once the camera has re-armed, so that an old green cannot let the next person in. */
+function Headline({ verdict: { word, tone, icon }, isFresh, onUndo, onClose }) {
+  const { tint, ink } = usePalette()[tone];
+  const { fill, onFill: color } = isFresh ? verdictColours[tone] : { fill: tint, onFill: ink };
   return (
     <View style={[styles.headline, { backgroundColor: fill }]}>
       <Icon name={icon} size={30} color={color} />
@@ -89,7 +93,7 @@ function Headline({ verdict: { word, tone, icon }, onUndo, onClose }) {
       </Text>
       <View style={styles.headlineButtons}>
         {onUndo ? (
-          <Tappable onPress={onUndo} style={styles.undo}>
+          <Tappable onPress={onUndo} style={[styles.undo, { borderColor: color }]}>
             <Text kind="strong" style={{ color }}>
               {words.undo}
             </Text>
@@ -135,7 +139,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: corners.input,
-    backgroundColor: 'rgba(0, 0, 0, 0.1)',
+    borderWidth: 1,
   },
   body: { gap: 6, paddingHorizontal: spacing.inCard, paddingVertical: 14 },
   choice: {

@@ -23,7 +23,12 @@ export function ScanPrompt({ scanner }) {
 
 function News({ scanner: { service, workflow, kiosk, results, camera, reader, means } }) {
   if (results.outcome) {
-    return <ResultCard service={service} workflow={workflow} kiosk={kiosk} results={results} />;
+    return (
+      <>
+        <AimHint sights={reader.sights} />
+        <ResultCard service={service} workflow={workflow} kiosk={kiosk} results={results} />
+      </>
+    );
   }
   if (results.problem || !workflow.ready) return null;
   if (results.savesUnderWay > 0) return <Pill label={words.checking} style={styles.centred} />;
