@@ -110,10 +110,10 @@ function Removal({ remove }) {
 }
 
 function ValueToCopy({ label, value }) {
-  const { otherApps } = useDevice();
+  const { copyText } = useDevice();
 
   async function copy() {
-    await otherApps.copyText(value);
+    await copyText(value);
     showNotice(words.copied);
   }
 

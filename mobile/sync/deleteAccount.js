@@ -6,19 +6,20 @@ import { syncNow } from './triggers.js';
 
 /** Sends what is waiting, deletes the account on the server, and then forgets it on this phone. */
 export async function deleteAccount(phone, confirmation) {
-  const { api, db, device } = phone;
   const { user } = phone.account.getState();
   await syncNow(phone);
   const { scans, runs, media } = phone.status.getState().unsent;
   if (scans + runs + media > 0) throw new Error(strings.account.unsentBlocksDeletion);
 
-  const { deletesOrganisation } = await requestDeletion(api, confirmation);
+  const { deletesOrganisation } = await requestDeletion(phone.api, confirmation);
   await endSession(phone);
   // A sync that met the revoked token first would have Sign-in blame the server.
   phone.status.setState({ sessionEnded: false });
-  if (deletesOrganisation) {
-    for (const file of await deleteOrganisationWork(db, user.orgId)) device.mediaFiles.remove(file);
-  } else {
-    await renameDeletedUser(db, user);
-  }
+  if (deletesOrganisation) await forgetOrganisation(phone, user.orgId);
+  else await renameDeletedUser(phone.db, user);
+}
+
+async function forgetOrganisation({ db, device, preferences }, orgId) {
+  for (const file of await deleteOrganisationWork(db, orgId)) device.mediaFiles.remove(file);
+  await preferences.setState({ answerDrafts: [] });
 }
