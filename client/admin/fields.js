@@ -1,0 +1,25 @@
+/**
+ * An administrator's form lists its fields once, and phone and console each draw them with their
+ * own `Fields` component. A field is `{ type, name, label, hint, placeholder }`, where `type` is:
+ *
+ * - `text`, `lines`, `code`, `email`, `url`, `digits`, `number`, `password`, `pin`, `day` or `time`;
+ * - `switch`;
+ * - `select` or `several`, with `options`. A select calls its `onChosen` with each choice.
+ */
+
+/** Leaves out the fields whose condition was false. */
+export function shownFields(...fields) {
+  return fields.flat().filter(Boolean);
+}
+
+export function optionsFrom(labels, descriptions = {}) {
+  return Object.entries(labels).map(([value, label]) => ({
+    value,
+    label,
+    description: descriptions[value],
+  }));
+}
+
+export function optionsNaming(records = []) {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -1,0 +1,29 @@
+import { planOrderInputSchema } from '@scanstead/core/schemas/plan.js';
+import { useSubmitForm } from '../useSubmitForm.js';
+import { useChange } from './calls.js';
+
+const FIELDS = [
+  { type: 'text', name: 'company', label: 'Name on the invoice' },
+  { type: 'text', name: 'contactName', label: 'Contact person' },
+  { type: 'email', name: 'email', label: 'E-mail for invoices' },
+  { type: 'lines', name: 'address', label: 'Billing address' },
+  { type: 'text', name: 'taxId', label: 'Tax number (optional)' },
+  { type: 'text', name: 'note', label: 'Note (optional)' },
+];
+
+export function usePlanOrderForm({ user, organisation }, onOrdered) {
+  const order = useChange((api, values) => api.post('/plan-orders', values), onOrdered);
+  const form = useSubmitForm({
+    schema: planOrderInputSchema,
+    defaultValues: {
+      company: organisation.name,
+      contactName: user.displayName,
+      email: user.isEmail ? user.username : '',
+      address: '',
+      taxId: '',
+      note: '',
+    },
+    onSubmit: order.mutateAsync,
+  });
+  return { ...form, fields: FIELDS };
+}

@@ -1,0 +1,26 @@
+import { matchesWhole } from '@scanstead/core/patterns.js';
+import { spellTypedRead } from '@scanstead/core/reads.js';
+import { REASONS } from '@scanstead/core/results.js';
+import { namedSymbologies, ruleAllows } from '@scanstead/core/rules.js';
+import { patternSchema } from '@scanstead/core/schemas/common.js';
+import { ruleText } from './ruleList.js';
+
+export const SAMPLE_FIELD = {
+  label: 'Try a sample value',
+  hint: 'Checked against the rules and the mask. Nothing is stored.',
+};
+
+/** What the editor's rules and mask make of a typed value, as a banner's `{ tone, message }`. */
+export function trySample(service, sample) {
+  if (sample.trim() === '') return { message: null };
+  const read = spellTypedRead(sample, '', namedSymbologies(service));
+
+  const broken = service.rules.find((rule) => !ruleAllows(rule, read));
+  if (broken) return { tone: 'caution', message: `Ignored by the rule: ${ruleText(broken)}` };
+  if (service.validation !== 'mask') return { tone: 'good', message: 'Passes the rules' };
+
+  const mask = patternSchema.safeParse(service.maskPattern ?? '');
+  if (mask.error) return { tone: 'bad', message: mask.error.issues[0].message };
+  if (matchesWhole(mask.data, read.value)) return { tone: 'good', message: 'Valid' };
+  return { tone: 'bad', message: `Invalid: ${REASONS.patternMismatch}` };
+}
