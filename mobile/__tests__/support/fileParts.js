@@ -1,3 +1,9 @@
 export function fileParts() {
-  return {};
+  return {
+    files: {
+      pickCsv: jest.fn(async () => null),
+      shareDownload: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+  };
 }

@@ -1,9 +1,16 @@
+import { AfterChangeContext } from '@scanstead/client/admin/calls.js';
 import { isAdmin } from '@scanstead/core/roles.js';
 import { Redirect, Stack } from 'expo-router';
-import { useAccount } from '../../contexts/PhoneContext.js';
+import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { syncNow } from '../../sync/triggers.js';
 
 export function ManageLayout() {
+  const phone = usePhone();
   const mayManage = useAccount(({ user }) => user !== null && isAdmin(user));
   if (!mayManage) return <Redirect href="/" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AfterChangeContext value={() => syncNow(phone)}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AfterChangeContext>
+  );
 }

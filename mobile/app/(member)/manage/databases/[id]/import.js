@@ -1,0 +1,3 @@
+import { ImportScreen } from '../../../../../screens/admin/ImportScreen.js';
+
+export default ImportScreen;

@@ -1,0 +1,3 @@
+import { DatabaseScreen } from '../../../../../screens/admin/DatabaseScreen.js';
+
+export default DatabaseScreen;

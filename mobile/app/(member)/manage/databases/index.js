@@ -1,0 +1,3 @@
+import { DatabasesScreen } from '../../../../screens/admin/DatabasesScreen.js';
+
+export default DatabasesScreen;

@@ -1,0 +1,3 @@
+import { DeveloperScreen } from '../../../screens/admin/DeveloperScreen.js';
+
+export default DeveloperScreen;

@@ -1,0 +1,3 @@
+import { ExportScreen } from '../../../screens/admin/ExportScreen.js';
+
+export default ExportScreen;

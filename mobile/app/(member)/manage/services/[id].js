@@ -1,0 +1,3 @@
+import { EditServiceScreen } from '../../../../screens/admin/EditServiceScreen.js';
+
+export default EditServiceScreen;

@@ -1,0 +1,3 @@
+import { ServiceListScreen } from '../../../../screens/admin/ServiceListScreen.js';
+
+export default ServiceListScreen;

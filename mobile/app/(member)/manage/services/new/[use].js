@@ -1,0 +1,3 @@
+import { NewServiceScreen } from '../../../../../screens/admin/NewServiceScreen.js';
+
+export default NewServiceScreen;

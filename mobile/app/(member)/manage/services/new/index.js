@@ -1,0 +1,3 @@
+import { GalleryScreen } from '../../../../../screens/admin/GalleryScreen.js';
+
+export default GalleryScreen;

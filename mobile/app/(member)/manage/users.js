@@ -1,0 +1,3 @@
+import { UsersScreen } from '../../../screens/admin/UsersScreen.js';
+
+export default UsersScreen;

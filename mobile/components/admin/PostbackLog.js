@@ -1,0 +1,87 @@
+import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
+import { developerWords } from '@scanstead/client/admin/words.js';
+import { Button } from '../Button.js';
+import { EmptyState, Loaded } from '../EmptyState.js';
+import { ListRow } from '../ListRow.js';
+import { ListSection } from '../ListSection.js';
+import { showNotice } from '../Notices.js';
+import { Tag } from '../Tag.js';
+import { Text } from '../Text.js';
+import { MoreButton } from './MoreButton.js';
+
+const words = developerWords.log;
+const ICONS = { pending: 'time', delivered: 'checkmark-circle', failed: 'close-circle' };
+
+export function PostbackLog({ timeZone }) {
+  const log = usePostbackLog(showNotice);
+
+  function list({ items }) {
+    if (items.length === 0) return <EmptyState icon="paper-plane-outline" {...words.empty} />;
+    return (
+      <>
+        <ListSection title={words.title}>
+          {items.map((postback) => (
+            <Entry key={postback.id} postback={postback} timeZone={timeZone} log={log} />
+          ))}
+        </ListSection>
+        <MoreButton query={log.query} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {log.testable.length > 0 ? (
+        <ListSection>
+          {log.testable.map(({ id, name, postbackUrl }) => (
+            <ListRow
+              key={id}
+              label={name}
+              description={postbackUrl}
+              trailing={
+                <Button
+                  kind="link"
+                  label={words.test}
+                  busy={log.isSending(id)}
+                  onPress={() => log.test(id)}
+                />
+              }
+            />
+          ))}
+        </ListSection>
+      ) : null}
+      <Loaded query={log.query}>{list}</Loaded>
+    </>
+  );
+}
+
+function Entry({ postback, timeZone, log }) {
+  const { id, value, problem } = postback;
+  const { title, when, state, attempts } = describePostback(postback, timeZone);
+  return (
+    <ListRow
+      label={title}
+      description={`${when} · ${attempts}`}
+      trailing={
+        <Button
+          kind="link"
+          label={words.resend}
+          busy={log.isSending(id)}
+          onPress={() => log.resend(id)}
+        />
+      }
+    >
+      {value ? (
+        <Text kind="code" numberOfLines={1}>
+          {value}
+        </Text>
+      ) : null}
+      {problem ? (
+        <Text kind="detail" tone="bad">
+          {problem}
+        </Text>
+      ) : null}
+      <Tag {...state} icon={ICONS[postback.state]} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,57 @@
+import { STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/values.js';
+import { databaseWords as words, listWords } from '@scanstead/client/admin/words.js';
+import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
+import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
+import { ChipRow } from '../ChipRow.js';
+import { EmptyState, Loaded } from '../EmptyState.js';
+import { ListRow } from '../ListRow.js';
+import { ListSection } from '../ListSection.js';
+import { Tag } from '../Tag.js';
+import { SearchField } from '../TextField.js';
+import { MoreButton } from './MoreButton.js';
+import { View } from 'react-native';
+
+export function ValueList({ databaseId, onOpen }) {
+  const { query, search, setSearch, status, setStatus } = useValueSearch(databaseId);
+
+  function list({ items, total }) {
+    if (items.length === 0) return <EmptyState icon="search-outline" {...listWords.noMatches} />;
+    return (
+      <>
+        <ListSection title={words.count(total)}>
+          {items.map((row) => (
+            <ListRow
+              key={row.value}
+              label={row.value}
+              labelKind="code"
+              description={row.response}
+              trailing={<Status result={row.status} />}
+              onPress={() => onOpen(row)}
+            />
+          ))}
+        </ListSection>
+        <MoreButton query={query} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SearchField label={words.search} value={search} onChangeText={setSearch} />
+      <ChipRow options={STATUS_FILTERS} value={status} onChange={setStatus} />
+      <Loaded query={query}>{list}</Loaded>
+    </>
+  );
+}
+
+function Status({ result }) {
+  return (
+    <View>
+      <Tag
+        tone={toneOfScan({ result })}
+        icon={RESULT_ICONS[result]}
+        label={RESULT_LABELS[result]}
+      />
+    </View>
+  );
+}

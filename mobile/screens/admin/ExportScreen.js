@@ -1,0 +1,36 @@
+import { useExportForm } from '@scanstead/client/admin/exportForm.js';
+import { exportWords as words } from '@scanstead/client/admin/words.js';
+import { dayOf } from '@scanstead/core/days.js';
+import { Fields } from '../../components/admin/Fields.js';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { useShareDownload } from '../../hooks/useShareDownload.js';
+import { strings } from '../../locales/index.js';
+import { correctedNow } from '../../state/clock.js';
+
+export function ExportScreen() {
+  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const today = dayOf(correctedNow(usePhone()), timeZone);
+  const form = useExportForm({ today, download: useShareDownload().mutateAsync });
+
+  return (
+    <Screen
+      title={words.title}
+      footer={
+        <Button
+          icon="share-outline"
+          label={words.submit}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Text muted>{strings.admin.exportNote}</Text>
+      <Fields control={form.control} fields={form.fields} />
+      <Banner message={form.failure} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useServiceForm, useSetupForm } from '@scanstead/client/admin/serviceForms.js';
+import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { findUse } from '@scanstead/core/uses/index.js';
+import { router, useLocalSearchParams } from 'expo-router';
+import { ColumnGuide } from '../../components/admin/ColumnGuide.js';
+import { Fields } from '../../components/admin/Fields.js';
+import { FormScreen } from '../../components/admin/FormScreen.js';
+import { ServiceEditor } from '../../components/admin/ServiceEditor.js';
+import { showNotice } from '../../components/Notices.js';
+import { Text } from '../../components/Text.js';
+import { strings } from '../../locales/index.js';
+
+export function NewServiceScreen() {
+  const use = findUse(useLocalSearchParams());
+  return use ? <FromUse use={use} /> : <Blank />;
+}
+
+/** The next step takes the place of both this screen and the gallery. */
+function leadOn({ databaseId }) {
+  showNotice(words.saved);
+  router.dismissTo('/manage/services/new');
+  if (databaseId) router.replace(`/manage/databases/${databaseId}`);
+  else router.dismissTo('/');
+}
+
+function FromUse({ use }) {
+  const form = useSetupForm(use, leadOn);
+  return (
+    <FormScreen title={use.title} form={form} submitLabel={words.submitNew}>
+      <Text muted>{use.summary}</Text>
+      <Fields control={form.control} fields={form.fields} />
+      <ColumnGuide columns={use.columns} note={words.nextStep} />
+    </FormScreen>
+  );
+}
+
+function Blank() {
+  const form = useServiceForm(null, leadOn);
+  return (
+    <FormScreen title={strings.admin.newService} form={form} submitLabel={words.submitNew}>
+      <ServiceEditor form={form} />
+    </FormScreen>
+  );
+}
