@@ -18,6 +18,16 @@ const guestPages = [
 const adminPages = [
   page('', () => import('./pages/overview/OverviewPage.jsx')),
   page('reports/:serviceId?', () => import('./pages/reports/ReportsPage.jsx')),
+  page('scans', () => import('./pages/scans/ScansPage.jsx')),
+  page('services', () => import('./pages/services/ServicesPage.jsx')),
+  page('services/new', () => import('./pages/services/GalleryPage.jsx')),
+  page('services/new/:use', () => import('./pages/services/NewServicePage.jsx')),
+  page('services/:id', () => import('./pages/services/EditServicePage.jsx')),
+  page('databases', () => import('./pages/databases/DatabasesPage.jsx')),
+  page('databases/:id', () => import('./pages/databases/DatabasePage.jsx')),
+  page('users', () => import('./pages/users/UsersPage.jsx')),
+  page('developer', () => import('./pages/developer/DeveloperPage.jsx')),
+  page('plan', () => import('./pages/plan/PlanPage.jsx')),
   page('organisation', () => import('./pages/account/OrganisationPage.jsx')),
   { path: '*', Component: NotFoundPage },
 ];

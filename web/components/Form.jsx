@@ -69,10 +69,23 @@ export function SelectField({ options, value, onChange, ...rest }) {
   );
 }
 
-export function FormSelectField({ control, name, hint, ...rest }) {
+export function FormSelectField({ control, name, hint, onChosen, ...rest }) {
   const { field, fieldState } = useController({ control, name });
   const error = fieldState.error?.message;
-  return <SelectField {...field} error={error} description={error ? null : hint} {...rest} />;
+
+  function choose(value) {
+    field.onChange(value);
+    onChosen?.(value);
+  }
+  return (
+    <SelectField
+      {...field}
+      onChange={choose}
+      error={error}
+      description={error ? null : hint}
+      {...rest}
+    />
+  );
 }
 
 export function FormSwitch({ control, name, hint, ...rest }) {

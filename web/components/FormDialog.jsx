@@ -2,9 +2,10 @@ import { Button, Group, Modal } from '@mantine/core';
 import { useState } from 'react';
 import { Banner } from './Banner.jsx';
 import { DiscardDialog } from './DiscardGuard.jsx';
+import { Fields } from './Fields.jsx';
 import { Form } from './Form.jsx';
 
-/** A form from `useSubmitForm` in a dialog. Closing it with changes asks first. */
+/** A form's `fields` in a dialog, with `children` below. Closing it with changes asks first. */
 export function FormDialog({ title, form, submitLabel = 'Save', tone, onClose, children }) {
   const [isAsking, setIsAsking] = useState(false);
   const close = () => (form.isDirty ? setIsAsking(true) : onClose());
@@ -13,6 +14,7 @@ export function FormDialog({ title, form, submitLabel = 'Save', tone, onClose, c
     <>
       <Modal opened title={title} onClose={close} closeOnEscape={!isAsking} size={520}>
         <Form form={form}>
+          <Fields control={form.control} fields={form.fields ?? []} />
           {children}
           <Banner message={form.failure} />
           <Group justify="flex-end" gap="xs">

@@ -1,9 +1,16 @@
 import { Button } from '@mantine/core';
+import { useEffect } from 'react';
 import { IoAlertCircleOutline, IoCompassOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { Link, useRouteError } from 'react-router';
 import { EmptyState } from '../components/States.jsx';
+import { reportConsoleError } from './account/reportConsoleError.js';
 
 export function ErrorPage() {
+  const error = useRouteError();
+  useEffect(() => {
+    reportConsoleError(error);
+  }, [error]);
+
   return (
     <EmptyState
       icon={IoAlertCircleOutline}

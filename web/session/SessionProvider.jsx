@@ -21,8 +21,9 @@ export function SessionProvider({ children }) {
 
 function OneSession({ session, saveSession, children }) {
   const endSession = () => saveSession(SIGNED_OUT);
+  const onSignedOut = () => saveSession({ ...SIGNED_OUT, sessionEnded: true });
   const getToken = () => readLocalStorageValue(SAVED_SESSION).token;
-  const [api] = useState(() => createApi({ baseUrl: '/', getToken, onSignedOut: endSession }));
+  const [api] = useState(() => createApi({ baseUrl: '/', getToken, onSignedOut }));
   const [queryClient] = useState(createQueryClient);
 
   async function loadAccount() {
@@ -38,9 +39,11 @@ function OneSession({ session, saveSession, children }) {
   // This browser forgets the token even when the server cannot be told.
   const signOut = () => api.post('/auth/logout').then(endSession, endSession);
 
-  const { user, organisation } = session;
+  const { user, organisation, sessionEnded } = session;
   return (
-    <SessionContext value={{ user, organisation, startSession: saveSession, endSession, signOut }}>
+    <SessionContext
+      value={{ user, organisation, sessionEnded, startSession: saveSession, endSession, signOut }}
+    >
       <ApiContext value={api}>
         <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
       </ApiContext>

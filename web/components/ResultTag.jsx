@@ -1,0 +1,20 @@
+import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
+import { IoCheckmarkCircle, IoCloseCircle, IoCopy, IoDocumentText } from 'react-icons/io5';
+import { Tag } from './Tag.jsx';
+
+const ICONS = {
+  valid: IoCheckmarkCircle,
+  invalid: IoCloseCircle,
+  duplicate: IoCopy,
+  recorded: IoDocumentText,
+};
+
+export function ResultTag({ result, warning }) {
+  return (
+    <Tag
+      tone={toneOfScan({ result, warning })}
+      icon={ICONS[result]}
+      label={RESULT_LABELS[result]}
+    />
+  );
+}
