@@ -1,6 +1,7 @@
 import { readGs1Fields } from './gs1.js';
 import { isUnanswered } from './questions.js';
 import { countsAsUse, REASONS } from './results.js';
+import { detailsOfOfflineScan } from './uses/index.js';
 import { decideScan } from './verdict.js';
 
 const NO_CONFLICT = { conflict: false, conflictReason: '' };
@@ -44,7 +45,8 @@ function withVerdict(upload, stored, facts) {
   const verdict = decideScan({ scan: upload, ...facts });
   if (!upload.offline) return { ...asFirstRead(upload), ...verdict };
   const scan = stored ? { ...stored, ...shownVerdict(upload) } : asFirstRead(upload);
-  return { ...scan, ...findConflict(upload, verdict) };
+  const details = detailsOfOfflineScan(facts.service, upload, verdict);
+  return { ...scan, details, ...findConflict(upload, verdict) };
 }
 
 function asFirstRead(upload) {
