@@ -7,9 +7,11 @@ const USED = Object.values({
   scanning: ['CAMERA', 'NSCameraUsageDescription'],
   tags: ['NFC', 'NFCReaderUsageDescription'],
   place: ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'NSLocationWhenInUseUsageDescription'],
-  photoAnswers: ['WRITE_EXTERNAL_STORAGE', 'NSPhotoLibraryUsageDescription'],
+  photosUpToAndroid9: ['WRITE_EXTERNAL_STORAGE'],
   soundsAndHaptics: ['MODIFY_AUDIO_SETTINGS', 'VIBRATE'],
   sync: ['INTERNET', 'ACCESS_NETWORK_STATE', 'fetch', 'processing'],
+  // The development client's build step takes this one out of a release build.
+  findingMetro: ['NSLocalNetworkUsageDescription'],
 }).flat();
 
 const MOBILE = join(ROOT, 'mobile');
