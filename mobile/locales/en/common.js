@@ -13,6 +13,11 @@ export default {
   save: 'Save',
   showTyping: 'Show what I type',
   tryAgain: 'Try again',
+  cannotOpen: {
+    title: 'The app cannot open its storage',
+    message:
+      'Free some space on this phone and try again. Do not delete the app: it may hold unsent scans.',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
