@@ -98,7 +98,7 @@ const MARKS = [
     tone: 'caution',
     icon: 'help-circle',
     appliesTo: (scan) => scan.unanswered && !scan.voided,
-    explain: () => 'Its questions have not been answered.',
+    explain: () => "This scan's questions have not been answered.",
   },
   {
     id: 'noLocation',

@@ -53,11 +53,11 @@ function ScanRecord({ scan }) {
 
   return (
     <>
-      <VerdictCard scan={scan} headline={card?.headline} timeZone={timeZone} />
       {scan.syncError ? <RetryBanner message={words.notSent(scan.syncError)} /> : null}
       {notableMarksOf(scan).map(({ id, tone, icon, explanation }) => (
         <Banner key={id} tone={tone} icon={icon} message={explanation} />
       ))}
+      <VerdictCard scan={scan} headline={card?.headline} timeZone={timeZone} />
       {service && scan.unanswered && !scan.voided ? (
         <Button label={words.resume} onPress={resume} />
       ) : null}

@@ -103,6 +103,17 @@ test("a secondary scan obeys the service's rules and is no scan of its own", asy
   expect(await stored()).toMatchObject([{ value: 'A100', answers: [{ value: 'A7' }] }]);
 });
 
+test('the code just scanned does not answer a secondary scan by staying in view', async () => {
+  const { stored } = await openScan({ questions: [{ type: 'secondaryScan', prompt: 'Pallet' }] });
+  await showToCamera('A100');
+
+  await showToCamera('A100', 4_000);
+  await showToCamera('PALLET-7');
+  await tap('Submit');
+
+  expect(await stored()).toMatchObject([{ answers: [{ value: 'PALLET-7' }] }]);
+});
+
 test('a second photo takes the place of the first', async () => {
   const { answers, device } = await askOne('photo');
   await tap('Take photo');

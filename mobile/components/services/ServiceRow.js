@@ -54,7 +54,9 @@ function Readiness({ service }) {
 }
 
 function Download({ feed: { loaded, total } }) {
-  const isMoving = useStatus(({ connected, syncProblem }) => connected && !syncProblem);
+  const isMoving = useStatus(
+    ({ syncing, connected, syncProblem }) => connected && (syncing || !syncProblem),
+  );
   const label = isMoving ? words.downloading : words.downloadPaused;
   const tone = isMoving ? 'accent' : 'caution';
   return (

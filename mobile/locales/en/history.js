@@ -21,7 +21,7 @@ export default {
   copy: 'Copy value',
   copied: 'Value copied',
   resume: 'Answer questions',
-  notSent: (reason) => `Not sent: ${reason}`,
+  notSent: (reason) => `Not sent. ${reason}`,
   gs1: 'GS1 fields',
   answers: 'Answers',
   record: 'Record',

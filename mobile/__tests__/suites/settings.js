@@ -1,0 +1,55 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { refuse } from '../../../test/fakeApi/refuse.js';
+import { openTab } from '../support/openTab.js';
+import { tap, typeInto } from '../support/renderApp.js';
+
+describe('Settings', () => {
+  test('Sync now says why it failed', async () => {
+    const { server } = await openTab('/settings');
+    server.calls['GET /services'] = () => refuse(400, 'bad_request', 'Update the app.');
+
+    await tap(/Sync now/);
+
+    expect(await screen.findByText('Update the app.')).toBeOnTheScreen();
+  });
+
+  test('the station name goes with the next scan', async () => {
+    const { scan } = await openTab('/settings');
+    await tap(/Station name/);
+
+    await typeInto('Gate, store or desk', ' North gate ');
+    await tap('Save');
+
+    expect(await scan('A100')).toMatchObject({ station: 'North gate' });
+  });
+
+  test('a character that lots can hold is refused as the GS1 separator', async () => {
+    await openTab('/settings');
+    await tap(/GS1 separator/);
+
+    await typeInto('Separator character', '-');
+    await tap('Save');
+
+    expect(await screen.findByText(/Use one symbol/)).toBeOnTheScreen();
+  });
+
+  test('sound can be switched off', async () => {
+    const { phone } = await openTab('/settings');
+
+    await act(async () => fireEvent(screen.getByLabelText('Sound'), 'valueChange', false));
+
+    expect(phone.preferences.getState()).toMatchObject({ sound: false, haptics: true });
+  });
+
+  test('signing out with unsent work warns first', async () => {
+    const { phone, scan, setConnected } = await openTab('/settings');
+    await setConnected(false);
+    await scan('A100');
+
+    await tap('Sign out');
+    expect(screen.getByText(/^1 unsynced scan. This work stays/)).toBeOnTheScreen();
+
+    await tap('Sign out anyway');
+    expect(phone.account.getState().user).toBeNull();
+  });
+});
