@@ -19,16 +19,15 @@ function readTag({ signal }) {
   });
 }
 
+/** A browser refuses sound while offline, and until the page has been clicked. */
 function playSound(tone) {
-  // A browser refuses sound until the page has been clicked.
-  if (navigator.userActivation.hasBeenActive) new Audio(SOUNDS[tone]).play();
+  if (navigator.onLine) Promise.allSettled([new Audio(SOUNDS[tone]).play()]);
 }
 
 const nothing = () => {};
 
 export const captureParts = {
   Camera: StandInCamera,
-  DecoderHost: () => null,
   nfc: { isSupported: async () => true, readTag },
   location: {
     watch(listener) {

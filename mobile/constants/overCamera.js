@@ -18,6 +18,9 @@ export const verdictColours = {
   neutral: { fill: '#E8EAF1', onFill: '#12131A' },
 };
 
+/** For the numbered boxes on a photo, where a pale grey would be lost on paper. */
+export const markColours = { ...verdictColours, neutral: { fill: '#585E6E', onFill: '#FFFFFF' } };
+
 /** The style that puts a view at a box of its parent. */
 export function atBox({ x, y, width, height }) {
   return { position: 'absolute', left: x, top: y, width, height };

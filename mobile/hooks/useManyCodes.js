@@ -16,9 +16,11 @@ export function useManyCodes({ service, workflow, mode, camera, results }) {
   useEffect(() => () => stopRef.current?.abort(), []);
 
   /** Every pass of a batch is saved with the input, such as a quantity, that was set at the press. */
-  function savePass(reads) {
+  async function savePass(reads) {
     workflow.setInput(workflow.input);
-    return results.save(reads);
+    const outcomes = await results.save(reads);
+    results.announce(outcomes);
+    return outcomes;
   }
 
   async function start() {
@@ -29,7 +31,6 @@ export function useManyCodes({ service, workflow, mode, camera, results }) {
     setFound({ reads: [], outcomes: [], choosing });
 
     const last = await readManyCodes({ service, camera, save, signal, onChange: update });
-    results.announce(last.outcomes);
     if (signal.aborted) return;
     if (last.reads.length > 0) {
       update({ finished: true, problem: last.problem });
@@ -47,9 +48,7 @@ export function useManyCodes({ service, workflow, mode, camera, results }) {
       return;
     }
     update({ reads, choosing: false, finished: true, tooMany: false, leftOut: 0 });
-    const outcomes = await results.save(reads);
-    update({ outcomes });
-    results.announce(outcomes);
+    update({ outcomes: await savePass(reads) });
   }
 
   /** Puts the scan that `changing` gives in the place of the one with its id. */

@@ -74,7 +74,7 @@ function Scanner({ service }) {
           <View style={styles.middle}>
             {scanner.usesCamera || results.outcome ? null : <ReaderState scanner={scanner} />}
           </View>
-          <ScanPrompt scanner={scanner} />
+          {many.found ? null : <ScanPrompt scanner={scanner} />}
           <WorkflowPanel
             service={service}
             workflow={workflow}

@@ -13,7 +13,7 @@ const ANDROID_GS1_MARKS = { code128: ']C1', datamatrix: GROUP_SEPARATOR };
 
 /** Shows the scene, really decodes it, and like Android reports only its first code in each frame. */
 export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
-  const picture = useStore(scene, (state) => state.picture);
+  const { picture, isDrawn } = useStore(scene);
   const imageRef = useRef(null);
 
   const sendFrame = useEffectEvent((codes) => {
@@ -37,13 +37,13 @@ export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
     if (!picture) return undefined;
     let codes = [];
     const view = sizeOf(imageRef.current);
-    const options = { crop: cropFor(view, view, picture), quick: true };
-    decoderParts.stillDecoder?.readCodes(picture, options).then((found) => {
+    const options = { crop: cropFor(view, view, picture), quick: isDrawn };
+    decoderParts.stillDecoder.readCodes(picture, options).then((found) => {
       codes = found.codes;
     }, console.debug);
     const frames = setInterval(() => sendFrame(codes), FRAME_MS);
     return () => clearInterval(frames);
-  }, [picture]);
+  }, [picture, isDrawn]);
 
   const filter = torch ? 'brightness(1.3)' : 'none';
   return (

@@ -4,16 +4,18 @@ import { createStore } from 'zustand/vanilla';
 /** An upright 3:4 sensor. As on Android, it sees more to the sides than a phone's screen shows. */
 const SENSOR = { width: 2250, height: 3000 };
 const SHEET = { width: 1380, height: 1800 };
-const LARGEST_LABEL = { width: 1100, height: 620 };
-const BWIP_NAMES = {
-  qr: 'qrcode',
-  aztec: 'azteccode',
-  upc_a: 'upca',
-  upc_e: 'upce',
-  itf: 'interleaved2of5',
+const LARGEST_LABEL = { width: 1100, height: 800 };
+const BAR_HEIGHT_MM = 12;
+/** For the types whose name or shape in bwip-js is not the one wanted. */
+const BWIP_OPTIONS = {
+  qr: { bcid: 'qrcode' },
+  aztec: { bcid: 'azteccode' },
+  upc_a: { bcid: 'upca' },
+  itf: { bcid: 'interleaved2of5', height: BAR_HEIGHT_MM },
+  code128: { height: BAR_HEIGHT_MM },
 };
 
-/** What lies before the stand-in camera: a `picture` as `takeStill` gives it, or null at first. */
+/** What the stand-in camera sees: a `picture` as `takeStill` gives it, and whether it `isDrawn` here. */
 export const scene = createStore(() => ({ picture: null }));
 
 /** Lays out labels, each `{ value, symbology }`. One without a symbology is printed as text. */
@@ -21,7 +23,7 @@ export function showLabels(labels) {
   const columns = Math.floor(Math.sqrt(labels.length));
   const rows = Math.ceil(labels.length / columns);
   const cell = { width: SHEET.width / columns, height: SHEET.height / rows };
-  paint((context) => {
+  const picture = paint((context) => {
     labels.forEach((label, index) => {
       const x = ((index % columns) - (columns - 1) / 2) * cell.width;
       const y = (Math.floor(index / columns) - (rows - 1) / 2) * cell.height;
@@ -29,13 +31,17 @@ export function showLabels(labels) {
       else drawText(context, label.value, { x, y });
     });
   });
+  scene.setState({ picture, isDrawn: true });
 }
 
 export async function showFile(file) {
   const image = await createImageBitmap(file);
   const scale = Math.min(SHEET.width / image.width, SENSOR.height / image.height);
   const [width, height] = [image.width * scale, image.height * scale];
-  paint((context) => context.drawImage(image, -width / 2, -height / 2, width, height));
+  const picture = paint((context) =>
+    context.drawImage(image, -width / 2, -height / 2, width, height),
+  );
+  scene.setState({ picture, isDrawn: false });
 }
 
 /** `draw` gets a desk whose middle is at 0, 0. */
@@ -51,12 +57,13 @@ function paint(draw) {
   draw(context);
 
   const uri = canvas.toDataURL('image/jpeg');
-  scene.setState({ picture: { uri, base64: uri.split(',')[1], ...SENSOR } });
+  return { uri, base64: uri.split(',')[1], ...SENSOR };
 }
 
 function drawCode(context, { value, symbology }, cell) {
   const code = toCanvas(document.createElement('canvas'), {
-    bcid: BWIP_NAMES[symbology] ?? symbology,
+    bcid: symbology,
+    ...BWIP_OPTIONS[symbology],
     text: value,
     scale: 1,
     padding: 10,

@@ -12,6 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { corners } from '../../constants/metrics.js';
 import { overCamera, verdictColours } from '../../constants/overCamera.js';
 import { verdictOf } from './outcomeFacts.js';
 
@@ -36,10 +37,11 @@ export function AimFrame({ view, sights, outcome }) {
   }));
   const motion = useMotion(outcome, isStill);
   const aiming = target ? overCamera.wanted : overCamera.ink;
+  const tone = outcome ? verdictOf(outcome).tone : 'neutral';
 
   return (
     <Animated.View style={[styles.frame, placement, motion]}>
-      <Corners colour={outcome ? verdictColours[verdictOf(outcome).tone].fill : aiming} />
+      <Corners colour={tone === 'neutral' ? aiming : verdictColours[tone].fill} />
     </Animated.View>
   );
 }
@@ -89,7 +91,7 @@ const styles = StyleSheet.create({
     height: 28,
     borderTopWidth: 4,
     borderLeftWidth: 4,
-    borderTopLeftRadius: 16,
+    borderTopLeftRadius: corners.button,
   },
   topLeft: { top: 0, left: 0 },
   topRight: { top: 0, right: 0 },

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { atBox, overCamera } from '../../constants/overCamera.js';
+import { usePalette } from '../../contexts/PaletteContext.js';
 import { TEXT_GUIDE } from '../../hooks/useTextEntry.js';
 import { AimFrame } from './AimFrame.js';
-import { Cutout, FramingWindow } from './FramingWindow.js';
+import { Cutout } from './Cutout.js';
+import { FramingWindow } from './FramingWindow.js';
 
 const CROSSHAIR = { width: 72, height: 72 };
 /** A ring, four ticks and a dot. */
@@ -28,12 +30,14 @@ export function AimOverlay({ scanner }) {
 }
 
 function Crosshair({ view, sights }) {
+  // Black and white alone would be lost on a code.
+  const { accent } = usePalette();
   const isOnCode = useStore(sights, ({ codes }) => codes.some(({ wanted }) => wanted));
   const line = { d: CROSSHAIR_PATH, fill: 'none', strokeLinecap: 'round' };
   return (
     <Svg {...CROSSHAIR} style={[atBox(centredIn(view, CROSSHAIR)), styles.crosshair]}>
-      <Path {...line} stroke={overCamera.smoke} strokeWidth={7} />
-      <Path {...line} stroke={isOnCode ? overCamera.wanted : overCamera.ink} strokeWidth={3} />
+      <Path {...line} stroke={isOnCode ? overCamera.wanted : overCamera.ink} strokeWidth={9} />
+      <Path {...line} stroke={accent.fill} strokeWidth={4} />
     </Svg>
   );
 }

@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
-import { verdictColours } from '../../constants/overCamera.js';
+import { markColours } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
@@ -20,7 +20,7 @@ export function BatchResults({ scanner: { service, kiosk, many, results }, photo
   const rows = reads.map((read) => {
     const outcome = outcomes.find((saved) => saved.read.value === read.value);
     const verdict = !outcome && isSaving ? CHECKING : verdictOf(outcome ?? {});
-    return { read, outcome, verdict, box: read.box, colours: verdictColours[verdict.tone] };
+    return { read, outcome, verdict, box: read.box, colours: markColours[verdict.tone] };
   });
   const refused = outcomes.filter(({ refusal }) => refusal);
   const hasQuestions = outcomes.some(({ scan }) => scan?.unanswered);

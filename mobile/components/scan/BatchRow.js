@@ -1,4 +1,5 @@
 import { lastUseText } from '@scanstead/client/scanFacts.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { countsAsUse } from '@scanstead/core/results.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
@@ -31,7 +32,7 @@ export function BatchRow({ service, row: { read, outcome, verdict, colours }, nu
         <View style={styles.words}>
           <View style={styles.headline}>
             <Text kind="code" numberOfLines={2} style={styles.value}>
-              {read.value}
+              {valueText(read.value)}
             </Text>
             <Tag tone={verdict.tone} icon={verdict.icon} label={verdict.word} />
           </View>

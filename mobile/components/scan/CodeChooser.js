@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { valueText } from '@scanstead/client/valueText.js';
 import { symbologyLabel } from '@scanstead/core/symbologies.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
-import { overCamera, verdictColours } from '../../constants/overCamera.js';
+import { overCamera, markColours } from '../../constants/overCamera.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { strings } from '../../locales/index.js';
 import { Button } from '../Button.js';
@@ -23,7 +24,7 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
   const [ticked, setTicked] = useState([]);
   const rows = reads.map((read) => {
     const isTicked = ticked.includes(read);
-    return { read, isTicked, box: read.box, colours: isTicked ? accent : verdictColours.neutral };
+    return { read, isTicked, box: read.box, colours: isTicked ? accent : markColours.neutral };
   });
   const hasAll = ticked.length === reads.length;
 
@@ -88,7 +89,7 @@ function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
       <Image source={{ uri: read.thumbnail }} resizeMode="contain" style={styles.thumbnail} />
       <View style={styles.words}>
         <Text kind="code" numberOfLines={2}>
-          {read.value}
+          {valueText(read.value)}
         </Text>
         <Text kind="detail" muted>
           {symbologyLabel(read.symbology)}

@@ -1,11 +1,11 @@
 import { centredIn } from '@scanstead/core/boxes.js';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { corners, heights } from '../../constants/metrics.js';
-import { atBox, overCamera } from '../../constants/overCamera.js';
+import { heights } from '../../constants/metrics.js';
+import { overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
 import { Icon } from '../Icon.js';
-import { Corners } from './AimFrame.js';
+import { Cutout } from './Cutout.js';
 import { Segments } from './Segments.js';
 
 export const WINDOW_SHAPES = {
@@ -16,16 +16,6 @@ export const WINDOW_SHAPES = {
 const SMALLEST_SIDE = 64;
 /** Keeps the handle clear of the screen's edge and of the bars above and below. */
 const LARGEST_SHARE = { width: 0.88, height: 0.5 };
-
-/** Dims all but a window of `size` in the middle of the view. */
-export function Cutout({ view, size }) {
-  const boxShadow = `0 0 0 ${view.height}px ${overCamera.shade}`;
-  return (
-    <View style={[atBox(centredIn(view, size)), styles.cutout, { boxShadow }]}>
-      <Corners colour={overCamera.ink} />
-    </View>
-  );
-}
 
 export function FramingWindow({ view, size, onResize }) {
   const { x, y, width } = centredIn(view, size);
@@ -69,7 +59,6 @@ function limited(side, largest) {
 }
 
 const styles = StyleSheet.create({
-  cutout: { borderRadius: corners.button, pointerEvents: 'none' },
   shapes: { position: 'absolute', alignSelf: 'center', marginTop: -heights.twoLineRow },
   handle: {
     position: 'absolute',

@@ -9,6 +9,7 @@ import { Text } from '../Text.js';
 const MARGIN = 22;
 /** Past this many codes, full-size numbers would hide each other. */
 const CROWDED = 30;
+const MOST_POINTS_PER_PIXEL = 0.5;
 
 /**
  * The part of a still that holds the codes, at `size`, with a numbered box on each of `marks`:
@@ -50,6 +51,7 @@ export function CodeNumber({ number, colours: { fill, onFill }, style }) {
 /** Where the whole picture goes so that `part` of it fills the frame. */
 function placeToShow(part, picture, frame) {
   const scale = Math.min(
+    MOST_POINTS_PER_PIXEL,
     (frame.width - 2 * MARGIN) / (part.width * picture.width),
     (frame.height - 2 * MARGIN) / (part.height * picture.height),
   );

@@ -17,7 +17,8 @@ export function verdictOf({ scan }) {
 /** What there is to say about an outcome besides its word, the most pressing first. */
 export function remarksOn({ scan, refusal }) {
   if (refusal) return [refusal.message];
-  return [scan.warning, scan.response, scan.reason].filter(Boolean);
+  const { result, warning, response, reason } = scan;
+  return (result === 'invalid' ? [reason, response] : [warning, response, reason]).filter(Boolean);
 }
 
 /** Each kind of verdict among the outcomes with a `label` such as "9 valid", gravest first. */

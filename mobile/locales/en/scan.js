@@ -1,4 +1,6 @@
-const codes = (count) => (count === 1 ? '1 code' : `${count} codes`);
+import { countOf } from '@scanstead/core/text.js';
+
+const codes = (count) => countOf(count, 'code');
 
 export default {
   title: 'Scan',
