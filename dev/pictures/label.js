@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { chanceFrom } from './chance.js';
 import { photograph } from './photograph.js';
 

@@ -44,8 +44,7 @@ export function hearPage(text, reply) {
 }
 
 export function restartPage() {
-  forgetPage('The decoder stopped.');
-  decoderStore.setState(({ restarts }) => ({ restarts: restarts + 1 }));
+  discardPage('The decoder stopped.');
 }
 
 /** Offers a place for the page, and returns a function that withdraws it. */
@@ -53,7 +52,7 @@ export function addHost(host) {
   decoderStore.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
   return () => {
     const { hosts } = decoderStore.getState();
-    if (hosts[0] === host) forgetPage('The decoder was closed.');
+    if (hosts[0] === host) discardPage('The decoder was closed.');
     decoderStore.setState({ hosts: hosts.filter((other) => other !== host) });
   };
 }
@@ -63,12 +62,13 @@ function send(message) {
   else unsent.push(message);
 }
 
-function forgetPage(reason) {
+function discardPage(reason) {
   sendToPage = null;
   unsent = [];
   for (const { reject } of requests.values()) reject(new Error(reason));
   requests.clear();
   clearTimeout(silenceTimer);
+  decoderStore.setState(({ restarts }) => ({ restarts: restarts + 1 }));
 }
 
 function watchForSilence() {
