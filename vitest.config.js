@@ -15,7 +15,15 @@ export default defineConfig({
         },
       },
       { test: { name: 'decoder', include: ['test/decoder/**/*.test.js'], ...SLOW } },
-      { test: { name: 'browser', include: ['test/browser/**/*.test.js'], ...SLOW } },
+      {
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.js'],
+          globalSetup: 'test/browser/buildApps.js',
+          expect: { poll: { timeout: 30_000 } },
+          ...SLOW,
+        },
+      },
     ],
   },
 });
