@@ -1,5 +1,6 @@
 import { addDays } from '@scanstead/core/days.js';
 import { findUse } from '@scanstead/core/uses/index.js';
+import { useState } from 'react';
 
 const WEEK_DAYS = 7;
 const MONTH_DAYS = 30;
@@ -26,6 +27,13 @@ export function periodsOf(service, today) {
     lastDays(WEEK_DAYS),
     lastDays(MONTH_DAYS),
   ];
+}
+
+/** `periodsOf`, by the last report that loaded, so that a failed one takes no choice away. */
+export function usePeriods(service, report) {
+  const [today, setToday] = useState(report?.today);
+  if (report && report.today !== today) setToday(report.today);
+  return periodsOf(service, today);
 }
 
 /** The period with exactly these days, if there is one. */

@@ -5,9 +5,8 @@ import { createStore, useStore } from 'zustand';
 import { usePhone, useStatus } from '../contexts/PhoneContext.js';
 import { identifyOnPhone, isListComplete } from '../scanning/decideOnPhone.js';
 import { createProgressReader } from '../scanning/progress.js';
-import { contentsOfRun, saveInRun } from '../scanning/runs.js';
+import { contentsOfRun, findOpenRun, saveInRun } from '../scanning/runs.js';
 import { saveReads } from '../scanning/saveReads.js';
-import { useOpenRun } from './useOpenRun.js';
 import { useStored } from './useStored.js';
 
 /** A new day or round begins without anything being stored. */
@@ -24,12 +23,15 @@ export function useWorkflow(service) {
   const [sheet, openSheet] = useState(null);
   // Two reads can come before a render, and only the first may take a Reward or a quantity.
   const [inputStore] = useState(() => createStore(() => ({ value: use?.input?.initial })));
-  const run = useOpenRun(service);
+  const run = useOpenRun(service, Boolean(use?.run));
   const lacksRun = Boolean(use?.run) && !run;
 
-  function saveWith(value, capture, reads) {
+  async function saveWith(value, capture, reads) {
     const full = { ...capture, service, input: value ? { [use.input.name]: value } : {} };
-    return run ? saveInRun(phone, run, full, reads) : saveReads(phone, full, reads);
+    if (!use?.run) return saveReads(phone, full, reads);
+    // The run on screen may have been closed a moment ago.
+    const open = await findOpenRun(phone, service);
+    return open ? saveInRun(phone, open, full, reads) : [];
   }
 
   async function askAndSave(capture, read) {
@@ -70,20 +72,33 @@ export function useWorkflow(service) {
   };
 }
 
+/** Null when no run is open, and undefined until that is known. */
+function useOpenRun(service, enabled) {
+  const read = (phone) => findOpenRun(phone, service);
+  const { data } = useStored(['openRun', service.id], read, { enabled });
+  return enabled ? data : null;
+}
+
 function useContents(service, run) {
   const read = (phone) => contentsOfRun(phone, service, run);
-  const { data } = useStored(['runContents', run?.id], read, { enabled: Boolean(run) });
-  return run ? data : null;
+  return useStoredOfRun(run, ['contents'], read, { enabled: Boolean(run) });
 }
 
 function useProgress(service, run, enabled) {
   const phone = usePhone();
   const [readProgress] = useState(() => createProgressReader(phone));
   const hasList = useStatus(({ feeds }) => feeds[service.databaseId]?.complete);
-  const key = ['progress', service.id, service.updatedAt, run?.id, hasList];
-  const { data } = useStored(key, () => readProgress(service, run), {
+  const key = ['progress', service.id, service.updatedAt, hasList];
+  return useStoredOfRun(run, key, () => readProgress(service, run), {
     enabled,
     refetchInterval: PROGRESS_REFRESH_MS,
   });
-  return enabled ? data : null;
+}
+
+/** What `read` last gave for this run, and never what it gave for the run before. */
+function useStoredOfRun(run, key, read, options) {
+  const runId = run?.id;
+  const readForRun = async (phone) => ({ runId, value: await read(phone) });
+  const { data } = useStored([...key, runId], readForRun, options);
+  return data && data.runId === runId ? data.value : null;
 }

@@ -1,5 +1,5 @@
 import { describeUnsynced } from '@scanstead/client/reports/format.js';
-import { findPeriod, periodsOf } from '@scanstead/client/reports/periods.js';
+import { findPeriod, usePeriods } from '@scanstead/client/reports/periods.js';
 import { useReport } from '@scanstead/client/reports/useReport.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -37,7 +37,7 @@ export function ReportsScreen() {
 function ServiceReport({ services, service }) {
   const [days, setDays] = useState({});
   const query = useReport(service, days);
-  const periods = periodsOf(service, query.data?.today);
+  const periods = usePeriods(service, query.data);
 
   function choosePeriod(chosen) {
     const { from, to } = periods.find(({ label }) => label === chosen);

@@ -30,7 +30,7 @@ export const festivalGates = {
     { ...row('T2', 'Refunded', { type: 'Weekend' }), status: 'invalid' },
     row('T3', 'Omar Haddad', { type: 'Day ticket', validFrom: day(30), validUntil: day(30) }),
     row('T4', 'Priya Nair', { type: 'Backstage' }),
-    ...times(897, (index) =>
+    ...times(898, (index) =>
       row(ticketCode(index), personName(index), {
         type: pick(['Weekend', 'Weekend', 'Day ticket'], index),
       }),

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   figure: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '48.6%',
     maxWidth: '100%',
     gap: 2,
     paddingHorizontal: spacing.gutter,

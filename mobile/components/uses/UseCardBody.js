@@ -14,33 +14,10 @@ const words = strings.uses;
 export function UseCardBody({ service, scan, workflow }) {
   const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
   const card = cardFor(service, scan, { timeZone, lines: workflow.contents?.lines });
-  if (!card) return null;
-
-  const isSaidAlready = [scan.value, scan.reason].includes(card.title);
   const buttons = service.kiosk ? [] : buttonsFor(service, scan, workflow);
   return (
     <>
-      <View style={[styles.wrapping, styles.apart]}>
-        {isSaidAlready ? null : (
-          <Text kind="heading" numberOfLines={2} style={styles.shrinks}>
-            {card.title}
-          </Text>
-        )}
-        {card.headline ? (
-          <Text kind="heading" tone={scan.warning ? 'caution' : 'good'} style={styles.shrinks}>
-            {card.headline}
-          </Text>
-        ) : null}
-      </View>
-      {card.facts.length > 0 ? (
-        <View style={styles.wrapping}>
-          {card.facts.map(({ label, value }) => (
-            <Text key={label} kind="strong" style={styles.shrinks}>
-              <Text muted>{label}</Text> {value}
-            </Text>
-          ))}
-        </View>
-      ) : null}
+      {card ? <Facts card={card} scan={scan} /> : null}
       {buttons.length > 0 ? (
         <View style={styles.buttons}>
           {buttons.map((button) => (
@@ -52,13 +29,40 @@ export function UseCardBody({ service, scan, workflow }) {
   );
 }
 
+function Facts({ card: { title, headline, facts }, scan }) {
+  const isSaidAlready = [scan.value, scan.reason].includes(title);
+  return (
+    <View style={styles.facts}>
+      <View style={[styles.wrapping, styles.apart]}>
+        {isSaidAlready ? null : (
+          <Text kind="heading" numberOfLines={2} style={styles.shrinks}>
+            {title}
+          </Text>
+        )}
+        {headline ? (
+          <Text kind="heading" tone={scan.warning ? 'caution' : 'good'} style={styles.shrinks}>
+            {headline}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.wrapping}>
+        {facts.map(({ label, value }) => (
+          <Text key={label} kind="strong" style={styles.shrinks}>
+            <Text muted>{label}</Text> {value}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 function buttonsFor(service, scan, { use, run, contents, openSheet }) {
   const open = (pathname, params) =>
     router.push({ pathname, params: { serviceId: service.id, ...params } });
   const buttons = [];
 
   // A listed item that was refused, as for its multiple, can be given another quantity too.
-  if (use.run?.hasQuantities && scan.runId === run?.id && (countsAsUse(scan) || scan.response)) {
+  if (use?.run?.hasQuantities && scan.runId === run?.id && (countsAsUse(scan) || scan.response)) {
     const line = contents?.lines.find(({ code }) => code === scan.code) ?? {
       code: scan.code,
       name: scan.response,
@@ -73,7 +77,7 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
   if (!countsAsUse(scan)) return buttons;
 
   // An edit would mark the scan as answered, and its other questions would never be asked.
-  if (!scan.unanswered && service.questions.some(({ id }) => use.editable?.includes(id))) {
+  if (!scan.unanswered && service.questions.some(({ id }) => use?.editable?.includes(id))) {
     buttons.push({
       icon: 'create-outline',
       label: words.editContact,
@@ -83,7 +87,7 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
   if (service.questions.some(({ askAt }) => askAt === 'request')) {
     buttons.push({
       icon: 'flag-outline',
-      label: use.requestLabel ?? words.addDetails,
+      label: use?.requestLabel ?? words.addDetails,
       onPress: () => open('/questions', { scanIds: scan.id, askAt: 'request' }),
     });
   }
@@ -91,6 +95,7 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
 }
 
 const styles = StyleSheet.create({
+  facts: { gap: 4 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: 2 },
   apart: { justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },

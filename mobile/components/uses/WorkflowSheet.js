@@ -20,7 +20,7 @@ export function WorkflowSheet({ service, workflow, onRead, onClearCard }) {
 
   switch (sheet?.kind) {
     case 'run':
-      return run ? (
+      return workflow.contents ? (
         <RunSheet service={service} workflow={workflow} onChanged={onClearCard} onClose={close} />
       ) : null;
     case 'line':

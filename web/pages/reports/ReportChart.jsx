@@ -1,4 +1,5 @@
 import { BarChart } from '@mantine/charts';
+import { toneOf } from '@scanstead/client/reports/format.js';
 import { formatCount } from '@scanstead/core/text.js';
 import { Section } from '../../components/Page.jsx';
 

@@ -1,7 +1,7 @@
 import { Chip, Group, Pill, Select, Stack, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { formatTime } from '@scanstead/client/reports/format.js';
-import { findPeriod, periodsOf } from '@scanstead/client/reports/periods.js';
+import { findPeriod, usePeriods } from '@scanstead/client/reports/periods.js';
 import { instantOn, localTime, sinceMidnight } from '@scanstead/core/days.js';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -11,7 +11,7 @@ const TYPING_PAUSE_MS = 500;
 
 export function ReportFilters({ services, service, report, filters, timeZone, onFilter }) {
   const navigate = useNavigate();
-  const periods = periodsOf(service, report?.today);
+  const periods = usePeriods(service, report);
   const chosen = findPeriod(periods, filters);
   const from = filters.from ?? report?.from;
   const to = filters.to ?? report?.to;

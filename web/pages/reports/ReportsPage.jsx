@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { useRead } from '@scanstead/client/admin/calls.js';
+import { useServices } from '@scanstead/client/admin/services.js';
 import { IoBarChartOutline } from 'react-icons/io5';
 import { Link, Navigate, useParams } from 'react-router';
 import { Page } from '../../components/Page.jsx';
@@ -8,8 +8,8 @@ import { ServiceReport } from './ServiceReport.jsx';
 
 export function ReportsPage() {
   const { serviceId } = useParams();
-  const query = useRead('/services', { params: { withArchived: true } });
-  const services = query.data?.services ?? [];
+  const query = useServices();
+  const services = query.data ?? [];
   const service = services.find(({ id }) => id === serviceId);
   const first = services.find(({ archived }) => !archived) ?? services[0];
 
