@@ -1,4 +1,5 @@
 import { describeAnswers } from '@scanstead/client/scanFacts.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { useUploads } from '../../hooks/useScans.js';
@@ -39,7 +40,7 @@ function Answer({ answer: { type, prompt, value, mediaPath }, upload }) {
         <AnswerPicture type={type} prompt={prompt} mediaPath={mediaPath} />
       ) : (
         <Text kind={type === 'secondaryScan' ? 'code' : 'body'} selectable>
-          {value}
+          {valueText(value)}
         </Text>
       )}
       {upload?.syncState === 'pending' ? <Tag {...syncTag(upload)} /> : null}

@@ -1,4 +1,5 @@
 import { lastUseText } from '@scanstead/client/scanFacts.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
@@ -27,7 +28,7 @@ export function VerdictCard({ scan, headline, timeZone }) {
     <Card>
       <TagRow tags={[result, syncTag(scan)]} />
       <Text kind="code" selectable style={scan.value.length <= LONGEST_LARGE_VALUE && styles.large}>
-        {scan.value}
+        {valueText(scan.value)}
       </Text>
       {scan.response && scan.response !== scan.reason ? (
         <Text kind="title">{scan.response}</Text>
