@@ -6,7 +6,8 @@ try {
   const config = readConfig(process.env);
   const app = await openServer(config, realWorld(config));
   await app.listen({ port: config.PORT, host: config.HOST });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  // Under npm a signal can arrive twice, and the second must not cut the shutdown short.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close());
 } catch (error) {
   console.error(`Scanstead cannot start.\n${error.message || error.code}`);
   process.exit(1);

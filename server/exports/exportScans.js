@@ -9,29 +9,22 @@ import { createTimeWriter } from './times.js';
 /** Fields that go from the database to the file as they are. */
 const PLAIN_FIELDS = [
   ...['value', 'result', 'reason', 'response', 'warning', 'username', 'station', 'deviceId'],
-  ...[
-    'lat',
-    'lng',
-    'accuracyM',
-    'captureType',
-    'symbology',
-    'mode',
-    'validatedBy',
-    'runId',
-    'note',
-  ],
+  ...['captureType', 'symbology', 'mode', 'validatedBy', 'serviceId', 'runId', 'note'],
   ...['offline', 'overLimit', 'conflict', 'conflictReason', 'recordedAnyway', 'unanswered'],
 ];
 
 const HEADINGS = [
-  ...['id', 'scannedAt', 'service', ...PLAIN_FIELDS],
-  ...['voidedAt', 'voidedBy', 'voidReason', 'receivedAt', 'serviceId', 'details'],
+  ...['id', 'scannedAt', 'service', ...PLAIN_FIELDS, 'details'],
+  ...['lat', 'lng', 'accuracyM', 'voidedAt', 'voidedBy', 'voidReason', 'receivedAt'],
 ];
 
 const EXPRESSIONS = [
-  ...['id', inMilliseconds('scanned_at'), inMilliseconds('received_at'), 'voided', 'gs1'],
-  ...["nullif(answers, '[]')", "nullif(details, '{}')::text", ...PLAIN_FIELDS.map(columnOf)],
+  ...['id', inMilliseconds('scanned_at'), inMilliseconds('received_at')],
+  ...['lat', 'lng', 'accuracy_m', 'voided', 'gs1', "nullif(answers, '[]')"],
+  ...[...PLAIN_FIELDS.map(columnOf), "nullif(details, '{}')"],
 ];
+
+const parsed = (json) => json && JSON.parse(json);
 
 /** Streams the scans of some days as CSV: service by service, oldest first. */
 export async function exportScans({ pool, config }, reply, organisation, wanted) {
@@ -40,20 +33,16 @@ export async function exportScans({ pool, config }, reply, organisation, wanted)
   const fields = layOutFields(scope.services, await listFieldsInUse(pool, scope), mediaBase);
   const writeTime = createTimeWriter(organisation.timeZone);
 
-  function cellsOf(service, [id, scannedAt, receivedAt, voided, gs1, answers, details, ...plain]) {
-    return [
-      id,
-      writeTime(scannedAt),
-      service.name,
-      ...plain,
-      voided && writeTime(Date.parse(voided.at)),
-      voided?.by,
-      voided?.reason,
-      writeTime(receivedAt),
-      service.id,
-      details,
-      ...fields.cellsOf(service, { id, gs1, answers }),
-    ];
+  function cellsOf(service, row) {
+    const [id, scannedAt, receivedAt, lat, lng, accuracyM, voiding, gs1, answers, ...plain] = row;
+    const voided = parsed(voiding);
+    return [id, writeTime(Number(scannedAt)), service.name].concat(
+      plain,
+      [parsed(lat), parsed(lng), parsed(accuracyM)],
+      [voided && writeTime(Date.parse(voided.at)), voided?.by, voided?.reason],
+      [writeTime(Number(receivedAt))],
+      fields.cellsOf(service, { id, gs1: parsed(gs1), answers: parsed(answers) }),
+    );
   }
 
   async function* batches() {

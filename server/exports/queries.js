@@ -20,25 +20,26 @@ export async function listFieldsInUse(db, { serviceIds, from, to }) {
 }
 
 /**
- * A service's scans in pages, oldest first. Each row is an array of `expressions`, which start with
+ * A service's scans in pages, oldest first. Each row holds the texts of `expressions`, first
  * the id and the time in milliseconds. Every page is a query of its own, so a stalled download holds
  * no connection and no transaction.
  */
 export async function* readPages(db, expressions, { serviceId, from, to }) {
-  const text = `select ${expressions} from scans
+  // As one JSON value a page is quicker to read than as rows, and leaves the heap smaller.
+  const text = `select array_to_json(array(
+    select array[${expressions}]::text[] from scans
     where service_id = $1 and scanned_at < $2 and (scanned_at, id) >= ($3, $4)
-    order by scanned_at, id limit ${PAGE_SIZE + 1}`;
-
-  const readFrom = (time, id) =>
-    db.query({ text, values: [serviceId, to, time, id], rowMode: 'array' });
+    order by scanned_at, id limit ${PAGE_SIZE + 1})) as page`;
+  const readFrom = (time, id) => db.query(text, [serviceId, to, time, id]);
 
   let reading = readFrom(from, FIRST_ID);
   while (reading) {
-    const { rows } = await reading;
+    const rows = (await reading).rows[0].page;
     const [nextId, nextTime] = rows[PAGE_SIZE] ?? [];
     // PostgreSQL reads the next page while this one is written. A failure surfaces at its turn.
-    reading = nextId && readFrom(new Date(nextTime), nextId);
+    reading = nextId && readFrom(new Date(Number(nextTime)), nextId);
     reading?.catch(() => {});
-    yield rows.slice(0, PAGE_SIZE);
+    // Moved, not copied: a query's result can outlive its page by a long time.
+    yield rows.splice(0, PAGE_SIZE);
   }
 }

@@ -7,7 +7,7 @@ import { DELIVERY_TASK } from '../postbacks/queueQueries.js';
 import { unlockJobsHeldFor } from './queries.js';
 
 /** Jobs spend their time waiting for other servers, so many can share a few connections. */
-const JOBS_AT_ONCE = 64;
+const JOBS_AT_ONCE = 100;
 const CONNECTIONS = 4;
 /** A new job starts at once. Polling only finds those that were put off. */
 const POLL_MS = 10 * SECOND_MS;

@@ -6,25 +6,30 @@ import { sendPostback } from './send.js';
 
 /** The waits before the five retries. They add up to 24 hours. */
 const RETRY_MINUTES = [1, 9, 50, 300, 1080];
-/** A customer whose server hangs ties up only this many of a server's workers. */
-const CALLS_PER_ORGANISATION = 4;
+/** With this many calls under way, an organisation's further jobs are left in the queue. */
+const BUSY_AT_CALLS = 4;
+/** Workers that look at the same moment can overshoot that. Past this many, they put the job back. */
+const MOST_CALLS = 8;
 
-/** The task that delivers postbacks, and the organisations whose jobs should be left for now. */
+/**
+ * The task that delivers postbacks, and the organisations whose jobs should be left for now, so that
+ * a customer whose server hangs ties up only a few workers.
+ */
 export function createCourier(parts) {
   const underWay = new Set();
 
-  function isBusy(orgId) {
-    return [...underWay].filter((job) => job.orgId === orgId).length >= CALLS_PER_ORGANISATION;
+  function callsFor(orgId) {
+    return [...underWay].filter((job) => job.orgId === orgId).length;
   }
 
   return {
     busyOrganisations() {
-      return [...new Set([...underWay].map(({ orgId }) => orgId))].filter(isBusy);
+      const orgIds = new Set([...underWay].map(({ orgId }) => orgId));
+      return [...orgIds].filter((orgId) => callsFor(orgId) >= BUSY_AT_CALLS);
     },
 
     async deliver(job) {
-      // Idle workers all take a job at the same moment, before any has made its organisation busy.
-      if (isBusy(job.orgId)) return schedulePostbacks(parts.pool, [job]);
+      if (callsFor(job.orgId) >= MOST_CALLS) return schedulePostbacks(parts.pool, [job]);
       underWay.add(job);
       try {
         await makeScheduledTry(parts, job);

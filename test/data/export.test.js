@@ -5,7 +5,7 @@ import { newAdmin, newService, scanOf } from '../support/callers.js';
 import { exportRows } from '../support/dataFlow.js';
 import { serverForTests } from '../support/server.js';
 
-const server = serverForTests();
+const server = serverForTests({ settings: { LOG_LEVEL: 'silent' } });
 
 async function gate(fields) {
   const admin = await newAdmin(server);
@@ -175,6 +175,15 @@ test('more stalled downloads than connections hold up neither a scan nor its rev
   const { id } = await event.admin.scan(event.service, 'B1');
 
   expect(await event.admin.get(`/scans/${id}`)).toMatchObject({ value: 'B1' });
+});
+
+test('a download that breaks halfway does not look complete', async () => {
+  const event = await gate();
+  await postMany(event, 3, 'A1');
+  const { id } = await event.admin.scan(event.service, 'B1', { scannedAt: '2027-03-02T08:00:00Z' });
+  await server.db.query("update scans set received_at = 'infinity' where id = $1", [id]);
+
+  await expect(exportRows(event.admin)).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test('days in the wrong order are refused', async () => {

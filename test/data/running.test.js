@@ -3,8 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
+import { createCustomerCaller } from '../../server/outbound/customerCaller.js';
+import { readMetadata } from '../../server/sso/metadata.js';
 import { newAdmin, newService, PASSWORD, scanOf } from '../support/callers.js';
-import { startCustomerServer } from '../support/customerServer.js';
+import { answerWith, startCustomerServer } from '../support/customerServer.js';
 import { importCsv, PICTURE, postPicture, send } from '../support/dataFlow.js';
 import { serverForTests } from '../support/server.js';
 
@@ -78,6 +80,14 @@ describe('limits', () => {
     const posting = postPicture(admin, { scanId: id }, Buffer.concat([PICTURE], 10 * MB + 1));
 
     await expect(posting).rejects.toThrow(/at most 10 MB/);
+  });
+
+  test('SSO metadata past 1 MB is refused', async () => {
+    const { url } = await startCustomerServer(answerWith(200, 'x'.repeat(MB + 1)));
+
+    const { problem } = await readMetadata(createCustomerCaller(['127.0.0.1']), url);
+
+    expect(problem).toBe('The reply was larger than 1024 KB.');
   });
 
   test('a pattern of 501 characters is refused', async () => {
