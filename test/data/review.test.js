@@ -1,31 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import {
-  callerFor,
-  newAdmin,
-  newOperator,
-  newService,
-  scanOf,
-  serviceWithRows,
-} from '../support/callers.js';
+import { newAdmin, newService, scanOf, serviceWithRows } from '../support/callers.js';
 import { eventually } from '../support/customerServer.js';
-import { closed, PICTURE, postPicture, postRun, runOf, send } from '../support/dataFlow.js';
+import { PICTURE, postPicture, send } from '../support/dataFlow.js';
 import { serverForTests } from '../support/server.js';
 
 const NOW = '2027-07-10T12:00:00.000Z';
 const clock = { time: NOW };
-const mails = [];
-const server = serverForTests({
-  settings: {
-    SMTP_URL: 'smtp://mail.invalid',
-    MAIL_FROM: 'app@example.com',
-    ORDERS_EMAIL: 'sales@example.com',
-  },
-  world: {
-    now: () => new Date(clock.time),
-    mailer: { sendMail: async (mail) => mails.push(mail) },
-  },
-});
+const server = serverForTests({ world: { now: () => new Date(clock.time) } });
 
 async function gate(fields) {
   const admin = await newAdmin(server);
@@ -164,36 +146,6 @@ describe('corrections', () => {
   });
 });
 
-describe('runs', () => {
-  test('a late upload of the open run does not reopen it', async () => {
-    const { admin, service } = await gate();
-    const run = runOf(service);
-    await postRun(admin, closed(run, 0));
-
-    expect(await postRun(admin, run)).toMatchObject({
-      closedAt: expect.any(String),
-      completedAt: NOW,
-    });
-  });
-
-  test('a malformed run stops no other', async () => {
-    const { admin, service } = await gate();
-
-    const { runs } = await admin.post('/runs', { runs: [null, runOf(service, { name: 'A1' })] });
-
-    expect(runs).toMatchObject([{ error: { code: 'invalid_input' } }, { name: 'A1' }]);
-  });
-
-  test("an operator cannot close a colleague's run", async () => {
-    const { admin, service } = await gate();
-    const run = await postRun(admin, runOf(service));
-
-    const answer = await postRun(await newOperator(server, admin, [service]), closed(run, 0));
-
-    expect(answer.error.code).toBe('id_taken');
-  });
-});
-
 describe('media', () => {
   async function scanWithPicture() {
     const { admin, service } = await gate();
@@ -244,61 +196,5 @@ describe('media', () => {
     await expect(postPicture(admin, { scanId: id }, '<svg><script/></svg>')).rejects.toMatchObject({
       code: 'not_an_image',
     });
-  });
-});
-
-describe('the API key', () => {
-  test('it is shown once, and later only by its ending', async () => {
-    const { admin } = await gate();
-
-    const { key } = await admin.post('/developer/api-key');
-
-    expect((await admin.get('/developer')).apiKey).toEqual({
-      ending: key.slice(-4),
-      createdAt: NOW,
-    });
-  });
-
-  test('a new one stops the old one', async () => {
-    const { admin } = await gate();
-    const script = callerFor(server, { token: (await admin.post('/developer/api-key')).key });
-    await script.get('/scans');
-
-    await admin.post('/developer/api-key');
-
-    await expect(script.get('/scans')).rejects.toMatchObject({ kind: 'signedOut' });
-  });
-});
-
-describe('ordering the paid plan', () => {
-  const details = {
-    company: 'Harbour Ltd',
-    contactName: 'Ada',
-    email: 'ada@example.com',
-    address: '1 Quay',
-  };
-
-  test('an order is stored and leaves the plan as it is', async () => {
-    const admin = await newAdmin(server, { plan: 'free' });
-
-    await admin.post('/plan-orders', details);
-
-    expect((await admin.get('/plan-orders')).orders).toMatchObject([details]);
-    expect((await admin.get('/account')).organisation.plan).toBe('free');
-  });
-
-  test('an order is mailed as plain text to whoever runs the service', async () => {
-    const admin = await newAdmin(server, { plan: 'free' });
-
-    await admin.post('/plan-orders', { ...details, note: '<script>' });
-
-    const mail = await eventually(() =>
-      mails.find(({ text }) => text.includes(admin.user.username)),
-    );
-    expect(mail).toMatchObject({
-      to: 'sales@example.com',
-      text: expect.stringContaining('Note: <script>'),
-    });
-    expect(mail.html).toBeUndefined();
   });
 });

@@ -5,17 +5,24 @@ import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { createCustomerCaller } from '../../server/outbound/customerCaller.js';
 import { readMetadata } from '../../server/sso/metadata.js';
-import { newAdmin, newService, PASSWORD, scanOf } from '../support/callers.js';
-import { answerWith, startCustomerServer } from '../support/customerServer.js';
+import { callerFor, newAdmin, newService, PASSWORD, scanOf } from '../support/callers.js';
+import { answerWith, eventually, startCustomerServer } from '../support/customerServer.js';
 import { importCsv, PICTURE, postPicture, send } from '../support/dataFlow.js';
 import { serverForTests } from '../support/server.js';
 
 const MB = 1024 * 1024;
 const logLines = [];
+const mails = [];
 const server = serverForTests({
-  settings: { LOG_LEVEL: 'debug' },
+  settings: {
+    LOG_LEVEL: 'debug',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'app@example.com',
+    ORDERS_EMAIL: 'sales@example.com',
+  },
   world: {
     logStream: { write: (line) => logLines.push(line) },
+    mailer: { sendMail: async (mail) => mails.push(mail) },
     consoleFolder: join(import.meta.dirname, 'builtConsole'),
   },
 });
@@ -180,5 +187,61 @@ describe('pages', () => {
 
   test('a long reply is compressed', async () => {
     expect((await send(server, null, '/docs/json')).headers.get('content-encoding')).toBe('gzip');
+  });
+});
+
+describe('the API key', () => {
+  test('it is shown once, and later only by its ending', async () => {
+    const { admin } = await gate();
+
+    const { key } = await admin.post('/developer/api-key');
+
+    expect((await admin.get('/developer')).apiKey).toEqual({
+      ending: key.slice(-4),
+      createdAt: expect.any(String),
+    });
+  });
+
+  test('a new one stops the old one', async () => {
+    const { admin } = await gate();
+    const script = callerFor(server, { token: (await admin.post('/developer/api-key')).key });
+    await script.get('/scans');
+
+    await admin.post('/developer/api-key');
+
+    await expect(script.get('/scans')).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+});
+
+describe('ordering the paid plan', () => {
+  const details = {
+    company: 'Harbour Ltd',
+    contactName: 'Ada',
+    email: 'ada@example.com',
+    address: '1 Quay',
+  };
+
+  test('an order is stored and leaves the plan as it is', async () => {
+    const admin = await newAdmin(server, { plan: 'free' });
+
+    await admin.post('/plan-orders', details);
+
+    expect((await admin.get('/plan-orders')).orders).toMatchObject([details]);
+    expect((await admin.get('/account')).organisation.plan).toBe('free');
+  });
+
+  test('an order is mailed as plain text to whoever runs the service', async () => {
+    const admin = await newAdmin(server, { plan: 'free' });
+
+    await admin.post('/plan-orders', { ...details, note: '<script>' });
+
+    const mail = await eventually(() =>
+      mails.find(({ text }) => text.includes(admin.user.username)),
+    );
+    expect(mail).toMatchObject({
+      to: 'sales@example.com',
+      text: expect.stringContaining('Note: <script>'),
+    });
+    expect(mail.html).toBeUndefined();
   });
 });
