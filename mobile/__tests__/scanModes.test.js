@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { scanOf } from '../../test/support/callers.js';
 import { showToCamera } from './support/captureParts.js';
 import { hardware } from './support/expoCamera.js';
-import { findCard, openScan } from './support/openScan.js';
-import { letTimePass, tap, typeInto } from './support/renderApp.js';
+import { openScan } from './support/openScan.js';
+import { at, inTheMiddle, nearTheTop, sheetOf } from './support/placedCodes.js';
+import { letTimePass, tap } from './support/renderApp.js';
+import './suites/manyCodes.js';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -13,16 +14,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 const ONLY_TICKETS = [{ field: 'prefix', op: 'startsWith', value: 'T' }];
 const LONG_ENOUGH_FOR_A_STILL = 900;
-
-const at = (x, y, value, symbology = 'qr') => ({
-  value,
-  symbology,
-  box: { x, y, width: 60, height: 60 },
-});
-const inTheMiddle = (value, symbology) => at(345, 637, value, symbology);
-const nearTheTop = (value, symbology) => at(345, 100, value, symbology);
-const sheetOf = (count) =>
-  Array.from({ length: count }, (_, index) => at(100, 100 * index, `T${index + 1}`));
 
 describe('hands-free modes', () => {
   test('without auto-next the camera waits for Scan next', async () => {
@@ -180,83 +171,5 @@ describe('Triggering', () => {
     await letTimePass(3_000);
 
     expect(screen.getByText(/^No code found/)).toBeOnTheScreen();
-  });
-});
-
-describe('Batch', () => {
-  async function scanAll(codes, fields) {
-    const scan = await openScan({ defaultMode: 'batch', ...fields });
-    await showToCamera(codes);
-    await tap('Scan all');
-    return scan;
-  }
-
-  test('twelve codes in view give a list of twelve results', async () => {
-    const { stored } = await scanAll(sheetOf(12), { rows: ['T1', 'T2'] });
-
-    expect(await screen.findAllByText('Valid')).toHaveLength(2);
-    expect(screen.getAllByText('Invalid')).toHaveLength(10);
-    expect(await stored()).toHaveLength(12);
-  });
-
-  test('a code beside the preview is not recorded', async () => {
-    const { storedValues } = await scanAll([at(-100, 600, 'OFF-SCREEN'), 'T1']);
-
-    expect(await storedValues()).toEqual(['T1']);
-  });
-
-  test('codes that the rules filter out are counted and not saved', async () => {
-    const { storedValues } = await scanAll([nearTheTop('ADVERT'), 'T1'], { rules: ONLY_TICKETS });
-
-    expect(await screen.findByText(/^Left out: 1 code/)).toBeOnTheScreen();
-    expect(await storedValues()).toEqual(['T1']);
-  });
-
-  test('the codes that the quota refused are marked as not saved', async () => {
-    const arrange = ({ admin, service }) =>
-      admin.postScans(Array.from({ length: 49 }, (_, index) => scanOf(service, `E${index}`)));
-    await scanAll(sheetOf(3), { plan: 'free', duplicates: 'reject', arrange });
-
-    expect(await screen.findAllByText('Not saved')).toHaveLength(2);
-    expect(screen.getByText('Monthly scan limit reached: 2 codes not saved.')).toBeOnTheScreen();
-  });
-
-  test('its questions are asked once, for every code', async () => {
-    const questions = [{ type: 'text', prompt: 'Shelf' }];
-    const { stored } = await scanAll(sheetOf(2), { questions });
-
-    await tap('Answer questions');
-    await typeInto('Shelf', 'B2');
-    await tap('Submit');
-
-    expect((await stored()).map(({ answers }) => answers[0]?.value)).toEqual(['B2', 'B2']);
-  });
-});
-
-describe('Selecting', () => {
-  async function findCodes(codes) {
-    const scan = await openScan({ defaultMode: 'selecting' });
-    await showToCamera(codes);
-    await tap('Find codes');
-    return scan;
-  }
-
-  test('only the ticked codes are saved', async () => {
-    const { storedValues } = await findCodes(sheetOf(3));
-
-    await tap('T3', 'checkbox');
-    await tap('T1', 'checkbox');
-    await tap('Scan 2 codes');
-
-    expect(await storedValues()).toEqual(['T1', 'T3']);
-  });
-
-  test('one ticked code gets the result card', async () => {
-    await findCodes(sheetOf(3));
-
-    await tap('T2', 'checkbox');
-    await tap('Scan 1 code');
-
-    expect(await findCard('Recorded')).toBeOnTheScreen();
   });
 });
