@@ -23,3 +23,9 @@ export function optionsFrom(labels, descriptions = {}) {
 export function optionsNaming(records = []) {
   return records.map(({ id, name }) => ({ value: id, label: name }));
 }
+
+/** Why a form was not saved, to show beside its button: the field at fault may be out of view. */
+export function failureOf({ failure, formState }) {
+  const hasErrors = Object.keys(formState.errors).length > 0;
+  return failure ?? (hasErrors ? 'Not saved. Correct the marked fields.' : null);
+}

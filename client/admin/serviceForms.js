@@ -41,7 +41,7 @@ export function useServiceForm(service, onSaved) {
     onSubmit: async (values) =>
       save.mutateAsync({ ...values, databaseId: await databaseIdFor(values) }),
   });
-  const { defaultValues, dirtyFields, errors } = form.formState;
+  const { defaultValues, dirtyFields } = form.formState;
   const typed = useWatch({ control: form.control });
 
   function send(api, values) {
@@ -65,7 +65,6 @@ export function useServiceForm(service, onSaved) {
     form.resetField('duplicates', { defaultValue: defaultDuplicatePolicy(validation) });
   }
 
-  const hasErrors = Object.keys(errors).length > 0;
   return {
     ...form,
     typed,
@@ -74,6 +73,5 @@ export function useServiceForm(service, onSaved) {
       hasPin: Boolean(saved.kioskPin),
       onValidationChosen,
     }),
-    failure: form.failure ?? (hasErrors ? 'Not saved. Correct the marked fields.' : null),
   };
 }

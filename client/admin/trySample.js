@@ -7,7 +7,7 @@ import { ruleText } from './ruleList.js';
 
 export const SAMPLE_FIELD = {
   label: 'Try a sample value',
-  hint: 'Checked against the rules and the mask. Nothing is stored.',
+  placeholder: 'Nothing is stored',
 };
 
 /** What the editor's rules and mask make of a typed value, as a banner's `{ tone, message }`. */

@@ -12,7 +12,7 @@ export const listWords = {
 
 export const userWords = {
   title: 'Users',
-  summary: 'Who signs in, and which services they use',
+  summary: 'Sign-ins and their services',
   add: 'Add a user',
   edit: 'Edit user',
   saved: 'User saved',
@@ -21,7 +21,7 @@ export const userWords = {
 
 export const serviceWords = {
   title: 'Services',
-  summary: 'What to scan, how to check it and what to ask',
+  summary: 'What to scan, check and ask',
   create: 'Create a service',
   gallery: 'Start from what you scan for. Everything can be changed later.',
   empty: { title: 'No services yet', message: 'A service says what to scan and how to check it.' },
@@ -38,7 +38,7 @@ export const serviceWords = {
 
 export const databaseWords = {
   title: 'Databases',
-  summary: 'The lists that scans are checked against',
+  summary: 'Lists to check scans against',
   create: 'Create a database',
   rename: 'Rename database',
   empty: {

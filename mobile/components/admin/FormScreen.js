@@ -1,3 +1,4 @@
+import { failureOf } from '@scanstead/client/admin/fields.js';
 import { strings } from '../../locales/index.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
@@ -9,7 +10,7 @@ export function FormScreen({ title, form, submitLabel = strings.common.save, chi
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const footer = (
     <>
-      <Banner message={form.failure} />
+      <Banner message={failureOf(form)} />
       <Button label={submitLabel} busy={isSubmitting} onPress={form.submit} />
     </>
   );

@@ -1,3 +1,4 @@
+import { failureOf } from '@scanstead/client/admin/fields.js';
 import { useState } from 'react';
 import { strings } from '../../locales/index.js';
 import { Banner } from '../Banner.js';
@@ -11,7 +12,7 @@ export function FormSheet({ title, form, submitLabel = strings.common.save, onCl
   const [isAsking, setIsAsking] = useState(false);
   const footer = (
     <>
-      <Banner message={form.failure} />
+      <Banner message={failureOf(form)} />
       <Button label={submitLabel} busy={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -36,8 +36,7 @@ function Sample({ service }) {
     <>
       <TextInput
         {...AS_CODE}
-        label={SAMPLE_FIELD.label}
-        description={SAMPLE_FIELD.hint}
+        {...SAMPLE_FIELD}
         value={sample}
         onChange={({ target }) => setSample(target.value)}
         onKeyDown={holdEnter}

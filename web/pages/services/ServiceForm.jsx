@@ -1,4 +1,5 @@
 import { Box, Button, Group } from '@mantine/core';
+import { failureOf } from '@scanstead/client/admin/fields.js';
 import { Banner } from '../../components/Banner.jsx';
 import { DiscardGuard } from '../../components/DiscardGuard.jsx';
 import { Form } from '../../components/Form.jsx';
@@ -10,7 +11,7 @@ export function ServiceForm({ form, submitLabel, children }) {
       {children}
       <Group pos="sticky" bottom={0} py="sm" bg="var(--ground)" style={{ zIndex: 2 }}>
         <Box flex={1}>
-          <Banner message={form.failure} />
+          <Banner message={failureOf(form)} />
         </Box>
         <Button type="submit" loading={form.isSubmitting}>
           {submitLabel}
