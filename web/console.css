@@ -67,3 +67,8 @@ h1 {
 a.mantine-Card-root:hover {
   border-color: var(--mantine-color-accent-text);
 }
+
+/* On a narrow screen a notice lies over the menu button. */
+.mantine-Notifications-root {
+  pointer-events: none;
+}

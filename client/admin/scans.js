@@ -1,9 +1,11 @@
 import { instantOn, sinceMidnight } from '@scanstead/core/days.js';
 import { daySchema } from '@scanstead/core/schemas/common.js';
 import { missedScanSchema, voidSchema } from '@scanstead/core/schemas/review.js';
+import { findUse } from '@scanstead/core/uses/index.js';
 import { missedScanFields } from '@scanstead/core/useSetup.js';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { momentText } from '../scanFacts.js';
 import { useSubmitForm } from '../useSubmitForm.js';
 import { useChange, usePages, useRead, useSettledText } from './calls.js';
 import { optionsFrom, optionsNaming, shownFields } from './fields.js';
@@ -44,15 +46,17 @@ export function useVoidForm({ id }, onVoided) {
   return { ...form, fields: [{ type: 'text', name: 'reason', label: 'Reason', hint }] };
 }
 
-function inputsOf(services, serviceId) {
+/** A scan that joins a run takes the answers that the run began with. */
+function inputsOf(services, { serviceId, runId }) {
   const service = services.find(({ id }) => id === serviceId);
-  return service ? missedScanFields(service) : [];
+  if (!service) return [];
+  return missedScanFields(runId ? { ...service, questions: [] } : service);
 }
 
 /** The day and time are typed on the organisation's clock. */
 export function typedMissedScanSchema(services, timeZone) {
   return missedScanSchema
-    .pick({ id: true, value: true, note: true })
+    .pick({ id: true, value: true, note: true, runId: true })
     .extend({
       serviceId: z.string().min(1, 'Choose a service.'),
       day: daySchema,
@@ -61,7 +65,7 @@ export function typedMissedScanSchema(services, timeZone) {
     })
     .transform(({ day, time, input: typed, ...scan }, context) => {
       const input = {};
-      for (const { name, required } of inputsOf(services, scan.serviceId)) {
+      for (const { name, required } of inputsOf(services, scan)) {
         if (typed[name]) input[name] = typed[name];
         else if (required)
           context.addIssue({ code: 'custom', path: ['input', name], message: 'Fill this in.' });
@@ -75,20 +79,46 @@ export function useMissedScanForm({ services, timeZone, initial }, onAdded) {
   const send = useChange((api, values) => api.post('/scans/missed', values), onAdded);
   const form = useSubmitForm({
     schema: typedMissedScanSchema(services, timeZone),
-    defaultValues: { ...initial, value: '', note: '', input: {} },
+    defaultValues: { ...initial, value: '', note: '', runId: null, input: {} },
     onSubmit: send.mutateAsync,
   });
-  const serviceId = useWatch({ control: form.control, name: 'serviceId' });
+  const [serviceId, runId] = useWatch({ control: form.control, name: ['serviceId', 'runId'] });
+  const runs = useRunOptions(
+    services.find(({ id }) => id === serviceId),
+    timeZone,
+  );
 
   const fields = shownFields(
-    { type: 'select', name: 'serviceId', label: 'Service', options: optionsNaming(services) },
+    {
+      type: 'select',
+      name: 'serviceId',
+      label: 'Service',
+      options: optionsNaming(services),
+      onChosen: () => form.setValue('runId', null),
+    },
+    runs.length > 0 && {
+      type: 'select',
+      name: 'runId',
+      label: 'Part of',
+      options: [{ value: null, label: 'No run' }, ...runs],
+    },
     { type: 'code', name: 'value', label: 'Value' },
     { type: 'day', name: 'day', label: 'Day' },
     { type: 'time', name: 'time', label: 'Time', hint: `In ${timeZone}.` },
-    inputsOf(services, serviceId).map(inputField),
+    inputsOf(services, { serviceId, runId }).map(inputField),
     { type: 'text', name: 'note', label: 'Why it was missed' },
   );
   return { ...form, fields };
+}
+
+function useRunOptions(service, timeZone) {
+  const enabled = Boolean(service && findUse(service)?.run);
+  const runs = useRead(`/services/${service?.id}/report`, { enabled }).data?.runs ?? [];
+  return runs.map(({ id, name, startedAt }) => ({
+    value: id,
+    label: name,
+    description: momentText(startedAt, timeZone),
+  }));
 }
 
 function inputField({ name, label, type, options }) {

@@ -20,7 +20,7 @@ export function RowLink({ code, children }) {
       c="var(--mantine-color-text)"
       ff={code ? 'monospace' : undefined}
       display="block"
-      maw={280}
+      maw={{ base: 150, md: 280 }}
       truncate
     >
       {children}

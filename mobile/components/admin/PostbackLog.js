@@ -1,5 +1,6 @@
 import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
 import { developerWords } from '@scanstead/client/admin/words.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { Button } from '../Button.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
 import { ListRow } from '../ListRow.js';
@@ -73,7 +74,7 @@ function Entry({ postback, timeZone, log }) {
     >
       {value ? (
         <Text kind="code" numberOfLines={1}>
-          {value}
+          {valueText(value)}
         </Text>
       ) : null}
       {problem ? (

@@ -1,6 +1,7 @@
 import { useCsvImport } from '@scanstead/client/admin/csvImport.js';
 import { useDatabaseGuide } from '@scanstead/client/admin/databases.js';
 import { importWords as words } from '@scanstead/client/admin/words.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { ColumnGuide } from '../../components/admin/ColumnGuide.js';
@@ -90,7 +91,7 @@ function Summary({ figures, skipped, moreSkipped, sample }) {
           {sample.map(({ line, value, response, change }) => (
             <ListRow
               key={line}
-              label={value}
+              label={valueText(value)}
               labelKind="code"
               description={response}
               trailing={

@@ -13,6 +13,7 @@ import {
 } from '@mantine/core';
 import { useCsvImport } from '@scanstead/client/admin/csvImport.js';
 import { importWords as words } from '@scanstead/client/admin/words.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { useRef } from 'react';
 import { Banner } from '../../components/Banner.jsx';
 import { DataTable } from '../../components/DataTable.jsx';
@@ -117,7 +118,7 @@ function Summary({ figures, skipped, moreSkipped, sample, columnNames }) {
                 <Table.Td>
                   <Tag {...words.changes[row.change]} />
                 </Table.Td>
-                <Cell ff="monospace">{row.value}</Cell>
+                <Cell ff="monospace">{valueText(row.value)}</Cell>
                 <CellsAfterValue row={row} columnNames={columnNames} />
               </Table.Tr>
             ))}

@@ -6,6 +6,7 @@ import {
   useValueSearch,
 } from '@scanstead/client/admin/values.js';
 import { listWords, databaseWords as words } from '@scanstead/client/admin/words.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { formatCount } from '@scanstead/core/text.js';
 import { IoSearchOutline } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
@@ -25,7 +26,7 @@ export function ValueTable({ database: { id, columnNames }, onOpen }) {
           {items.map((row) => (
             <OpeningRow key={row.value} onOpen={() => onOpen(row)}>
               <Table.Td>
-                <RowLink code>{row.value}</RowLink>
+                <RowLink code>{valueText(row.value)}</RowLink>
               </Table.Td>
               <CellsAfterValue row={row} columnNames={columnNames} />
             </OpeningRow>

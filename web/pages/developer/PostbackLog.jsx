@@ -1,6 +1,7 @@
 import { Button, Group, Table, Text, Title } from '@mantine/core';
 import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
 import { developerWords } from '@scanstead/client/admin/words.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { IoCheckmarkCircle, IoCloseCircle, IoPaperPlaneOutline, IoTime } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
 import { DataTable } from '../../components/DataTable.jsx';
@@ -71,7 +72,7 @@ function Entry({ postback, timeZone, log }) {
           {title}
         </Text>
         <Text size="xs" c="dimmed" ff="monospace" maw={240} truncate>
-          {value}
+          {value && valueText(value)}
         </Text>
       </Table.Td>
       <Table.Td>

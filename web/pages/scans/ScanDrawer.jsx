@@ -22,6 +22,7 @@ import {
   notableMarksOf,
   placeText,
 } from '@scanstead/client/scanFacts.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { cardFor } from '@scanstead/core/cards.js';
 import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
 import { symbologyLabel } from '@scanstead/core/symbologies.js';
@@ -65,7 +66,7 @@ function Detail({ scan }) {
         </Text>
       </Group>
       <Code block fz="md" mah={200} style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-        {scan.value}
+        {valueText(scan.value)}
       </Code>
       <Banner tone="caution" message={scan.warning} />
       {notableMarksOf(scan).map(({ id, tone, explanation }) => (

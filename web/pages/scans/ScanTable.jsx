@@ -1,6 +1,7 @@
 import { Group, Table, Text } from '@mantine/core';
 import { useServices } from '@scanstead/client/admin/services.js';
 import { momentText, notableMarksOf } from '@scanstead/client/scanFacts.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { IoFlag } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
 import { ResultTag } from '../../components/ResultTag.jsx';
@@ -20,8 +21,8 @@ export function ScanTable({ scans, onOpen }) {
       {scans.map((scan) => (
         <OpeningRow key={scan.id} onOpen={() => onOpen(scan.id)}>
           <Table.Td>
-            <RowLink code>{scan.value}</RowLink>
-            <Text size="xs" c="dimmed" maw={280} truncate>
+            <RowLink code>{valueText(scan.value)}</RowLink>
+            <Text size="xs" c="dimmed" maw={{ base: 150, md: 280 }} truncate>
               {[scan.response, scan.reason, scan.warning].filter(Boolean).join(' · ')}
             </Text>
           </Table.Td>
