@@ -11,7 +11,7 @@ import { loadSubject } from './subject.js';
 const schema = { tags: ['Reports'], params: idParamsSchema, querystring: reportQuerySchema };
 const DOWNLOAD_POOL = { max: 4, idle_in_transaction_session_timeout: MINUTE_MS };
 
-export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
+export async function reportRoutes(app, { config, pool, bulkPool, now, mediaLinks }) {
   // A download holds its connection for as long as the reader takes, so scans must not need it.
   const downloadPool = createPool(config.DATABASE_URL, DOWNLOAD_POOL);
   app.addHook('onClose', () => downloadPool.end());
@@ -33,7 +33,7 @@ export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
     },
     async handler(request) {
       const options = { page: request.query.page, now: now(), linkTo: linksFor(request) };
-      return readReport(pool, await subjectOf(request), options);
+      return readReport(bulkPool, await subjectOf(request), options);
     },
   });
 

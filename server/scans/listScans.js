@@ -17,8 +17,8 @@ const positionSchema = z.object({ scannedAt: instantSchema, id: idSchema });
 
 /** Both halves are spelled out, because each has an index of its own. */
 const hasCode = (key) => `(
-  (service_id = service.id and code_key = ${key} and counts_as_use) or
-  (service_id = service.id and code_key = ${key} and not counts_as_use))`;
+  (service_id::text || code_key = service.id::text || ${key} and counts_as_use) or
+  (service_id::text || code_key = service.id::text || ${key} and not counts_as_use))`;
 
 /** One page of the scans in a scope, newest first. Each service's index gives its share in order. */
 export async function listScans(db, { serviceIds, from, to }, query) {

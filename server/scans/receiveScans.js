@@ -18,7 +18,7 @@ export async function receiveScans(pool, sender, items, now) {
     const outcomes = takeInScans(arrivals, known, sender);
     const counted = outcomes.filter(({ newlyCounted }) => newlyCounted).length;
     const changes = outcomes
-      .map((outcome, index) => ({ ...outcome, service: arrivals[index].service }))
+      .map((outcome, index) => ({ service: arrivals[index].service, ...outcome }))
       .filter(({ changed }) => changed);
     await Promise.all([
       store(db, changes),

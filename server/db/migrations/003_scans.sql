@@ -48,12 +48,14 @@ create table scans (
   changed_in xid8 not null default pg_current_xact_id(),
   primary key (org_id, id)
 );
-create index on scans (service_id, code_key, scanned_at) where counts_as_use;
+-- The duplicate check. Its key is one expression, so that PostgreSQL cannot choose another of the
+-- service's indexes and read all its scans, as it does while statistics know nothing of the service.
+create index on scans ((service_id::text || code_key), scanned_at) where counts_as_use;
 create index on scans (service_id, changed_in, id);
 create index on scans (service_id, scanned_at, id);
 create index on scans (run_id) where run_id is not null;
 -- Reviewers look for the few scans that went wrong. An ordinary scan enters neither of these.
-create index on scans (service_id, code_key) where not counts_as_use;
+create index on scans ((service_id::text || code_key)) where not counts_as_use;
 create index on scans (service_id, scanned_at, id)
   where conflict or over_limit or unanswered or voided is not null
     or result in ('invalid', 'duplicate');
