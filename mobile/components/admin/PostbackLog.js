@@ -1,6 +1,5 @@
 import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
 import { developerWords } from '@scanstead/client/admin/words.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { Button } from '../Button.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
 import { ListRow } from '../ListRow.js';
@@ -74,7 +73,7 @@ function Entry({ postback, timeZone, log }) {
     >
       {value ? (
         <Text kind="code" numberOfLines={1}>
-          {valueText(value)}
+          {value}
         </Text>
       ) : null}
       {problem ? (

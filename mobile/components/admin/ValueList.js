@@ -2,7 +2,6 @@ import { STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/values.j
 import { databaseWords as words, listWords } from '@scanstead/client/admin/words.js';
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
 import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { ChipRow } from '../ChipRow.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
 import { ListRow } from '../ListRow.js';
@@ -23,7 +22,7 @@ export function ValueList({ databaseId, onOpen }) {
           {items.map((row) => (
             <ListRow
               key={row.value}
-              label={valueText(row.value)}
+              label={row.value}
               labelKind="code"
               description={row.response}
               trailing={<Status result={row.status} />}

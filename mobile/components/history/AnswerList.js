@@ -1,5 +1,4 @@
 import { describeAnswers } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { useUploads } from '../../hooks/useScans.js';
@@ -40,7 +39,7 @@ function Answer({ answer: { type, prompt, value, mediaPath }, upload }) {
         <AnswerPicture type={type} prompt={prompt} mediaPath={mediaPath} />
       ) : (
         <Text kind={type === 'secondaryScan' ? 'code' : 'body'} selectable>
-          {valueText(value)}
+          {value}
         </Text>
       )}
       {upload?.syncState === 'pending' ? <Tag {...syncTag(upload)} /> : null}

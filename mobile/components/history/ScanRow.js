@@ -1,5 +1,4 @@
 import { notableMarksOf } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { clockTime } from '@scanstead/core/days.js';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -30,7 +29,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
         <View style={styles.words}>
           <View style={styles.line}>
             <Text kind="code" numberOfLines={1} style={[styles.fill, scan.voided && styles.struck]}>
-              {valueText(scan.value.slice(0, CHARACTERS_SHOWN)).replace(/\s+/g, ' ')}
+              {scan.value.slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
             </Text>
             <Text kind="caption" muted>
               {clockTime(scan.scannedAt, timeZone)}

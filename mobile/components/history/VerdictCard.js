@@ -1,5 +1,4 @@
 import { lastUseText } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
@@ -28,7 +27,7 @@ export function VerdictCard({ scan, headline, timeZone }) {
     <Card>
       <TagRow tags={[result, syncTag(scan)]} />
       <Text kind="code" selectable style={scan.value.length <= LONGEST_LARGE_VALUE && styles.large}>
-        {valueText(scan.value)}
+        {scan.value}
       </Text>
       {scan.response && scan.response !== scan.reason ? (
         <Text kind="title">{scan.response}</Text>

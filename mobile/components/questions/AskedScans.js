@@ -1,6 +1,5 @@
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
 import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
@@ -27,7 +26,7 @@ export function AskedScans({ scans }) {
           {[RESULT_LABELS[scan.result], scan.response].filter(Boolean).join(' · ')}
         </Text>
         <Text kind="code" numberOfLines={1}>
-          {valueText(scan.value)}
+          {scan.value}
         </Text>
         {note ? (
           <Text kind="section" tone={tone}>

@@ -1,4 +1,3 @@
-import { valueText } from '@scanstead/client/valueText.js';
 import { StyleSheet, View } from 'react-native';
 import { corners } from '../../constants/metrics.js';
 import { strings } from '../../locales/index.js';
@@ -19,7 +18,7 @@ export function ScannedAnswer({ service, answer, onChange }) {
   return (
     <>
       <ListSection>
-        <ListRow icon="barcode-outline" label={valueText(answer.value)} labelKind="code" />
+        <ListRow icon="barcode-outline" label={answer.value} labelKind="code" />
       </ListSection>
       <Button
         kind="secondary"

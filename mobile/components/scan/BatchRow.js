@@ -1,5 +1,4 @@
 import { lastUseText } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { countsAsUse } from '@scanstead/core/results.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
@@ -32,7 +31,7 @@ export function BatchRow({ service, row: { read, outcome, verdict, colours }, nu
         <View style={styles.words}>
           <View style={styles.headline}>
             <Text kind="code" numberOfLines={2} style={styles.value}>
-              {valueText(read.value)}
+              {read.value}
             </Text>
             <Tag tone={verdict.tone} icon={verdict.icon} label={verdict.word} />
           </View>

@@ -1,5 +1,4 @@
 import { lastUseText, marksOf } from '@scanstead/client/scanFacts.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
 import { QUOTA_REFUSAL } from '@scanstead/core/quota.js';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +63,7 @@ export function RefusalDetails({ read, refusal }) {
 function Value({ value, muted }) {
   return (
     <Text kind="code" muted={muted} numberOfLines={2}>
-      {valueText(value)}
+      {value}
     </Text>
   );
 }

@@ -1,7 +1,6 @@
 import { useCsvImport } from '@scanstead/client/admin/csvImport.js';
 import { useDatabaseGuide } from '@scanstead/client/admin/databases.js';
 import { importWords as words } from '@scanstead/client/admin/words.js';
-import { valueText } from '@scanstead/client/valueText.js';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { ColumnGuide } from '../../components/admin/ColumnGuide.js';
@@ -91,7 +90,7 @@ function Summary({ figures, skipped, moreSkipped, sample }) {
           {sample.map(({ line, value, response, change }) => (
             <ListRow
               key={line}
-              label={valueText(value)}
+              label={value}
               labelKind="code"
               description={response}
               trailing={
