@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { heights, spacing } from '../constants/metrics.js';
+import { usePalette } from '../contexts/PaletteContext.js';
 import { Icon, IconTile } from './Icon.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
@@ -38,9 +39,25 @@ export function ListRow(props) {
   );
 }
 
+/** The whole row is the switch, because a bare one is too small for a thumb. */
 export function SwitchRow({ value, onChange, ...row }) {
-  const toggle = <Switch aria-label={row.label} value={value} onValueChange={onChange} />;
-  return <ListRow {...row} trailing={toggle} />;
+  const { accent } = usePalette();
+  const picture = (
+    <View aria-hidden style={styles.untouchable}>
+      <Switch value={value} color={accent.ink} />
+    </View>
+  );
+  return (
+    <ListRow
+      {...row}
+      role="switch"
+      aria-label={row.label}
+      accessibilityHint={row.description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={picture}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -55,4 +72,5 @@ const styles = StyleSheet.create({
   twoLines: { minHeight: heights.twoLineRow },
   words: { flex: 1, gap: 2 },
   value: { maxWidth: '58%', textAlign: 'right' },
+  untouchable: { pointerEvents: 'none' },
 });

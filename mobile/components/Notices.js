@@ -1,8 +1,10 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { corners, spacing } from '../constants/metrics.js';
+import { corners, heights } from '../constants/metrics.js';
 import { Banner } from './Banner.js';
+
+const TOP_GAP = 6;
 
 const config = {
   notice: ({ text1, props }) => (
@@ -18,16 +20,20 @@ export function showNotice(message, tone = 'good') {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Where notices appear. The root layout holds the only one. */
+/**
+ * Where notices appear: over the title, between the bar's buttons and above any verdict. Taps go
+ * through them. The root layout holds the only one.
+ */
 export function Notices() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + spacing.gap} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + TOP_GAP} />;
 }
 
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'stretch',
-    marginHorizontal: spacing.gutter,
+    marginHorizontal: heights.row,
     borderRadius: corners.input,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+    pointerEvents: 'none',
   },
 });

@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { valueText } from '@scanstead/client/valueText.js';
 import { symbologyLabel } from '@scanstead/core/symbologies.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -19,7 +18,7 @@ const SHEET_HEIGHTS = ['52%', '100%'];
 
 /** Selecting mode: the photo, and a sheet of thumbnails to tick. */
 export function CodeChooser({ scanner: { many }, photoSize }) {
-  const { accent, card, outline } = usePalette();
+  const { accent, card } = usePalette();
   const { picture, reads } = many.found;
   const [ticked, setTicked] = useState([]);
   const rows = reads.map((read) => {
@@ -42,7 +41,7 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
           enableDynamicSizing={false}
           accessible={false}
           backgroundStyle={[styles.sheet, { backgroundColor: card }]}
-          handleIndicatorStyle={{ backgroundColor: outline }}
+          handleComponent={Grip}
         >
           <View style={styles.heading}>
             <Text kind="title">{words.title}</Text>
@@ -76,6 +75,11 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
   );
 }
 
+/** Only a sign that the sheet moves: all of the sheet can be dragged. */
+function Grip() {
+  return <View style={[styles.grip, { backgroundColor: usePalette().outline }]} />;
+}
+
 function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
   return (
     <Tappable
@@ -89,22 +93,23 @@ function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
       <Image source={{ uri: read.thumbnail }} resizeMode="contain" style={styles.thumbnail} />
       <View style={styles.words}>
         <Text kind="code" numberOfLines={2}>
-          {valueText(read.value)}
+          {read.value}
         </Text>
         <Text kind="detail" muted>
           {symbologyLabel(read.symbology)}
         </Text>
       </View>
       <Icon
-        name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+        name={isTicked ? 'checkbox' : 'square-outline'}
         tone={isTicked ? 'accent' : null}
-        size={26}
+        size={24}
       />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
+  grip: { alignSelf: 'center', width: 32, height: 4, marginTop: spacing.gap, borderRadius: 2 },
   stage: { flex: 1, alignItems: 'center' },
   sheet: { borderRadius: 0, borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },
   heading: {
