@@ -5,10 +5,16 @@ import { Icon } from './Icon.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
 
-function looksIn({ accent, bad, well, text }) {
+function looksIn({ accent, bad, well, line, text }) {
   return {
     main: { backgroundColor: accent.fill, color: accent.onFill, minHeight: heights.mainButton },
-    secondary: { backgroundColor: well, color: text, minHeight: heights.button },
+    secondary: {
+      backgroundColor: well,
+      borderColor: line,
+      borderWidth: 1,
+      color: text,
+      minHeight: heights.button,
+    },
     danger: { backgroundColor: bad.tint, color: bad.ink, minHeight: heights.button },
     link: { color: accent.ink, minHeight: heights.touch },
   };

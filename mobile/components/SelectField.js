@@ -1,15 +1,9 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
-import { spacing } from '../constants/metrics.js';
 import { strings } from '../locales/index.js';
-import { Field, useInputBox } from './Field.js';
 import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
 import { ListSection } from './ListSection.js';
-import { Sheet } from './Sheet.js';
-import { Tappable } from './Tappable.js';
-import { Text } from './Text.js';
+import { SheetField } from './SheetField.js';
 
 /** One choice among `options`, each `{ value, label }` with an optional `description` and `icon`. */
 export function OptionList({ title, options, value, onChange }) {
@@ -36,16 +30,8 @@ export function OptionList({ title, options, value, onChange }) {
 }
 
 /** A field that opens its options in a sheet. */
-export function SelectField({ label, hint, error, options, value, onChange }) {
+export function SelectField({ options, value, onChange, ...field }) {
   const [open, setOpen] = useState(false);
-  const box = useInputBox({ focused: open, error });
-  const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? strings.common.choose;
-
-  function show() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
 
   function choose(next) {
     setOpen(false);
@@ -53,33 +39,14 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
-      <Tappable aria-label={`${label}: ${shown}`} onPress={show} style={[box, styles.box]}>
-        <Text muted={!chosen} style={styles.chosen}>
-          {shown}
-        </Text>
-        <Icon name="chevron-down" size={18} />
-      </Tappable>
-      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
-        <OptionList options={options} value={value} onChange={choose} />
-      </Sheet>
-    </Field>
+    <SheetField
+      {...field}
+      chosen={options.find((option) => option.value === value)?.label}
+      placeholder={strings.common.choose}
+      open={open}
+      onOpenChange={setOpen}
+    >
+      <OptionList options={options} value={value} onChange={choose} />
+    </SheetField>
   );
 }
-
-export function FormSelectField({ control, name, ...rest }) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectField
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...rest}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  box: { gap: spacing.gap, paddingRight: 14, paddingVertical: spacing.gap },
-  chosen: { flex: 1 },
-});

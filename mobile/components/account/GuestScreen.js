@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   icon: { width: heights.touch, height: heights.touch, borderRadius: corners.tile },
-  back: { marginLeft: -spacing.gap },
+  back: { marginTop: 2, marginLeft: -spacing.gap },
   heading: { gap: 6, paddingHorizontal: 4, paddingVertical: spacing.gap },
 });

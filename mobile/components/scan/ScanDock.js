@@ -5,8 +5,7 @@ import { heights, spacing } from '../../constants/metrics.js';
 import { overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
 import { Icon } from '../Icon.js';
-import { ListRow } from '../ListRow.js';
-import { ListSection } from '../ListSection.js';
+import { OptionList } from '../SelectField.js';
 import { Sheet } from '../Sheet.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
@@ -21,6 +20,13 @@ const MODE_ICONS = {
   selecting: 'checkbox-outline',
   triggering: 'radio-button-on-outline',
 };
+const MODE_OPTIONS = MODES.map((mode) => ({
+  value: mode,
+  icon: MODE_ICONS[mode],
+  label: MODE_LABELS[mode],
+  'aria-label': MODE_LABELS[mode],
+  description: MODE_DESCRIPTIONS[mode],
+}));
 
 export const CAPTURE_ICONS = {
   camera: 'camera-outline',
@@ -56,21 +62,11 @@ export function ScanDock({ scanner }) {
         title={strings.scan.mode}
         onClose={() => scanner.setChoosingMode(false)}
       >
-        <ListSection>
-          {MODES.map((option) => (
-            <ListRow
-              key={option}
-              role="radio"
-              aria-label={MODE_LABELS[option]}
-              aria-checked={option === mode}
-              icon={MODE_ICONS[option]}
-              label={MODE_LABELS[option]}
-              description={MODE_DESCRIPTIONS[option]}
-              trailing={option === mode ? <Icon name="checkmark" tone="accent" /> : null}
-              onPress={() => choose({ mode: option })}
-            />
-          ))}
-        </ListSection>
+        <OptionList
+          options={MODE_OPTIONS}
+          value={mode}
+          onChange={(chosen) => choose({ mode: chosen })}
+        />
       </Sheet>
     </View>
   );
