@@ -42,7 +42,7 @@ describe('Services', () => {
     await letTimePass(120_000);
 
     expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
-    expect(screen.getByText('2 unsynced scans')).toBeOnTheScreen();
+    expect(screen.getByText('2 unsent scans')).toBeOnTheScreen();
     expect(screen.getByText('Ready offline')).toBeOnTheScreen();
     expect(screen.getByText('Updated 2 minutes ago')).toBeOnTheScreen();
   });
@@ -83,6 +83,6 @@ describe('Services', () => {
     await act(() => answerScans(phone, [id], [], [photo]));
     await letTimePass(0);
 
-    expect(screen.getByText('1 photo waiting')).toBeOnTheScreen();
+    expect(screen.getByText('1 unsent picture')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { refuse } from '../../../test/fakeApi/refuse.js';
 import { openTab } from '../support/openTab.js';
 import { tap, typeInto } from '../support/renderApp.js';
@@ -33,10 +34,28 @@ describe('Settings', () => {
     expect(await screen.findByText(/Use one symbol/)).toBeOnTheScreen();
   });
 
+  test('a sheet is never taller than the room above the keyboard', async () => {
+    await openTab('/settings');
+
+    await tap(/Station name/);
+
+    expect(screen.getByTestId('modal-surface')).toHaveStyle({ maxHeight: '100%' });
+  });
+
+  test('a sheet puts away a keyboard that would cover it', async () => {
+    await openTab('/settings');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+
+    await tap(/Station name/);
+
+    expect(dismiss).toHaveBeenCalledTimes(1);
+  });
+
   test('sound can be switched off', async () => {
     const { phone } = await openTab('/settings');
 
-    await act(async () => fireEvent(screen.getByLabelText('Sound'), 'valueChange', false));
+    await tap('Sound', 'switch');
 
     expect(phone.preferences.getState()).toMatchObject({ sound: false, haptics: true });
   });
@@ -47,7 +66,7 @@ describe('Settings', () => {
     await scan('A100');
 
     await tap('Sign out');
-    expect(screen.getByText(/^1 unsynced scan. This work stays/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 unsent scan. This work stays/)).toBeOnTheScreen();
 
     await tap('Sign out anyway');
     expect(phone.account.getState().user).toBeNull();

@@ -18,6 +18,7 @@ const LOGO_WIDTH = 44;
 export function OrganisationCard() {
   const organisation = useAccount((account) => account.organisation);
   const { name, brand, plan } = organisation;
+  const used = scansUsed(organisation, correctedNow(usePhone()));
   const hasLimit = monthlyLimit(plan) !== null;
 
   return (
@@ -29,11 +30,11 @@ export function OrganisationCard() {
             {brand?.name ?? name}
           </Text>
           <Text kind="detail" muted>
-            {hasLimit ? PLAN_LABELS[plan] : `${PLAN_LABELS[plan]} · ${words.noLimit}`}
+            {hasLimit ? PLAN_LABELS[plan] : `${PLAN_LABELS[plan]} · ${words.unlimitedUsage(used)}`}
           </Text>
         </View>
       </View>
-      {hasLimit ? <Usage organisation={organisation} /> : null}
+      {hasLimit ? <Usage plan={plan} used={used} /> : null}
       <UnsentTags />
     </Card>
   );
@@ -53,10 +54,9 @@ function Logo({ brand }) {
   );
 }
 
-function Usage({ organisation }) {
-  const used = scansUsed(organisation, correctedNow(usePhone()));
-  const limit = monthlyLimit(organisation.plan);
-  const isSpent = isQuotaSpent(organisation.plan, used);
+function Usage({ plan, used }) {
+  const limit = monthlyLimit(plan);
+  const isSpent = isQuotaSpent(plan, used);
   const tone = isSpent ? 'bad' : undefined;
 
   return (

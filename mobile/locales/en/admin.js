@@ -13,5 +13,4 @@ export default {
   dayFormat: 'YYYY-MM-DD',
   exportNote: 'The file holds the scans that have reached the server, with their answers.',
   downloadFailed: 'The file could not be downloaded. Check your connection and try again.',
-  usage: (used, limit) => `Scans this month: ${limit ? `${used} of ${limit}` : used}`,
 };

@@ -5,7 +5,7 @@ export default {
   add: 'New service',
   scansThisMonth: 'Scans this month',
   usage: (used, limit) => `${formatCount(used)}/${formatCount(limit)}`,
-  noLimit: 'no scan limit',
+  unlimitedUsage: (used) => `${countOf(used, 'scan')} this month`,
   limitResets: 'The count starts again on the 1st.',
   noneForAdmin: {
     title: 'No services yet',
@@ -29,9 +29,9 @@ export default {
   offline: 'You are offline. Scans are saved on this phone and sent later.',
   unreachable: 'The server is not answering. Scans are saved on this phone and sent later.',
   unsent: {
-    scans: (count) => countOf(count, 'unsynced scan'),
-    runs: (count) => `${countOf(count, 'run')} waiting`,
-    media: (count) => `${countOf(count, 'photo')} waiting`,
+    scans: (count) => countOf(count, 'unsent scan'),
+    runs: (count) => countOf(count, 'unsent run'),
+    media: (count) => countOf(count, 'unsent picture'),
     failed: (count) => `${countOf(count, 'upload')} failed`,
   },
   justNow: 'just now',
