@@ -52,7 +52,8 @@ export const accountWords = {
     title: 'Organisation',
     name: 'Organisation name',
     timeZone: 'Time zone',
-    timeZoneHint: 'Sets where a day begins in reports, exports and daily limits.',
+    timeZoneHint:
+      'Such as Europe/Berlin. It sets where a day begins in reports, exports and daily limits.',
     branded: 'Use your own brand',
     brandedHint: 'Your name, colour and logo on phones and in the console.',
     brandName: 'Brand name',
@@ -67,6 +68,7 @@ export const accountWords = {
   sso: {
     title: 'Single sign-on',
     lead: 'Let your users sign in through your SAML 2.0 identity provider.',
+    unavailable: 'Not available',
     addUs: '1. Add this service to your identity provider',
     addUsHint: "Have it send each user's username as the Name ID.",
     entityId: 'Entity ID',

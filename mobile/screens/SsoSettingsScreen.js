@@ -5,7 +5,7 @@ import { Banner } from '../components/Banner.js';
 import { Button, IconButton } from '../components/Button.js';
 import { ConfirmDialog } from '../components/ConfirmDialog.js';
 import { DiscardGuard } from '../components/DiscardGuard.js';
-import { Loaded } from '../components/EmptyState.js';
+import { EmptyState, Loaded } from '../components/EmptyState.js';
 import { ListRow } from '../components/ListRow.js';
 import { ListSection, SectionTitle } from '../components/ListSection.js';
 import { showNotice } from '../components/Notices.js';
@@ -22,7 +22,7 @@ export function SsoSettingsScreen() {
   return (
     <Screen title={words.title}>
       {query.error?.code === 'not_set_up' ? (
-        <Banner tone="neutral" message={query.error.message} />
+        <EmptyState icon="key-outline" title={words.unavailable} message={query.error.message} />
       ) : (
         <Loaded query={query}>{(state) => <Steps {...state} />}</Loaded>
       )}
