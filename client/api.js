@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 const UNREACHABLE = 'Cannot reach the server. Check your connection and try again.';
 const RETRIED_STATUSES = [408, 429];
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const anyObject = z.looseObject({});
 
 /**
@@ -13,7 +14,7 @@ const anyObject = z.looseObject({});
  * - `signedOut`: the token is no longer good.
  * - `unavailable`: nothing was decided, so try again. Also a reply that is not our API's.
  */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(kind, { code, message, field }) {
     super(message);
     Object.assign(this, { name: 'ApiError', kind, code, field });
@@ -32,12 +33,19 @@ export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
     validateStatus: null,
   });
 
+  function send(request) {
+    const deadline = Date.now() + (request.timeout ?? API_TIMEOUT_MS);
+    return http.request(request).catch(({ code }) => {
+      // Android reports its timeout as a plain network error.
+      const timedOut = TIMEOUT_CODES.includes(code) || Date.now() >= deadline;
+      throw unavailable(timedOut ? 'timed_out' : 'unreachable');
+    });
+  }
+
   async function call({ schema, headers, ...request }) {
     const token = getToken();
     const authorization = token ? `Bearer ${token}` : undefined;
-    const reply = await http
-      .request({ ...request, headers: { authorization, ...headers } })
-      .catch(throwUnavailable);
+    const reply = await send({ ...request, headers: { authorization, ...headers } });
 
     if (reply.status === 200) return bodyOf(reply, schema ?? defaultSchema(request));
     const error = await errorFor(reply);
@@ -54,7 +62,7 @@ export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
 
     /** A GET to someone else's server, which never sees our token. */
     async getElsewhere(url, { schema, ...options }) {
-      const reply = await http.get(url, options).catch(throwUnavailable);
+      const reply = await send({ ...options, method: 'GET', url });
       if (reply.status !== 200) throw unavailable('unexpected_reply');
       return bodyOf(reply, schema);
     },
@@ -88,11 +96,6 @@ async function asJson(data) {
   } catch {
     return null;
   }
-}
-
-function throwUnavailable(error) {
-  const timedOut = ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code);
-  throw unavailable(timedOut ? 'timed_out' : 'unreachable');
 }
 
 function unavailable(code) {

@@ -52,7 +52,7 @@ export function useCsvImport(databaseId) {
   };
 }
 
-export function summariseImport({ added, updated, skipped, sample = [], columnNames }) {
+function summariseImport({ added, updated, skipped, sample = [], columnNames }) {
   const unlisted = skipped.length - MOST_SKIPS_SHOWN;
   const hasChanges = added + updated > 0;
   return {

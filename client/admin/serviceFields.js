@@ -34,7 +34,7 @@ const MATCH_PARTS = optionsFrom(
     contact: 'The e-mail address in a vCard or MeCard',
   },
 );
-const PERIODS = optionsFrom({ ever: 'In all', day: 'Each day', run: 'Each run' });
+const PERIODS = optionsFrom({ ever: 'In total', day: 'Each day', run: 'Each run' });
 const HOURS = Array.from({ length: HOURS_IN_DAY }, (_, hour) => ({
   value: hour,
   label: `${String(hour).padStart(2, '0')}:00`,

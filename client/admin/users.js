@@ -1,5 +1,6 @@
 import { isAdmin } from '@scanstead/core/roles.js';
 import { newPasswordSchema, newUserSchema } from '@scanstead/core/schemas/user.js';
+import { countOf } from '@scanstead/core/text.js';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ROLE_LABELS } from '../labels.js';
@@ -7,6 +8,8 @@ import { useSubmitForm } from '../useSubmitForm.js';
 import { changedFields, useChange, useRead } from './calls.js';
 import { optionsFrom, optionsNaming, shownFields } from './fields.js';
 import { useActiveServices } from './services.js';
+
+const MOST_SERVICES_NAMED = 3;
 
 const NEW_USER = {
   username: '',
@@ -79,10 +82,11 @@ export function useUserForm(user, onSaved) {
   return { ...form, fields };
 }
 
-/** The names of the services that the user can scan with, or '' until they have loaded. */
+/** The services that the user can scan with, named if they are few, or '' until they have loaded. */
 export function servicesText(user, services) {
   if (isAdmin(user)) return 'All services';
   if (!services) return '';
   const assigned = services.filter(({ id }) => user.serviceIds.includes(id));
+  if (assigned.length > MOST_SERVICES_NAMED) return countOf(assigned.length, 'service');
   return assigned.map(({ name }) => name).join(', ') || 'No services';
 }

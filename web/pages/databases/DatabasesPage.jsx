@@ -23,7 +23,7 @@ export function DatabasesPage() {
   function list(databases) {
     if (databases.length === 0) return <EmptyState icon={IoServerOutline} {...words.empty} />;
     return (
-      <DataTable label={words.title} headings={['Database', 'Values', 'Checked by']} minWidth={480}>
+      <DataTable label={words.title} headings={['Database', 'Values', 'Used by']} minWidth={480}>
         {databases.map((database) => (
           <DatabaseRow key={database.id} database={database} onOpen={() => open(database)} />
         ))}

@@ -25,7 +25,7 @@ import {
 import { valueText } from '@scanstead/client/valueText.js';
 import { cardFor } from '@scanstead/core/cards.js';
 import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
-import { symbologyLabel } from '@scanstead/core/symbologies.js';
+import { symbologyLabel, UNKNOWN_SYMBOLOGY } from '@scanstead/core/symbologies.js';
 import { Banner } from '../../components/Banner.jsx';
 import { ResultTag } from '../../components/ResultTag.jsx';
 import { Loaded } from '../../components/States.jsx';
@@ -108,22 +108,22 @@ function captureOf(scan, timeZone) {
   return [
     ['Service', scan.serviceName],
     ['Run', scan.runName],
-    ['User', scan.username],
+    ['Scanned by', scan.username],
     ['Station', scan.station],
-    ['Scanned', momentText(scan.scannedAt, timeZone)],
+    ['Time', momentText(scan.scannedAt, timeZone)],
     ['Received', momentText(scan.receivedAt, timeZone)],
     ['Voided', scan.voided && momentText(scan.voided.at, timeZone)],
     ['Location', placeText(scan)],
-    ['Read by', CAPTURE_LABELS[scan.captureType]],
+    ['Read with', CAPTURE_LABELS[scan.captureType]],
     ['Mode', scan.captureType === 'camera' && MODE_LABELS[scan.mode]],
-    ['Barcode type', symbologyLabel(scan.symbology)],
+    ['Barcode type', scan.symbology !== UNKNOWN_SYMBOLOGY && symbologyLabel(scan.symbology)],
     ['Note', scan.note],
   ];
 }
 
 function shownAnswer({ questionId, prompt, value, mediaPath }, media) {
   const url = media.find((picture) => picture.questionId === questionId)?.url;
-  if (!mediaPath) return value;
+  if (!mediaPath) return valueText(value);
   if (!url) return 'The picture has not arrived yet.';
   return (
     <Anchor href={url} target="_blank" rel="noreferrer">
