@@ -68,6 +68,16 @@ a.mantine-Card-root:hover {
   border-color: var(--mantine-color-accent-text);
 }
 
+/* Stays in view while a long form scrolls under it. */
+.dialog-footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  margin-block: calc(-1 * var(--mantine-spacing-sm)) calc(-1 * var(--mantine-spacing-lg));
+  padding-block: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
+  background: var(--mantine-color-body);
+}
+
 /* On a narrow screen a notice lies over the menu button. */
 .mantine-Notifications-root {
   pointer-events: none;

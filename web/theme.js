@@ -76,7 +76,6 @@ function variablesOf(palette) {
     '--mantine-color-placeholder': palette.textMuted,
     '--mantine-primary-color-contrast': palette.accent.onFill,
   };
-  const hovered = (colour) => `color-mix(in srgb, ${colour} 92%, ${palette.text})`;
   for (const tone of TONES) {
     const { ink, tint, fill = ink, onFill = palette.card } = palette[tone];
     const name = `--mantine-color-${tone}`;
@@ -84,10 +83,11 @@ function variablesOf(palette) {
       [`${name}-text`]: ink,
       [`${name}-outline`]: ink,
       [`${name}-filled`]: fill,
-      [`${name}-filled-hover`]: hovered(fill),
+      [`${name}-filled-hover`]: `color-mix(in srgb, ${fill} 92%, ${palette.text})`,
       [`${name}-contrast`]: onFill,
       [`${name}-light`]: tint,
-      [`${name}-light-hover`]: hovered(tint),
+      // Towards the card, because a deeper tint would take the ink under 4.5:1.
+      [`${name}-light-hover`]: `color-mix(in srgb, ${tint} 65%, ${palette.card})`,
       [`${name}-light-color`]: ink,
     });
   }

@@ -1,4 +1,4 @@
-import { Button, Group, Modal } from '@mantine/core';
+import { Button, Group, Modal, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { Banner } from './Banner.jsx';
 import { DiscardDialog } from './DiscardGuard.jsx';
@@ -16,15 +16,17 @@ export function FormDialog({ title, form, submitLabel = 'Save', tone, onClose, c
         <Form form={form}>
           <Fields control={form.control} fields={form.fields ?? []} />
           {children}
-          <Banner message={form.failure} />
-          <Group justify="flex-end" gap="xs">
-            <Button variant="default" onClick={close}>
-              Cancel
-            </Button>
-            <Button type="submit" color={tone} loading={form.isSubmitting}>
-              {submitLabel}
-            </Button>
-          </Group>
+          <Stack className="dialog-footer">
+            <Banner message={form.failure} />
+            <Group justify="flex-end" gap="xs">
+              <Button variant="default" onClick={close}>
+                Cancel
+              </Button>
+              <Button type="submit" color={tone} loading={form.isSubmitting}>
+                {submitLabel}
+              </Button>
+            </Group>
+          </Stack>
         </Form>
       </Modal>
       {isAsking ? <DiscardDialog onConfirm={onClose} onCancel={() => setIsAsking(false)} /> : null}

@@ -1,5 +1,5 @@
 import { Avatar, Group, Text } from '@mantine/core';
-import { IoScan } from 'react-icons/io5';
+import { IoCheckmarkSharp, IoScan } from 'react-icons/io5';
 import { useBrand } from '../session/useSession.js';
 
 export function Brand() {
@@ -13,9 +13,10 @@ export function Brand() {
         color="accent"
         radius={10}
         size={36}
-        styles={{ image: { objectFit: 'contain' } }}
+        styles={{ image: { objectFit: 'contain', background: 'white' } }}
       >
-        <IoScan size={22} aria-hidden />
+        <IoScan size={26} aria-hidden />
+        <IoCheckmarkSharp size={14} aria-hidden style={{ position: 'absolute' }} />
       </Avatar>
       <Text fw={700} size="lg" truncate>
         {name}
