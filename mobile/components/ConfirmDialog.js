@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { corners, spacing } from '../constants/metrics.js';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
+import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
@@ -11,6 +12,7 @@ import { Text } from './Text.js';
 export function ConfirmDialog(props) {
   const { visible, title, message, confirmLabel, cancelLabel, busy, onConfirm, onCancel } = props;
   const { scheme } = usePalette();
+  useKeyboardPutAway(visible);
   if (!visible) return null;
 
   return (

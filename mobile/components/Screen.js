@@ -29,7 +29,11 @@ export function Screen({ title, tab, action, onBack = goBack, scrolls = true, fo
 
   // Android draws edge to edge, so the keyboard does not shrink the window there either.
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-frame.paddingBottom}
+      style={[styles.fill, { backgroundColor: ground }]}
+    >
       <View style={[styles.fill, frame]}>
         {title && tab ? <TabHeading title={title} action={action} /> : null}
         {title && !tab ? <TitleBar title={title} action={action} onBack={onBack} /> : null}

@@ -3,6 +3,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, heights, spacing } from '../constants/metrics.js';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
+import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
 import { IconButton } from './Button.js';
 import { Text } from './Text.js';
@@ -11,13 +12,18 @@ import { Text } from './Text.js';
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { ground, line, scheme } = usePalette();
   const insets = useSafeAreaInsets();
+  useKeyboardPutAway(visible);
   if (!visible) return null;
 
   const panel = { backgroundColor: ground, borderColor: line, paddingBottom: insets.bottom };
   return (
     <Portal>
       <PaletteProvider scheme={scheme}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
           <View style={styles.fill}>
             <Modal
               visible
@@ -51,7 +57,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   atBottom: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: heights.touch },
   panel: {
-    flexShrink: 1,
+    // On iOS, Paper keeps flex styles from the view that holds the content.
+    maxHeight: '100%',
     borderTopLeftRadius: corners.card,
     borderTopRightRadius: corners.card,
     borderTopWidth: 1,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { scanOf } from '../../../test/support/callers.js';
 import { showToCamera } from '../support/captureParts.js';
 import { findCard, openScan } from '../support/openScan.js';
@@ -19,6 +20,14 @@ describe('Batch', () => {
     expect(await screen.findAllByText('Valid')).toHaveLength(2);
     expect(screen.getAllByText('Invalid')).toHaveLength(10);
     expect(await stored()).toHaveLength(12);
+  });
+
+  test('the list fills the screen', async () => {
+    await scanAll(sheetOf(2));
+
+    expect(await screen.findByTestId('modal-surface')).toHaveStyle(
+      Platform.select({ ios: { flex: 1 }, android: { height: '100%' } }),
+    );
   });
 
   test('a code beside the preview is not recorded', async () => {

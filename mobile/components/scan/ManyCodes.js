@@ -29,7 +29,7 @@ export function ManyCodes({ scanner }) {
       visible
       onDismiss={many.close}
       style={styles.edgeToEdge}
-      contentContainerStyle={styles.fill}
+      contentContainerStyle={styles.fullHeight}
     >
       <View style={[styles.fill, page]}>
         <View style={styles.heading}>
@@ -46,6 +46,8 @@ export function ManyCodes({ scanner }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On iOS, Paper keeps flex styles from the view that holds the content.
+  fullHeight: { height: '100%' },
   edgeToEdge: { marginTop: 0, marginBottom: 0 },
   heading: {
     flexDirection: 'row',
