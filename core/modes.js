@@ -26,7 +26,15 @@ export function objectionTo(aim, read) {
   if (read.partial) return 'unclear';
   if (!passesRules(aim.service, read)) return 'filtered';
   if (!read.box) return AIMED_MODES.includes(aim.mode) ? 'unclear' : null;
-  return isAimedAt(aim, read.box) ? null : 'offAim';
+  if (!isAimedAt(aim, read.box)) return 'offAim';
+  return read.mayBeTurned && !isAimedAt(withSquareWindow(aim), read.box) ? 'unclear' : null;
+}
+
+/** The middle square of the window is the part that stays inside it however the phone is held. */
+function withSquareWindow(aim) {
+  if (aim.mode !== 'framing') return aim;
+  const side = Math.min(aim.window.width, aim.window.height);
+  return { ...aim, window: { width: side, height: side } };
 }
 
 /** Android also reports codes that its sensor sees beyond the edges of the view. */

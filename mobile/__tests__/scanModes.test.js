@@ -110,9 +110,19 @@ describe('hands-free modes', () => {
     const { storedValues } = await openScan({ defaultMode: 'framing' });
 
     await tap('Band', 'radio');
-    await showToCamera(at(480, 637, 'T1'));
+    await showToCamera(at(480, 637, 'T1'), LONG_ENOUGH_FOR_A_STILL);
 
     expect(await storedValues()).toEqual(['T1']);
+  });
+
+  test('a phone held sideways does not take the code above the band', async () => {
+    const { storedValues } = await openScan({ defaultMode: 'framing' });
+    hardware.isHeldSideways = true;
+
+    await tap('Band', 'radio');
+    await showToCamera(at(345, 547, 'T1'), LONG_ENOUGH_FOR_A_STILL);
+
+    expect(await storedValues()).toEqual([]);
   });
 
   test('a window dragged taller takes a code above the square', async () => {
@@ -120,7 +130,7 @@ describe('hands-free modes', () => {
     const drag = [0, 0, -100, -100].map((translationY) => ({ translationX: 0, translationY }));
 
     await act(async () => fireGestureHandler(getByGestureTestId('resize-window'), drag));
-    await showToCamera(at(345, 470, 'T1'));
+    await showToCamera(at(345, 470, 'T1'), LONG_ENOUGH_FOR_A_STILL);
 
     expect(await storedValues()).toEqual(['T1']);
   });

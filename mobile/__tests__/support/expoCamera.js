@@ -1,6 +1,6 @@
 /** Stands in for the expo-camera package, so that tests drive the app's real camera part. */
 
-import { cornersOf } from '@scanstead/core/boxes.js';
+import { centreOf, cornersOf } from '@scanstead/core/boxes.js';
 import { createPermissionHook } from 'expo';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Platform, View } from 'react-native';
@@ -20,6 +20,7 @@ export const hardware = {};
 
 export function resetHardware() {
   hardware.permission = 'granted';
+  hardware.isHeldSideways = false;
   hardware.takePicture = jest.fn(async () => ({
     uri: 'file:///cache/still.jpg',
     base64: 'c3RpbGw=',
@@ -50,8 +51,14 @@ export function frameEvents(codes, barcodeTypes) {
 }
 
 function androidEvent({ value, symbology, box, summary = value }) {
-  const cornerPoints = cornersOf(box);
+  const cornerPoints = hardware.isHeldSideways ? cornersOf(box).map(turned) : cornersOf(box);
   return { type: symbology, data: summary, raw: value, cornerPoints, bounds: bounds(box) };
+}
+
+/** Android scales the turned 4:3 frame to fill the upright view. */
+function turned({ x, y }) {
+  const middle = centreOf(VIEW);
+  return { x: middle.x + ((y - middle.y) * 4) / 3, y: middle.y - ((x - middle.x) * 4) / 3 };
 }
 
 function iosEvent({ value, symbology, box }) {
