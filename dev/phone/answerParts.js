@@ -23,6 +23,7 @@ const mediaFiles = {
     urls.set(name, URL.createObjectURL(blob));
     return name;
   },
+  listNames: () => opening.then(() => [...urls.keys()]),
   uriOf: (name) => urls.get(name),
   remove: async (name) => (await opening).delete(`/${name}`),
   async formPart(name) {

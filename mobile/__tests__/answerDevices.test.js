@@ -97,6 +97,12 @@ test('a kept picture moves to the documents folder under a name without a path',
   expect(new File(uri).exists).toBe(false);
 });
 
+test('a kept picture is listed under its name', async () => {
+  const name = await mediaFiles.keep(temporaryFile('pixels'), 'jpg');
+
+  expect(mediaFiles.listNames()).toContain(name);
+});
+
 test('a signature is uploaded by its address, as a PNG', async () => {
   const name = await mediaFiles.keep(temporaryFile('ink'), 'png');
 

@@ -2,9 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { strings } from '../locales/index.js';
 
-const FOLDER = 'media';
-
-const fileNamed = (name) => new File(Paths.document, FOLDER, name);
+const folder = () => new Directory(Paths.document, 'media');
+const fileNamed = (name) => new File(folder(), name);
 
 /**
  * Photos and signatures. They live in the documents folder, which the system never purges, and are
@@ -14,10 +13,17 @@ export const mediaFiles = {
   /** Moves a temporary file in, and resolves to its name. `extension` is jpg or png. */
   async keep(uri, extension) {
     const name = `${randomUUID()}.${extension}`;
-    new Directory(Paths.document, FOLDER).create({ idempotent: true });
+    folder().create({ idempotent: true });
     await new File(uri).move(fileNamed(name));
     return name;
   },
+
+  listNames: () =>
+    folder().exists
+      ? folder()
+          .list()
+          .map(({ name }) => name)
+      : [],
 
   uriOf: (name) => fileNamed(name).uri,
 

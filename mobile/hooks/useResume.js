@@ -5,6 +5,7 @@ import { openQuestions } from '../components/questions/openQuestions.js';
 import { usePhone } from '../contexts/PhoneContext.js';
 import { strings } from '../locales/index.js';
 import { recoverPhoto } from '../scanning/answerDrafts.js';
+import { removeUnusedPictures } from '../scanning/removeUnusedPictures.js';
 import { returnToKiosk, useKioskService } from './useKiosk.js';
 
 /** When the app starts, goes back to its kiosk, and to questions that it was closed in for a photo. */
@@ -17,6 +18,8 @@ export function useResume() {
     if (kiosk && isHome) returnToKiosk(kiosk.id);
     const draft = await recoverPhoto(phone);
     if (draft) openQuestions(draft);
+    // What cannot be removed now is tried again at the next start.
+    await Promise.allSettled([removeUnusedPictures(phone)]);
   });
   useEffect(() => {
     resume().catch(() => showNotice(strings.questions.photo.failed, 'bad'));

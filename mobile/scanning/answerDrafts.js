@@ -5,6 +5,7 @@
 
 import { finishedAnswers, withAnswer } from '@scanstead/core/answers.js';
 import { questionsForScan } from '@scanstead/core/questions.js';
+import { findScans } from '../storage/scans.js';
 import { answerScans } from './changeScans.js';
 
 const DRAFTS_KEPT = 20;
@@ -24,6 +25,14 @@ export function findDraft({ preferences }, asking) {
 export function keepDraft(phone, draft) {
   const answerDrafts = [draft, ...otherDrafts(phone, draft)].slice(0, DRAFTS_KEPT);
   return phone.preferences.setState({ answerDrafts });
+}
+
+export async function dropDraftsOfDeletedScans({ db, preferences }) {
+  const answerDrafts = [];
+  for (const draft of preferences.getState().answerDrafts) {
+    if ((await findScans(db, draft.scanIds)).length > 0) answerDrafts.push(draft);
+  }
+  await preferences.setState({ answerDrafts });
 }
 
 /** A batch is asked once, and each of its scans gets the answers to the questions that apply to it. */

@@ -17,14 +17,8 @@ export async function renameDeletedUser(db, user) {
   }
 }
 
-/** Deletes all of a deleted organisation's work, and returns the names of its media files. */
 export async function deleteOrganisationWork(db, orgId) {
-  const files = await db.getAllAsync(
-    'select distinct file_name as name from media where org_id = ?',
-    [orgId],
-  );
   for (const table of ['scans', 'runs', 'media']) {
     await db.runAsync(`delete from ${table} where org_id = ?`, [orgId]);
   }
-  return files.map(({ name }) => name);
 }

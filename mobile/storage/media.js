@@ -51,3 +51,9 @@ export function listMediaOf(db, ownerId) {
     [ownerId],
   );
 }
+
+/** The files of everyone's stored answers, sent or not. */
+export async function listMediaNames(db) {
+  const rows = await db.getAllAsync('select distinct file_name as name from media');
+  return rows.map(({ name }) => name);
+}

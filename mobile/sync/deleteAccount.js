@@ -1,5 +1,7 @@
 import { requestDeletion } from '@scanstead/client/account/requestDeletion.js';
 import { strings } from '../locales/index.js';
+import { dropDraftsOfDeletedScans } from '../scanning/answerDrafts.js';
+import { removeUnusedPictures } from '../scanning/removeUnusedPictures.js';
 import { endSession } from '../state/session.js';
 import { deleteOrganisationWork, renameDeletedUser } from '../storage/forgetAccount.js';
 import { syncNow } from './triggers.js';
@@ -19,7 +21,8 @@ export async function deleteAccount(phone, confirmation) {
   else await renameDeletedUser(phone.db, user);
 }
 
-async function forgetOrganisation({ db, device, preferences }, orgId) {
-  for (const file of await deleteOrganisationWork(db, orgId)) device.mediaFiles.remove(file);
-  await preferences.setState({ answerDrafts: [] });
+async function forgetOrganisation(phone, orgId) {
+  await deleteOrganisationWork(phone.db, orgId);
+  await dropDraftsOfDeletedScans(phone);
+  await removeUnusedPictures(phone);
 }

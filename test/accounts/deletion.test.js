@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { keepDraft } from '../../mobile/scanning/answerDrafts.js';
 import { deleteAccount } from '../../mobile/sync/deleteAccount.js';
 import {
   callerFor,
@@ -170,5 +171,20 @@ describe('deleting an account on a phone', () => {
     await deleteAccount(handset.phone, { organisationName: 'Harbour Events' });
 
     expect(await handset.storedScans()).toEqual([]);
+  });
+
+  test("keeps only another organisation's unfinished answers on it", async () => {
+    const [other, own] = [await gateWithOperator(), await gateWithOperator()];
+    const handset = await phoneWithUnsentScan(other.admin, other.service);
+    await handset.signIn(own.admin);
+    await handset.scan(own.service, 'T1');
+    for (const { id, serviceId } of await handset.storedScans()) {
+      await keepDraft(handset.phone, { serviceId, scanIds: [id], askAt: 'scan', answers: [] });
+    }
+
+    await deleteAccount(handset.phone, { organisationName: 'Harbour Events' });
+
+    const { answerDrafts } = handset.phone.preferences.getState();
+    expect(answerDrafts).toMatchObject([{ serviceId: other.service.id }]);
   });
 });

@@ -13,7 +13,12 @@ export async function memoryDevice(parts) {
       setItem: async (key, value) => saved.set(key, value),
       removeItem: async (key) => saved.delete(key),
     },
-    mediaFiles: { files, formPart: async (name) => files.get(name) },
+    mediaFiles: {
+      files,
+      listNames: () => [...files.keys()],
+      remove: (name) => files.delete(name),
+      formPart: async (name) => files.get(name),
+    },
     newId: randomUUID,
     sha256: async (text) => createHash('sha256').update(text).digest('hex'),
     now: () => Date.now(),

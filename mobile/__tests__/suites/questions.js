@@ -157,6 +157,25 @@ test('a photo during which the app was killed is in its question at the next sta
   expect(await answers()).toMatchObject([{ mediaPath: '1.jpg' }]);
 });
 
+test('a picture that no answer holds is removed at the next start', async () => {
+  const { device, phone } = await askOne('photo');
+  await device.mediaFiles.keep('file:///cache/dropped.jpg', 'jpg');
+
+  await restartApp(phone);
+
+  expect(device.mediaFiles.listNames()).toEqual([]);
+});
+
+test.each(['Submit', 'Back'])('a photo is still there after %s and a restart', async (button) => {
+  const { device, phone } = await askOne('photo');
+  await tap(/^Take (a )?photo/);
+  await tap(button);
+
+  await restartApp(phone);
+
+  expect(device.mediaFiles.listNames()).toEqual(['1.jpg']);
+});
+
 test('a drawn signature is stored as a picture', async () => {
   const { answers } = await askOne('signature', { required: true });
   const stroke = [10, 40, 90].map((x) => ({ x, y: 50 }));

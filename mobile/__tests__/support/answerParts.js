@@ -14,6 +14,7 @@ export function answerParts() {
         kept.add(`${count}.${extension}`);
         return `${count}.${extension}`;
       },
+      listNames: () => [...kept],
       uriOf: (name) => `file:///documents/media/${name}`,
       remove: (name) => kept.delete(name),
       formPart: (name) => name,
