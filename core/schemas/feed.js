@@ -12,5 +12,5 @@ export const feedPageSchema = z.object({
   more: z.boolean(),
   fromStart: z
     .boolean()
-    .describe('True on a first page, also when a restored backup made the given cursor stale.'),
+    .describe("True on a first page, also after a restored backup or another feed's cursor."),
 });

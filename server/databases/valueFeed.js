@@ -26,7 +26,7 @@ export async function readValueFeed(db, databaseId, { cursor, limit }) {
 async function findHead(db, databaseId) {
   const { rows } = await db.query({
     name: 'value-feed-head',
-    text: `select ${DATA_COPY_SQL} as copy, version, row_count as "rowCount"
+    text: `select ${DATA_COPY_SQL} || id as copy, version, row_count as "rowCount"
            from databases where id = $1`,
     values: [databaseId],
   });

@@ -1,5 +1,6 @@
+import { FIRST_ID } from '../db/cursors.js';
+
 const PAGE_SIZE = 400;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Cheaper to read than a formatted time, which would be parsed only to be written again. */
 export const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;

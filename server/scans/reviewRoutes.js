@@ -43,7 +43,8 @@ export async function scanReviewRoutes(app, parts) {
     },
     async handler({ organisation, query }) {
       const { serviceIds } = await loadScope(pool, organisation, query);
-      return readScanFeed(pool, { serviceIds, columns: SCAN_COLUMNS }, query);
+      const id = query.serviceId ?? organisation.id;
+      return readScanFeed(pool, { id, serviceIds, columns: SCAN_COLUMNS }, query);
     },
   });
 

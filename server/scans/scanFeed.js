@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { DATA_COPY_SQL, readCursor, writeCursor } from '../db/cursors.js';
+import { DATA_COPY_SQL, FIRST_ID, readCursor, writeCursor } from '../db/cursors.js';
 
 const BEFORE_EVERYTHING = '1:1:';
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 
 const snapshotSchema = z.string().regex(/^\d{1,18}:\d{1,18}:[\d,]*$/);
 const positionSchema = z.object({
@@ -19,10 +18,13 @@ const positionSchema = z.object({
  * Transactions commit out of order, so a cursor that counted rows or told the time would skip some.
  * This one holds a PostgreSQL snapshot, `seen`. A pass sends every row whose transaction is visible
  * in a newer snapshot, `upTo`, but was not in `seen`.
+ *
+ * A feed of several services needs an `id` that stays the same when a service is added.
  */
-export async function readScanFeed(db, { serviceIds, columns }, { cursor, limit }) {
+export async function readScanFeed(db, feed, { cursor, limit }) {
+  const { serviceIds, columns, id = serviceIds[0] } = feed;
   const given = readCursor(cursor, positionSchema);
-  const { copy, snapshot } = await findHead(db);
+  const { copy, snapshot } = await findHead(db, id);
   const fromStart = given?.copy !== copy;
   const position = fromStart ? { seen: BEFORE_EVERYTHING } : given;
   const { seen } = position;
@@ -43,10 +45,11 @@ function oldestOpenIn(snapshot) {
   return snapshot.split(':')[0];
 }
 
-async function findHead(db) {
+async function findHead(db, feedId) {
   const { rows } = await db.query({
     name: 'scan-feed-head',
-    text: `select ${DATA_COPY_SQL} as copy, pg_current_snapshot()::text as snapshot`,
+    text: `select ${DATA_COPY_SQL} || $1 as copy, pg_current_snapshot()::text as snapshot`,
+    values: [feedId],
   });
   return rows[0];
 }

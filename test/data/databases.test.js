@@ -32,6 +32,17 @@ test.each([
   expect(await list.search(params)).toMatchObject({ total: 1, values: [{ value }] });
 });
 
+test("another database's cursor starts the values over", async () => {
+  const [list, longer] = [await newList(), await newList()];
+  await list.import(csvOfTickets(1));
+  await longer.import(csvOfTickets(3));
+  const { cursor } = await list.admin.get(`/databases/${longer.id}/values`);
+
+  const page = await list.admin.get(`/databases/${list.id}/values`, { params: { cursor } });
+
+  expect(page).toMatchObject({ fromStart: true, values: [{ value: 'T0' }] });
+});
+
 test('adding a value that is listed already leaves its row alone', async () => {
   const list = await newList();
   await list.save([{ value: 'T1', response: 'Ada' }]);
