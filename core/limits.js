@@ -1,5 +1,5 @@
-const KB = 1024;
-const MB = 1024 * KB;
+export const KB = 1024;
+export const MB = 1024 * KB;
 
 export const MAX_VALUE_LENGTH = 8_000;
 export const MAX_SCANS_PER_REQUEST = 200;

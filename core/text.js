@@ -1,3 +1,5 @@
+import { KB, MB } from './limits.js';
+
 const SYMBOL_FOR_NUL = '\u2400';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
@@ -24,4 +26,9 @@ export function formatCount(count) {
 /** "1 scan", "2,500 scans". */
 export function countOf(count, singular, plural = `${singular}s`) {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** A limit in bytes as "64 KB" or "50 MB". */
+export function describeByteLimit(bytes) {
+  return bytes < MB ? `${bytes / KB} KB` : `${bytes / MB} MB`;
 }

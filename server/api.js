@@ -51,7 +51,18 @@ const BULK_FEATURES = [importRoutes, scanReviewRoutes, exportRoutes, reportRoute
 export async function api(app, parts) {
   app.decorateRequest('user', null);
   app.decorateRequest('organisation', null);
+  allowEmptyJson(app);
   app.addHook('onRequest', (request) => authenticate(parts.pool, request));
   for (const routes of FEATURES) app.register(routes, parts);
   for (const routes of BULK_FEATURES) app.register(routes, { ...parts, pool: parts.bulkPool });
+}
+
+/** Scripts often send the JSON content type with every call, also one that needs no body. */
+function allowEmptyJson(app) {
+  const { onProtoPoisoning, onConstructorPoisoning } = app.initialConfig;
+  const parseJson = app.getDefaultJsonParser(onProtoPoisoning, onConstructorPoisoning);
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '') done(null, {});
+    else parseJson(request, text, done);
+  });
 }

@@ -1,6 +1,6 @@
 import { describeIssues } from '@scanstead/core/schemas/common.js';
+import { describeByteLimit } from '@scanstead/core/text.js';
 
-const MB = 1024 * 1024;
 const OUR_FAULT = {
   status: 500,
   code: 'server_error',
@@ -24,7 +24,7 @@ export function notFound(thing) {
 }
 
 export function tooLarge(thing, maxBytes) {
-  return new Refusal(413, 'too_large', `${thing} can be at most ${maxBytes / MB} MB.`);
+  return new Refusal(413, 'too_large', `${thing} can be at most ${describeByteLimit(maxBytes)}.`);
 }
 
 /** The record, or a 404 that names what was looked for. */

@@ -45,8 +45,11 @@ function isInRange(instant) {
   return time >= 0 && time < LATEST_INSTANT;
 }
 
+/** JavaScript takes BST for Bangladesh, and PostgreSQL has no zone of such a name. */
+const ZONE_ABBREVIATION = /^(?!UTC|GMT|CET|EET|WET)[A-Z]{3}$/i;
+
 export const timeZoneSchema = text(MAX_NAME_LENGTH).refine(
-  (zone) => IANAZone.isValidZone(zone),
+  (zone) => IANAZone.isValidZone(zone) && !ZONE_ABBREVIATION.test(zone),
   'Enter a time zone such as Europe/Berlin.',
 );
 

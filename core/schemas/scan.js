@@ -15,7 +15,13 @@ const VALIDATORS = ['device', 'server', 'third-party', 'mask'];
 const name = text(MAX_NAME_LENGTH);
 const words = text(MAX_VALUE_LENGTH);
 const optional = (schema) => schema.nullable().default(null);
-const flatRecord = z.record(name, z.union([words, z.number(), z.boolean(), z.null()]));
+const flatRecord = z.record(
+  name,
+  z.union(
+    [words, z.number(), z.boolean(), z.null()],
+    'Must be text of at most 8,000 characters, a number, a boolean or null.',
+  ),
+);
 
 const uploadFields = z.object({
   id: idSchema.describe('Made by the sender. Posting an id again never stores a second scan.'),

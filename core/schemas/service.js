@@ -36,7 +36,10 @@ const useIdSchema = z.enum(USES.map(({ id }) => id));
 const settingsSchema = z
   .record(
     text(MAX_NAME_LENGTH),
-    z.union([text(MAX_NAME_LENGTH), z.number(), z.boolean(), z.null()]),
+    z.union(
+      [text(MAX_NAME_LENGTH), z.number(), z.boolean(), z.null()],
+      'Must be a short text, a number or a boolean.',
+    ),
   )
   .default({})
   .describe("The use's own settings. One that is left out is at its default.");

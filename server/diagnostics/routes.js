@@ -1,8 +1,9 @@
+import { KB } from '@scanstead/core/limits.js';
 import { diagnosticSchema } from '@scanstead/core/schemas/diagnostic.js';
 import { ANYONE } from '../auth/authenticate.js';
 import { saveDiagnostic } from './queries.js';
 
-const MAX_DIAGNOSTIC_BYTES = 4 * 1024;
+const MAX_DIAGNOSTIC_BYTES = 4 * KB;
 
 export async function diagnosticRoutes(app, { pool, now }) {
   app.post('/diagnostics', {

@@ -34,9 +34,10 @@ async function loadRun(db, user, id) {
   return runs;
 }
 
-async function loadScans(db, user, ids) {
+async function loadScans(db, user, givenIds) {
+  const ids = [...new Set(givenIds)];
   const scans = ownedBy(user, await findScans(db, user.orgId, ids));
-  if (scans.length < new Set(ids).size) throw notFound('scan');
+  if (scans.length < ids.length) throw notFound('scan');
   return scans;
 }
 

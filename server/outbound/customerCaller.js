@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@scanstead/core/days.js';
+import { describeByteLimit } from '@scanstead/core/text.js';
 import axios from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
@@ -38,9 +40,9 @@ export function createCustomerCaller(allowedAddresses) {
 }
 
 function describeFailure({ message, code }, { signal, timeoutMs, maxBytes }) {
-  if (signal.aborted) return `There was no reply within ${timeoutMs / 1000} s.`;
+  if (signal.aborted) return `There was no reply within ${timeoutMs / SECOND_MS} s.`;
   if (message.includes('maxContentLength'))
-    return `The reply was larger than ${maxBytes / 1024} KB.`;
+    return `The reply was larger than ${describeByteLimit(maxBytes)}.`;
   if (message.includes('is not allowed'))
     return 'The address is on a private network, which is not allowed.';
   return `The address could not be reached (${code ?? 'no connection'}).`;

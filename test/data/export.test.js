@@ -1,16 +1,11 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
-import { newAdmin, newService, scanOf } from '../support/callers.js';
+import { adminWithService, newService, scanOf } from '../support/callers.js';
 import { exportRows } from '../support/dataFlow.js';
 import { serverForTests } from '../support/server.js';
 
 const server = serverForTests({ settings: { LOG_LEVEL: 'silent' } });
-
-async function gate(fields) {
-  const admin = await newAdmin(server);
-  return { admin, service: await newService(admin, fields) };
-}
 
 async function postMany({ admin, service }, requests, value) {
   const scannedAt = '2027-03-01T08:00:00Z';
@@ -20,7 +15,7 @@ async function postMany({ admin, service }, requests, value) {
 }
 
 test('a row says who, what, when, where, how and why', async () => {
-  const { admin, service } = await gate();
+  const { admin, service } = await adminWithService(server);
   const scan = await admin.scan(service, '00123', {
     scannedAt: '2027-07-10T16:00:00.250Z',
     lat: 51.5,
@@ -44,7 +39,7 @@ test('a row says who, what, when, where, how and why', async () => {
 });
 
 test("a day is the organisation's, also when its clocks go forward", async () => {
-  const { admin, service } = await gate();
+  const { admin, service } = await adminWithService(server);
   const times = ['03-27T22:59', '03-27T23:00', '03-28T01:00', '03-28T21:59', '03-28T22:00'];
   await admin.postScans(
     times.map((time) => scanOf(service, 'A', { scannedAt: `2027-${time}:00Z` })),
@@ -60,7 +55,7 @@ test("a day is the organisation's, also when its clocks go forward", async () =>
 });
 
 test('an export of one service leaves the others out', async () => {
-  const { admin, service } = await gate();
+  const { admin, service } = await adminWithService(server);
   await admin.scan(service, 'A1');
   await admin.scan(await newService(admin), 'B1');
 
@@ -70,7 +65,7 @@ test('an export of one service leaves the others out', async () => {
 test.each(['=1+1', '+49 30', '-2+3', '@SUM(A1)', '\t=1', '=1\n+1'])(
   'a scanned %j gets an apostrophe',
   async (value) => {
-    const { admin, service } = await gate();
+    const { admin, service } = await adminWithService(server);
     await admin.scan(service, value);
 
     expect(await exportRows(admin)).toMatchObject([{ value: `'${value}` }]);
@@ -80,7 +75,7 @@ test.each(['=1+1', '+49 30', '-2+3', '@SUM(A1)', '\t=1', '=1\n+1'])(
 test.each(['<script>alert(1)</script>', 'a,"b"\r\nc', ' Zoë ', '1+1='])(
   'a scanned %j is exported exactly',
   async (value) => {
-    const { admin, service } = await gate();
+    const { admin, service } = await adminWithService(server);
     await admin.scan(service, value);
 
     expect(await exportRows(admin)).toMatchObject([{ value }]);
@@ -88,7 +83,7 @@ test.each(['<script>alert(1)</script>', 'a,"b"\r\nc', ' Zoë ', '1+1='])(
 );
 
 test('each GS1 field has a column', async () => {
-  const { admin, service } = await gate();
+  const { admin, service } = await adminWithService(server);
   await admin.scan(service, '(01)09520000000011(10)L7');
 
   const [row] = await exportRows(admin);
@@ -126,14 +121,16 @@ test.each([
     { Damage: expect.stringMatching(/^\/media\/.+\/asked$/) },
   ],
 ])("%s stands in its question's column", async (_, question, answer, cells) => {
-  const { admin, service } = await gate({ questions: [{ id: 'asked', ...question }] });
+  const { admin, service } = await adminWithService(server, {
+    questions: [{ id: 'asked', ...question }],
+  });
   await admin.scan(service, 'A1', { answers: [{ questionId: 'asked', ...answer }] });
 
   expect(await exportRows(admin)).toMatchObject([cells]);
 });
 
 test('an answer to a question since removed keeps its heading', async () => {
-  const { admin, service } = await gate({
+  const { admin, service } = await adminWithService(server, {
     questions: [{ id: 'seat', type: 'text', prompt: 'Seat' }],
   });
   await admin.scan(service, 'A1', { answers: [{ questionId: 'seat', value: '4A' }] });
@@ -144,7 +141,7 @@ test('an answer to a question since removed keeps its heading', async () => {
 });
 
 test('a voided scan says who voided it and why', async () => {
-  const { admin, service } = await gate();
+  const { admin, service } = await adminWithService(server);
   const scan = await admin.scan(service, 'A1');
 
   await admin.post(`/scans/${scan.id}/void`, { reason: 'Wrong guest' });
@@ -155,7 +152,7 @@ test('a voided scan says who voided it and why', async () => {
 });
 
 test('a long export holds each scan once, even when all have the same time', async () => {
-  const event = await gate();
+  const event = await adminWithService(server);
   await postMany(event, 6, 'A1');
 
   const ids = (await exportRows(event.admin)).map(({ id }) => id);
@@ -164,7 +161,7 @@ test('a long export holds each scan once, even when all have the same time', asy
 });
 
 test('more stalled downloads than connections hold up neither a scan nor its review', async () => {
-  const event = await gate();
+  const event = await adminWithService(server);
   await postMany(event, 6, 'A'.repeat(8000));
   const unread = { headers: { authorization: `Bearer ${event.admin.token}` } };
   for (let count = 0; count < 5; count += 1) {
@@ -178,7 +175,7 @@ test('more stalled downloads than connections hold up neither a scan nor its rev
 });
 
 test('a download that breaks halfway does not look complete', async () => {
-  const event = await gate();
+  const event = await adminWithService(server);
   await postMany(event, 3, 'A1');
   const { id } = await event.admin.scan(event.service, 'B1', { scannedAt: '2027-03-02T08:00:00Z' });
   await server.db.query("update scans set received_at = 'infinity' where id = $1", [id]);
@@ -187,7 +184,7 @@ test('a download that breaks halfway does not look complete', async () => {
 });
 
 test('days in the wrong order are refused', async () => {
-  const { admin } = await gate();
+  const { admin } = await adminWithService(server);
 
   await expect(exportRows(admin, { from: '2027-03-02', to: '2027-03-01' })).rejects.toMatchObject({
     field: 'to',

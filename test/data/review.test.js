@@ -89,6 +89,28 @@ describe('the list of scans', () => {
     ]);
   });
 
+  test("another service's changes cursor starts the feed over", async () => {
+    const { admin, service } = await gate();
+    const other = await newService(admin);
+    await admin.scan(service, 'T1');
+    const { cursor } = await admin.get('/scans/changes', { params: { serviceId: other.id } });
+
+    const page = await admin.get('/scans/changes', { params: { serviceId: service.id, cursor } });
+
+    expect(page).toMatchObject({ fromStart: true, scans: [{ value: 'T1' }] });
+  });
+
+  test("a new service does not start the organisation's feed over", async () => {
+    const { admin, service } = await gate();
+    await admin.scan(service, 'T1');
+    const { cursor } = await admin.get('/scans/changes');
+    await admin.scan(await newService(admin, { name: 'Annex' }), 'B1');
+
+    const page = await admin.get('/scans/changes', { params: { cursor } });
+
+    expect(page).toMatchObject({ fromStart: false, scans: [{ value: 'B1' }] });
+  });
+
   test("the overview counts results by the organisation's days", async () => {
     const { admin, service } = await gate();
     await admin.postScans([
@@ -188,6 +210,15 @@ describe('media', () => {
     expect((await admin.get(`/scans/${scans[1].id}`)).media).toMatchObject([
       { questionId: 'photo' },
     ]);
+  });
+
+  test('an upload may name one scan twice', async () => {
+    const { admin, service } = await gate();
+    const { id } = await admin.scan(service, 'T1');
+
+    await postPicture(admin, { scanId: [id, id] });
+
+    expect((await admin.get(`/scans/${id}`)).media).toHaveLength(1);
   });
 
   test('a page that calls itself a picture is refused', async () => {

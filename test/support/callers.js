@@ -67,3 +67,8 @@ export async function serviceWithRows(admin, rows, fields) {
 export function newService(admin, fields) {
   return admin.post('/services', { name: 'Main gate', validation: 'record', ...fields });
 }
+
+export async function adminWithService(server, fields) {
+  const admin = await newAdmin(server);
+  return { admin, service: await newService(admin, fields) };
+}
