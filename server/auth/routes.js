@@ -26,7 +26,7 @@ export async function authRoutes(app, { pool, now }) {
       body: registrationSchema,
       response: { 200: sessionSchema },
     },
-    handler: ({ body }) => register(pool, body, now()),
+    handler: ({ body, ip }) => register(pool, body, ip, now()),
   });
 
   app.post('/auth/login', {

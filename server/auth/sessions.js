@@ -9,6 +9,7 @@ import { hashSecret, newSecret } from './secrets.js';
 import { checkThrottles, clearThrottles, countTry } from './throttles.js';
 
 const WRONG_PASSWORDS = { ofUserAtAddress: 10, ofUser: 100, atAddress: 2_000 };
+const REGISTRATIONS_PER_ADDRESS = 300;
 
 /** Signs in a user who has proved who they are, by whatever method. */
 export async function openSession(db, user, now) {
@@ -44,7 +45,11 @@ export async function signInWithPassword(pool, { username, password }, address, 
   return openSession(pool, login.user, now);
 }
 
-export function register(pool, { organisationName, email, password, timeZone }, now) {
+export async function register(pool, registration, address, now) {
+  const { organisationName, email, password, timeZone } = registration;
+  const throttle = { key: ['registrations from', address], limit: REGISTRATIONS_PER_ADDRESS };
+  await countTry(pool, [throttle], now);
+
   return inTransaction(pool, async (db) => {
     const orgId = await insertOrganisation(db, organisationName, timeZone);
     const admin = await createUser(db, orgId, {

@@ -41,7 +41,8 @@ describe('registering', () => {
     ['email', 'no address'],
     ['password', 'short'],
     ['timeZone', 'Mars/Olympus'],
-  ])('with a bad %s names that field', async (field, value) => {
+    ['timeZone', 'BST'],
+  ])('with the %s %j names that field', async (field, value) => {
     await expect(newAdmin(server, { [field]: value })).rejects.toMatchObject({ field });
   });
 
@@ -111,6 +112,18 @@ describe('the throttle', () => {
     await Promise.all(Array.from({ length: 100 }, () => guess(newEmail(), 1)));
 
     expect(await signIn(user.username)).toMatchObject({ user });
+  });
+
+  test('refuses the 301st registration from one address', async () => {
+    const headers = { 'x-forwarded-for': '192.0.2.3' };
+    const details = { organisationName: 'Harbour', password: PASSWORD };
+    const register = () =>
+      callerFor(server).post('/auth/register', { ...details, email: newEmail() }, { headers });
+    await server.db.query('delete from throttles');
+    await register();
+    await server.db.query('update throttles set tries = 300');
+
+    await expect(register()).rejects.toMatchObject({ code: 'too_many_tries' });
   });
 
   test('lets 100 phones behind one address sign in at once', async () => {
