@@ -44,12 +44,17 @@ function contactDetails({ scan, row }) {
   return Object.fromEntries(Object.entries(contact).filter(([, value]) => value));
 }
 
+/** How a warning names a colleague. Deleting their account looks for these words. */
+export function metBy(username) {
+  return `Met by ${username} at `;
+}
+
 function decide(facts) {
   const details = contactDetails(facts);
   const met = previousUse(facts);
   if (!met) return { details };
   const when = describeMoment(met.scannedAt, facts.scan.scannedAt, facts.timeZone);
-  return { details, warning: `Met by ${met.username} at ${when}` };
+  return { details, warning: metBy(met.username) + when };
 }
 
 function card({ details, answers }) {

@@ -1,3 +1,5 @@
+import { metBy } from '@scanstead/core/uses/leads.js';
+
 /** The names that the user has had, but for any that has since passed to a colleague. */
 export async function listNamesOf(db, { id, orgId }) {
   const { rows } = await db.query(
@@ -46,7 +48,7 @@ export async function renameMentions(db, orgId, name, alias) {
          changed_in = default
      where org_id = $1
        and ($2 in (voided ->> 'by', last_use ->> 'username') or strpos(warning, $4) > 0)`,
-    [orgId, name, alias, ` by ${name} at `, ` by ${alias} at `],
+    [orgId, name, alias, metBy(name), metBy(alias)],
   );
 }
 
