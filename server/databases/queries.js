@@ -52,6 +52,10 @@ export async function updateTotals(db, id, { version, rowCount, columnNames }) {
   );
 }
 
+export async function updateColumnNames(db, id, columnNames) {
+  await db.query('update databases set column_names = $2 where id = $1', [id, columnNames]);
+}
+
 export async function listServicesUsing(db, { orgId, id }) {
   const { rows } = await db.query(
     `select name, use from services

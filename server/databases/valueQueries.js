@@ -35,6 +35,14 @@ export async function findStoredRows(db, databaseId, keys) {
   return new Map(rows.map((row) => [row.key, row]));
 }
 
+export async function listRowsWithCells(db, databaseId, columnNames) {
+  const { rows } = await db.query(
+    'select value, columns from database_values where database_id = $1 and columns ?| $2',
+    [databaseId, columnNames],
+  );
+  return rows;
+}
+
 export async function insertRows(db, databaseId, rows) {
   if (rows.length === 0) return;
   await db.query(INSERT_SQL, [databaseId, JSON.stringify(rows)]);

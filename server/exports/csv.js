@@ -4,8 +4,8 @@ import Papa from 'papaparse';
 /** Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-/** Some spreadsheets take the full-width signs for the plain ones. */
-const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+/** Some spreadsheets take the full-width signs for the plain ones. -1.50 is only an amount. */
+const FORMULA_START = /^(?!-\d+\.\d{2,}$)[=+\-@\t\r＝＋－＠]/;
 
 /**
  * Streams a CSV download. Text that starts like a formula gets an apostrophe.

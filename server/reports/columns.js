@@ -29,7 +29,22 @@ function answerColumn({ id, prompt, type, askAt }, { shape }) {
 }
 
 /** The SQL for a column's value in one line. */
-export function valueOf({ source, key, questionId, type }, { bind }) {
+export function valueOf(column, scope) {
+  const value = storedValueOf(column, scope);
+  return column.type === 'link'
+    ? `case when ${hasPicture(column, scope)} then ${value} end`
+    : value;
+}
+
+/** A picture is uploaded after the answer that announces it, perhaps days later. */
+function hasPicture({ source, questionId }, { service, bind }) {
+  return `exists (
+    select from media
+    where org_id = ${bind(service.orgId, 'uuid')} and question_id = ${bind(questionId)}
+      and owner_id = ${source === 'answer' ? 'scan_id' : 'run_id'})`;
+}
+
+function storedValueOf({ source, key, questionId, type }, { bind }) {
   if (source === 'field') return `"${columnOf(key)}"`;
   if (source === 'runState') return 'run_state';
   if (source === 'answer') return `answers_by_id(nullif(answers, '[]')) ->> ${bind(questionId)}`;

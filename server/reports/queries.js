@@ -5,6 +5,16 @@ const MOST_RUNS_LISTED = 200;
 /** A phone in use checks in every minute. */
 const RECENT_SYNC_MS = 5 * MINUTE_MS;
 
+export async function findBeginnings(db, service) {
+  const { rows } = await db.query(
+    `select created_at as "createdAt",
+            (select min(scanned_at) from scans where service_id = $1) as "firstScanAt"
+     from services where id = $1`,
+    [service.id],
+  );
+  return rows[0];
+}
+
 export async function listRuns(db, { service, period }) {
   const { rows } = await db.query(
     `select id, name, started_at as "startedAt" from runs

@@ -9,17 +9,22 @@ export function csvHeader({ view }) {
   return [...view.columns.map(({ label }) => label), 'Correction', 'Run id'];
 }
 
-/** Every row of the subject's view, in batches for `sendCsv`. */
-export async function* csvBatches(pool, subject, linkTo) {
+/** Every row of the subject's view, in batches for `sendCsv`. A refusal comes before the download. */
+export function csvBatches(pool, subject, linkTo) {
+  const scope = newStatement(subject);
+  const statement = scope.finish(`select * from (${rowsSql(subject.view, scope)}) as found`);
+  return asCells(fetchRows(pool, statement, subject.timeZone), subject, linkTo);
+}
+
+async function* asCells(batches, subject, linkTo) {
   const writeTime = createTimeWriter(subject.timeZone);
   function cellOf({ type, blank = '' }, value) {
     if (value === null) return blank;
-    if (type === 'money') return Number(value);
     if (type === 'time') return writeTime(Date.parse(value));
     return type === 'minutes' ? asHoursAndMinutes(value) : value;
   }
 
-  for await (const rows of fetchRows(pool, subject)) {
+  for await (const rows of batches) {
     yield rows.map((row) => {
       const { cells, correction, runId } = presentRow(row, subject, linkTo);
       return [
@@ -31,13 +36,11 @@ export async function* csvBatches(pool, subject, linkTo) {
   }
 }
 
-async function* fetchRows(pool, subject) {
-  const scope = newStatement(subject);
-  const { text, values } = scope.finish(`select * from (${rowsSql(subject.view, scope)}) as found`);
+async function* fetchRows(pool, { text, values }, timeZone) {
   const db = await pool.connect();
   try {
     await db.query('begin; set local cursor_tuple_fraction = 1');
-    await prepareForReport(db, subject.timeZone);
+    await prepareForReport(db, timeZone);
     await db.query(`declare report no scroll cursor for ${text}`, values);
     let rows;
     do {

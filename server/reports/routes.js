@@ -11,8 +11,8 @@ import { loadSubject } from './subject.js';
 const schema = { tags: ['Reports'], params: idParamsSchema, querystring: reportQuerySchema };
 const DOWNLOAD_POOL = { max: 4, idle_in_transaction_session_timeout: MINUTE_MS };
 
-export async function reportRoutes(app, { config, pool, bulkPool, now, mediaLinks }) {
-  // A download holds its connection for as long as the reader takes, so scans must not need it.
+export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
+  // A download holds its connection for as long as the reader takes, so no other call may need it.
   const downloadPool = createPool(config.DATABASE_URL, DOWNLOAD_POOL);
   app.addHook('onClose', () => downloadPool.end());
 
@@ -33,7 +33,7 @@ export async function reportRoutes(app, { config, pool, bulkPool, now, mediaLink
     },
     async handler(request) {
       const options = { page: request.query.page, now: now(), linkTo: linksFor(request) };
-      return readReport(bulkPool, await subjectOf(request), options);
+      return readReport(pool, await subjectOf(request), options);
     },
   });
 
@@ -43,12 +43,8 @@ export async function reportRoutes(app, { config, pool, bulkPool, now, mediaLink
       const subject = await subjectOf(request);
       const { service, view, period } = subject;
       const fileName = `${service.name}-${view.id}-${period.asOfDay}.csv`;
-      return sendCsv(
-        reply,
-        fileName,
-        csvHeader(subject),
-        csvBatches(downloadPool, subject, linksFor(request)),
-      );
+      const batches = csvBatches(downloadPool, subject, linksFor(request));
+      return sendCsv(reply, fileName, csvHeader(subject), batches);
     },
   });
 }

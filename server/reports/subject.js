@@ -7,6 +7,7 @@ import { indexKey } from '../db/columns.js';
 import { invalidField } from '../errors.js';
 import { columnsOf } from './columns.js';
 import { periodOf } from './period.js';
+import { findBeginnings } from './queries.js';
 
 /** What a request asks to have reported: the service's report, one view of it, and the filters. */
 export async function loadSubject(db, { service, timeZone, query, now }) {
@@ -25,6 +26,7 @@ export async function loadSubject(db, { service, timeZone, query, now }) {
     runId: query.runId,
     codeKey: query.code && (await keyOfCode(db, service, query.code)),
     rowCount: database?.rowCount ?? 0,
+    beginnings: await findBeginnings(db, service),
   };
 }
 

@@ -12,12 +12,12 @@ function asRow(service) {
   return JSON.stringify(Object.fromEntries(columns));
 }
 
-export async function insertService(db, orgId, service) {
+export async function insertService(db, orgId, service, now) {
   const { rows } = await db.query(
-    `insert into services as s (org_id, ${WRITTEN_COLUMNS})
-     select $1, ${WRITTEN_COLUMNS} from json_populate_record(null::services, $2)
+    `insert into services as s (org_id, created_at, ${WRITTEN_COLUMNS})
+     select $1, $2, ${WRITTEN_COLUMNS} from json_populate_record(null::services, $3)
      returning ${SERVICE_COLUMNS}`,
-    [orgId, asRow(service)],
+    [orgId, now, asRow(service)],
   );
   return rows[0];
 }

@@ -17,10 +17,11 @@ const params = idParamsSchema;
 const response = { 200: serviceSchema };
 
 const changesSchema = z
-  .looseObject({ archived: z.boolean().optional() })
+  .looseObject({ archived: z.boolean(), settings: z.looseObject({}), limit: z.looseObject({}) })
+  .partial()
   .describe('Any of the fields that a new service takes. The others stay as they are.');
 
-export async function serviceRoutes(app, { pool }) {
+export async function serviceRoutes(app, { pool, now }) {
   app.get('/services', {
     config: MEMBERS,
     schema: {
@@ -40,7 +41,7 @@ export async function serviceRoutes(app, { pool }) {
 
   app.post('/services', {
     schema: { tags, summary: 'Create a service', body: serviceInputSchema, response },
-    handler: ({ user, body }) => createService(pool, user.orgId, body),
+    handler: ({ user, body }) => createService(pool, user.orgId, body, now()),
   });
 
   app.post('/services/from-use', {
@@ -50,7 +51,7 @@ export async function serviceRoutes(app, { pool }) {
       body: fromUseSchema,
       response,
     },
-    handler: ({ user, body }) => createFromUse(pool, user.orgId, body),
+    handler: ({ user, body }) => createFromUse(pool, user.orgId, body, now()),
   });
 
   app.get('/services/:id', {

@@ -8,16 +8,16 @@ import { adoptCells } from './adoptCells.js';
 import { forStorage } from './forStorage.js';
 import { insertService, lockService, updateService } from './queries.js';
 
-export function createService(pool, orgId, input) {
+export function createService(pool, orgId, input, now) {
   return inTransaction(pool, async (db) => {
-    const service = await addService(db, orgId, input);
+    const service = await addService(db, orgId, input, now);
     await adoptCells(db, service);
     return service;
   });
 }
 
 /** Sets up a use's service, its empty database and its questions, all or nothing. */
-export function createFromUse(pool, orgId, choice) {
+export function createFromUse(pool, orgId, choice, now) {
   const use = findUse(choice);
   const { name = use.title, settings } = choice;
   const limit = use.showsLimit ? choice.limit : use.service.limit;
@@ -27,7 +27,7 @@ export function createFromUse(pool, orgId, choice) {
       columnNames: furtherColumns(use).map((column) => column.name),
     });
     const service = { ...use.service, use: use.id, name, settings, limit, databaseId: database.id };
-    return addService(db, orgId, serviceInputSchema.parse(service));
+    return addService(db, orgId, serviceInputSchema.parse(service), now);
   });
 }
 
@@ -37,9 +37,9 @@ export function changeService(pool, orgId, id, changes) {
     const current = found(await lockService(db, orgId, id), 'service');
     const keepsUse = changes.use === undefined || changes.use === current.use;
     const settings = { ...(keepsUse && current.settings), ...changes.settings };
-    const next = forStorage(
-      parseOrRefuse(serviceInputSchema, { ...current, ...changes, settings }),
-    );
+    const limit = { ...current.limit, ...changes.limit };
+    const merged = { ...current, ...changes, settings, limit };
+    const next = forStorage(parseOrRefuse(serviceInputSchema, merged));
     const archivedQuestions = [...current.archivedQuestions, ...current.questions].filter(
       (old) => !next.questions.some((question) => question.id === old.id),
     );
@@ -52,9 +52,9 @@ export function changeService(pool, orgId, id, changes) {
   });
 }
 
-function addService(db, orgId, input) {
+function addService(db, orgId, input, now) {
   const service = { ...forStorage(input), archivedQuestions: [], archived: false };
-  return insertService(db, orgId, service).catch(explainMissingDatabase);
+  return insertService(db, orgId, service, now).catch(explainMissingDatabase);
 }
 
 function explainMissingDatabase(error) {

@@ -22,7 +22,7 @@ export const CONNECTIONS = ['online', 'offline'];
 /** Stands for a photo or signature among answers. */
 export const PICTURE = Symbol('picture');
 
-let now = Date.parse('2027-01-01');
+let now;
 
 /** "07-10 18:00" in Berlin in 2027, as an instant. */
 export function instant(moment, seconds = 0) {
@@ -36,6 +36,7 @@ export function at(moment, seconds) {
 }
 
 export function serverWithClock(settings) {
+  at('01-01 12:00');
   return serverForTests({ settings, world: { now: () => new Date(now) } });
 }
 

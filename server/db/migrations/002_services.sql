@@ -59,6 +59,7 @@ create table services (
   use text,
   settings jsonb not null,
   archived boolean not null default false,
+  created_at timestamptz not null,
   updated_at timestamptz not null default now(),
   constraint database_is_own foreign key (org_id, database_id) references databases (org_id, id)
     deferrable

@@ -86,21 +86,27 @@ function byRound({ roundsOn }, scope) {
   };
 }
 
-function roundsBegun(roundsOn, { service, period, timeZone, rowCount }) {
-  const dayCount = Math.max(0, daysBetween(period.firstDay ?? period.asOfDay, period.asOfDay) + 1);
-  if (dayCount > MOST_DAYS_OF_ROUNDS) {
-    throw invalidField('from', `Choose at most ${MOST_DAYS_OF_ROUNDS} days of rounds.`);
-  }
-  const rounds = Array.from({ length: dayCount }, (unused, index) =>
-    addDays(period.asOfDay, index + 1 - dayCount),
-  )
+function roundsBegun(roundsOn, { service, period, timeZone, rowCount, beginnings }) {
+  const rounds = daysSoFar(period)
     .flatMap((day) => roundsOn(day, service.settings, timeZone))
-    .filter(({ from }) => from <= period.asOf);
+    .filter((round) => round.from <= period.asOf && couldBeWalked(round, beginnings));
   if (rounds.length * rowCount > MOST_CHECKS) {
-    throw invalidField(
-      'from',
-      `Choose fewer days. Rounds times checkpoints may be at most ${formatCount(MOST_CHECKS)}.`,
-    );
+    const message = `Choose fewer days. Rounds times checkpoints may be at most ${formatCount(MOST_CHECKS)}.`;
+    throw invalidField('from', message);
   }
   return rounds;
+}
+
+function daysSoFar({ firstDay, asOfDay }) {
+  const start = firstDay ?? asOfDay;
+  const length = Math.max(0, daysBetween(start, asOfDay) + 1);
+  if (length > MOST_DAYS_OF_ROUNDS) {
+    throw invalidField('from', `Choose at most ${MOST_DAYS_OF_ROUNDS} days of rounds.`);
+  }
+  return Array.from({ length }, (_, index) => addDays(start, index));
+}
+
+/** A round that began before the service was made counts only once scanning has started. */
+function couldBeWalked({ from, to }, { createdAt, firstScanAt }) {
+  return from >= createdAt || (firstScanAt !== null && to > firstScanAt);
 }

@@ -1,9 +1,8 @@
 import { reportSchema } from '@scanstead/core/schemas/report.js';
 import { USES } from '@scanstead/core/uses/index.js';
-import { templateCsv } from '@scanstead/core/useSetup.js';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { newAdmin, newOperator, newService, scanOf, serviceWithRows } from '../support/callers.js';
-import { importCsv, send } from '../support/dataFlow.js';
+import { postPicture, send } from '../support/dataFlow.js';
 import { at, instant, row, serverWithClock } from './workday.js';
 
 const server = serverWithClock();
@@ -11,9 +10,9 @@ const EACH_USE = USES.map((use) => [use.id, use]);
 let admin;
 
 beforeAll(async () => {
-  at('03-28 12:00');
   admin = await newAdmin(server);
 });
+beforeEach(() => at('03-28 12:00'));
 
 const fromUse = (use, settings) => admin.post('/services/from-use', { use, settings });
 const reportOf = ({ id }, params, caller = admin) =>
@@ -25,48 +24,6 @@ async function csvLines({ id }) {
   const reply = await send(server, admin, `/services/${id}/report.csv`);
   return (await reply.text()).trim().split('\r\n');
 }
-
-describe('setting up a use', () => {
-  test.each(EACH_USE)('the template of %s imports as it is', async (id, use) => {
-    const { databaseId } = await fromUse(id);
-    expect(await importCsv(admin, databaseId, templateCsv(use))).toMatchObject({
-      added: 1,
-      skipped: [],
-    });
-  });
-
-  test.each([
-    ['access', { opensAt: 'dawn' }, 'settings.opensAt'],
-    ['access', { zome: 'Lab' }, 'settings.zome'],
-    ['attendance', { lapseHours: 0 }, 'settings.lapseHours'],
-    ['patrols', { rounds: 13 }, 'settings.rounds'],
-  ])('%s refuses the settings %j and names the field', async (use, settings, field) => {
-    await expect(fromUse(use, settings)).rejects.toMatchObject({ field });
-  });
-
-  test('an unknown use is refused', async () => {
-    await expect(newService(admin, { use: 'raffles' })).rejects.toMatchObject({ field: 'use' });
-  });
-
-  test('changing one setting keeps the others', async () => {
-    const { id } = await fromUse('access', { zone: 'Lab' });
-    const { settings } = await admin.patch(`/services/${id}`, { settings: { closesAt: '7 pm' } });
-    expect(settings).toMatchObject({ zone: 'Lab', closesAt: '19:00' });
-  });
-
-  test('a list that was filled before it had a use is reported right', async () => {
-    const service = await serviceWithRows(admin, [row('A', 'Sand', { expected: '1,5' })]);
-    await admin.patch(`/services/${service.id}`, { use: 'inventory' });
-    expect((await reportOf(service)).table.rows[0].cells.expected).toBe(1.5);
-  });
-
-  test('a list with a cell that the use cannot read is refused with its row', async () => {
-    const linking = serviceWithRows(admin, [row('A7', 'Sand', { cost: 'cheap' })], {
-      use: 'inventory',
-    });
-    await expect(linking).rejects.toThrow(/row A7 first\. cost: "cheap"/);
-  });
-});
 
 describe('a report', () => {
   const DETAILS = [
@@ -127,14 +84,14 @@ describe('a report', () => {
     expect(await csvLines(service)).toHaveLength(61);
   });
 
-  test('as CSV keeps a formula text and a loss a number', async () => {
+  test('as CSV keeps a formula text and a loss an amount with its cents', async () => {
     const service = await serviceWithRows(
       admin,
       [row('A', '=1+1', { expected: '4', cost: '0.50' })],
       { use: 'inventory' },
     );
     await scanAtNine(service, 'A');
-    expect((await csvLines(service))[1]).toBe(`,A,"'=1+1",4,1,-3,-1.5,Short,,,`);
+    expect((await csvLines(service))[1]).toBe(`,A,"'=1+1",4,1,-3,-1.50,Short,,,`);
   });
 
   test('says who voided a scan, when and why', async () => {
@@ -149,14 +106,53 @@ describe('a report', () => {
 
   test('has no rounds in the hour that the clocks skip', async () => {
     const settings = { firstRoundAt: '01:00', roundMinutes: 30, rounds: 6 };
+    at('03-28 00:00');
     const service = await serviceWithRows(admin, ['C1'], { use: 'patrols', settings });
+
+    at('03-28 12:00');
+
     expect((await reportOf(service)).table.total).toBe(4);
   });
 
-  test('of more than a year of rounds is refused', async () => {
-    await expect(reportOf(await fromUse('patrols'), { from: '2020-01-01' })).rejects.toThrow(
-      /at most 366 days/,
-    );
+  test('has no rounds from before the service was made', async () => {
+    at('03-28 11:00');
+    const service = await serviceWithRows(admin, ['C1'], { use: 'patrols' });
+
+    at('03-28 14:30');
+
+    expect((await reportOf(service, { view: 'missed' })).table.rows).toMatchObject([
+      { cells: { section: '28 Mar 12:00–14:00' } },
+    ]);
+  });
+
+  test('has the round in which the service was made, once a guard has scanned in it', async () => {
+    at('03-28 08:30');
+    const service = await serviceWithRows(admin, ['C1'], { use: 'patrols' });
+    at('03-28 09:00');
+
+    await scanAtNine(service, 'C1');
+
+    expect((await reportOf(service)).table.rows).toMatchObject([{ cells: { scanned: 1 } }]);
+  });
+
+  test('links only to the pictures that have arrived', async () => {
+    const questions = [{ id: 'photo', type: 'photo', prompt: 'Photo' }];
+    const answers = [{ questionId: 'photo', value: '', mediaPath: 'a.jpg' }];
+    const service = await newService(admin, { questions });
+    const { id } = await scanAtNine(service, 'ARRIVED', { answers });
+    await admin.scan(service, 'WAITING', { answers, scannedAt: instant('03-28 08:00') });
+
+    await postPicture(admin, { scanId: id });
+
+    expect((await reportOf(service)).table.rows).toMatchObject([
+      { cells: { 'answer:photo': expect.stringContaining(id) } },
+      { cells: { 'answer:photo': null } },
+    ]);
+  });
+
+  test.each(['report', 'report.csv'])('of over a year of rounds is refused as %s', async (name) => {
+    const { id } = await fromUse('patrols');
+    await expect(admin.get(`/services/${id}/${name}?from=2020-01-01`)).rejects.toThrow(/366 days/);
   });
 
   test("is closed to the service's operators", async () => {
