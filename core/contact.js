@@ -1,3 +1,5 @@
+import { storableText } from './text.js';
+
 const VCARD = /^BEGIN:VCARD\s/i;
 const MECARD = /^MECARD:/i;
 const PROPERTY = /^(?:[\w-]+\.)?([\w-]+)(;(?:[^:"]|"[^"]*")*)?:([^]*)$/;
@@ -88,5 +90,5 @@ function fullName(parts) {
 
 function plain(escaped = '') {
   const text = escaped.replace(/\\([^])/g, (found, letter) => (/n/i.test(letter) ? ' ' : letter));
-  return text.trim() || null;
+  return storableText(text).trim() || null;
 }
