@@ -4,6 +4,7 @@ import { findUse } from './uses/index.js';
 
 /** Covers a whole day in any zone, whatever hour it starts at and across a change of the clocks. */
 const RECENT_MS = 2 * DAY_MS;
+const ALWAYS = new Date(0).toISOString();
 
 /** How much of a code's past the service's verdicts depend on: none, run, day or ever. */
 export function historyScope(service) {
@@ -18,7 +19,8 @@ export function historyScope(service) {
 export function historyWanted(service, { code, scannedAt, runId }) {
   const scope = historyScope(service);
   if (scope === 'none') return null;
-  const since = new Date(scope === 'day' ? Date.parse(scannedAt) - RECENT_MS : 0).toISOString();
+  const since =
+    scope === 'day' ? new Date(Date.parse(scannedAt) - RECENT_MS).toISOString() : ALWAYS;
   return { serviceId: service.id, code, since, runId: scope === 'run' ? runId : null };
 }
 

@@ -10,21 +10,19 @@ const SERVICE_CLOSED = {
 };
 
 /**
- * Decides a request's scans in order, as the server does while it holds their locks.
+ * Decides an organisation's scans in order, as the server does while it holds their locks.
  *
- * @param {Array<{ upload, service, row }>} arrivals
+ * @param {Array<{ user, upload, service, row }>} arrivals `user` is who sent it
  * @param {object} known `stored`: the scans with these ids; `earlier`: these codes' accepted scans;
  *   `scansThisMonth`, which matters only on a plan with a limit
- * @param {{ user, organisation }} sender
  * @returns one outcome for each arrival: `{ error }`, or `{ scan, before, changed, newlyCounted }`
  */
-export function takeInScans(arrivals, known, { user, organisation }) {
+export function takeInScans(arrivals, known, { plan, timeZone }) {
   const storedById = new Map(known.stored.map((scan) => [scan.id, scan]));
   const ledger = createLedger(known.earlier);
-  const { plan, timeZone } = organisation;
   let { scansThisMonth } = known;
 
-  return arrivals.map(({ upload, service, row }) => {
+  return arrivals.map(({ user, upload, service, row }) => {
     const before = storedById.get(upload.id);
     const isNewLiveScan = !before && !upload.offline;
     if (before && !isSameScan(before, upload, user)) return { error: ID_TAKEN };

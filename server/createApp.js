@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { api } from './api.js';
 import { notFound, parseOrRefuse, replyWithError } from './errors.js';
 import { loggerOptions } from './logging.js';
@@ -52,7 +52,10 @@ export function createApp(parts) {
     throw notFound('address');
   });
 
-  app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  const setSafetyHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSafetyHeaders(request.raw, reply.raw, done),
+  );
   app.register(compress, COMPRESSION);
   for (const plugin of parts.plugins ?? []) app.register(plugin, parts);
   registerReference(app);

@@ -22,8 +22,8 @@ async function receiveRun(pool, user, item, now) {
   const { orgId } = user;
   const upload = parseOrRefuse(runUploadSchema, item);
   found(await findService(pool, orgId, upload.serviceId), 'service');
-  const authorOf = await loadAuthors(pool, user, [upload]);
-  const author = found(authorOf(upload), 'author');
+  const [author] = await loadAuthors(pool, orgId, [{ user, upload }]);
+  found(author, 'author');
 
   return inTransaction(pool, async (db) => {
     await takeLocks(db, [runLock(upload.id)]);

@@ -13,25 +13,26 @@ const UNKNOWN_AUTHOR = { code: 'not_found', message: 'That author is not in your
 const compiledUploadSchema = z.compile(scanUploadSchema);
 
 /**
- * Checks each posted scan alone and loads what it refers to.
+ * Checks each posted `{ user, item }` alone and loads what it refers to.
  *
- * @returns for each item, in order, `{ upload, service, row }` or the refusal `{ id, error }`
+ * @returns for each, in order, `{ user, upload, service, row }` or the refusal `{ id, error }`
  */
-export async function readArrivals(db, user, items, now) {
-  const checks = items.map((item) => compiledUploadSchema.safeParse(item));
-  const uploads = checks.filter(({ success }) => success).map(({ data }) => data);
-  const serviceIds = [...new Set(uploads.map(({ serviceId }) => serviceId))];
-  const services = await findServices(db, user.orgId, serviceIds);
-  const authorOf = await loadAuthors(db, user, uploads);
+export async function readArrivals(db, orgId, posts, now) {
+  const checks = posts.map(({ user, item }) => {
+    const { data, error } = compiledUploadSchema.safeParse(item);
+    return { user, id: item?.id ?? null, upload: data, error };
+  });
+  const serviceIds = [...new Set(checks.map(({ upload }) => upload?.serviceId))];
+  const services = await findServices(db, orgId, serviceIds);
+  const authors = await loadAuthors(db, orgId, checks);
 
   const receivedAt = now.toISOString();
-  const arrivals = checks.map(({ data, error }, index) => {
-    if (error) return { id: items[index]?.id ?? null, error: describeIssues(error.issues) };
-    const service = services.find(({ id }) => id === data.serviceId);
-    if (!service) return { id: data.id, error: UNKNOWN_SERVICE };
-    const author = authorOf(data);
-    if (!author) return { id: data.id, error: UNKNOWN_AUTHOR };
-    return { upload: stampUpload(data, author, receivedAt), service, row: null };
+  const arrivals = checks.map(({ user, id, upload, error }, index) => {
+    if (error) return { id, error: describeIssues(error.issues) };
+    const service = services.find((known) => known.id === upload.serviceId);
+    if (!service) return { id, error: UNKNOWN_SERVICE };
+    if (!authors[index]) return { id, error: UNKNOWN_AUTHOR };
+    return { user, upload: stampUpload(upload, authors[index], receivedAt), service, row: null };
   });
 
   for (const service of services) {
@@ -44,12 +45,15 @@ export async function readArrivals(db, user, items, now) {
   return arrivals;
 }
 
-/** Returns a look-up for an upload's author. Only an admin's uploads may name someone else. */
-export async function loadAuthors(db, user, uploads) {
-  const namesAnother = ({ userId }) => isAdmin(user) && userId && userId !== user.id;
-  const ids = uploads.filter(namesAnother).map(({ userId }) => userId);
-  const others = ids.length > 0 ? await findUsers(db, user.orgId, ids) : [];
-  return (upload) => (namesAnother(upload) ? others.find(({ id }) => id === upload.userId) : user);
+/** The author of each `{ user, upload }`. Only an admin's upload may name someone else. */
+export async function loadAuthors(db, orgId, sent) {
+  const namesAnother = ({ user, upload }) =>
+    isAdmin(user) && upload?.userId && upload.userId !== user.id;
+  const ids = sent.filter(namesAnother).map(({ upload }) => upload.userId);
+  const others = ids.length > 0 ? await findUsers(db, orgId, ids) : [];
+  return sent.map((one) =>
+    namesAnother(one) ? others.find(({ id }) => id === one.upload.userId) : one.user,
+  );
 }
 
 async function identify(db, service, arrivals) {

@@ -4,8 +4,9 @@ import { found, invalidField, Refusal } from '../errors.js';
 import { findRuns } from '../runs/queries.js';
 import { findService } from '../services/queries.js';
 import { afterChanges, locksFor } from './afterChanges.js';
-import { findScans, takeLocks, updateScans } from './queries.js';
+import { findScans, takeLocks } from './queries.js';
 import { receiveScans } from './receiveScans.js';
+import { updateScans } from './writeQueries.js';
 
 export async function loadScan(db, orgId, id) {
   const [scan] = await findScans(db, orgId, [id]);
@@ -35,7 +36,9 @@ export async function addMissedScan(pool, sender, missed, now) {
   const input = { ...(await inputOfRun(pool, orgId, missed)), ...missed.input };
   const upload = { ...missed, id: missed.id ?? randomUUID(), captureType: 'manual', input };
 
-  const [scan] = (await receiveScans(pool, sender, [upload], now)).scans;
+  const [scan] = (
+    await receiveScans(pool, sender.organisation, [{ user: sender.user, item: upload }], now)
+  ).scans;
   if (scan.error) throw new Refusal(409, scan.error.code, scan.error.message);
   return scan;
 }

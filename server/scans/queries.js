@@ -1,41 +1,8 @@
-import { countsAsUse } from '@scanstead/core/results.js';
-import { columnOf, indexKey, ONE_BY_ONE } from '../db/columns.js';
-import { CHANGING_FIELDS, SCAN_COLUMNS, SCAN_FIELDS, USE_COLUMNS } from './columns.js';
+import { indexKey, ONE_BY_ONE } from '../db/columns.js';
+import { SCAN_COLUMNS, USE_COLUMNS } from './columns.js';
 
-const ROW_FIELDS = { ...SCAN_FIELDS, codeKey: 'text', countsAsUse: 'boolean' };
-const ROW_TYPE = Object.entries(ROW_FIELDS).map(([field, type]) => `"${field}" ${type}`);
-const GIVEN_ROWS = `json_to_recordset($1) as given(${ROW_TYPE})`;
-const INSERTED = Object.keys(ROW_FIELDS);
-const UPDATED = [...Object.keys(CHANGING_FIELDS), 'countsAsUse'];
-const fromGiven = (fields) => fields.map((field) => `given."${field}"`);
-
-const INSERT_SQL = `insert into scans (${INSERTED.map(columnOf)})
-  select ${fromGiven(INSERTED)} from ${GIVEN_ROWS}`;
-
-const UPDATE_SQL = `update scans s
-  set (${UPDATED.map(columnOf)}) = (${fromGiven(UPDATED)}), changed_in = pg_current_xact_id()
-  from ${GIVEN_ROWS}
-  where s.org_id = given."orgId" and s.id = given.id`;
-
-function asRows(scans) {
-  return JSON.stringify(
-    scans.map((scan) => ({
-      codeKey: indexKey(scan.code),
-      countsAsUse: countsAsUse(scan),
-      ...scan,
-    })),
-  );
-}
-
-export async function insertScans(db, scans) {
-  if (scans.length === 0) return;
-  await db.query({ name: 'insert-scans', text: INSERT_SQL, values: [asRows(scans)] });
-}
-
-export async function updateScans(db, scans) {
-  if (scans.length === 0) return;
-  await db.query(UPDATE_SQL, [asRows(scans)]);
-}
+const WITH_IDS = `unnest($2::uuid[]) as given(id),
+  lateral (select * from scans where org_id = $1 and id = given.id ${ONE_BY_ONE}) as s`;
 
 /** Holds the named locks until the transaction ends. One fixed order keeps batches from deadlocking. */
 export async function takeLocks(db, names) {
@@ -48,13 +15,17 @@ export async function takeLocks(db, names) {
   });
 }
 
+/** Most scans are new, and asking for ids alone is far cheaper than asking for every column. */
+export async function findStoredIds(db, orgId, ids) {
+  const text = `select s.id from ${WITH_IDS}`;
+  const { rows } = await db.query({ name: 'find-stored-ids', text, values: [orgId, ids] });
+  return rows.map(({ id }) => id);
+}
+
 export async function findScans(db, orgId, ids) {
-  const { rows } = await db.query({
-    name: 'find-scans',
-    text: `select ${SCAN_COLUMNS} from unnest($2::uuid[]) as given(id),
-             lateral (select * from scans where org_id = $1 and id = given.id ${ONE_BY_ONE}) as s`,
-    values: [orgId, ids],
-  });
+  if (ids.length === 0) return [];
+  const text = `select ${SCAN_COLUMNS} from ${WITH_IDS}`;
+  const { rows } = await db.query({ name: 'find-scans', text, values: [orgId, ids] });
   return rows;
 }
 

@@ -5,26 +5,24 @@ import { inTransaction } from '../db/pool.js';
 import { addUsage, countUsage } from '../organisations/queries.js';
 import { afterChanges, locksFor } from './afterChanges.js';
 import { readArrivals } from './arrivals.js';
-import { findEarlierUses, findScans, insertScans, takeLocks, updateScans } from './queries.js';
+import { findEarlierUses, findScans, findStoredIds, takeLocks } from './queries.js';
+import { insertScans, updateScans } from './writeQueries.js';
 
-/** Decides and stores posted scans in one transaction, and answers for each in the order given. */
-export async function receiveScans(pool, sender, items, now) {
-  const all = await readArrivals(pool, sender.user, items, now);
+/** Decides and stores each posted `{ user, item }` in one transaction, and answers in that order. */
+export async function receiveScans(pool, organisation, posts, now) {
+  const all = await readArrivals(pool, organisation.id, posts, now);
   const arrivals = all.filter(({ error }) => !error);
   const monthStart = monthStartOf(now);
 
   const { outcomes, usage } = await inTransaction(pool, async (db) => {
-    const known = await lockAndLoad(db, sender.organisation, arrivals, monthStart);
-    const outcomes = takeInScans(arrivals, known, sender);
+    const known = await lockAndLoad(db, organisation, arrivals, monthStart);
+    const outcomes = takeInScans(arrivals, known, organisation);
     const counted = outcomes.filter(({ newlyCounted }) => newlyCounted).length;
     const changes = outcomes
       .map((outcome, index) => ({ service: arrivals[index].service, ...outcome }))
       .filter(({ changed }) => changed);
-    await Promise.all([
-      store(db, changes),
-      addUsage(db, sender.organisation.id, monthStart, counted),
-    ]);
-    await afterChanges(db, sender.organisation.id, changes, now);
+    await Promise.all([store(db, changes), addUsage(db, organisation.id, monthStart, counted)]);
+    await afterChanges(db, organisation.id, changes, now);
     const isLimited = known.scansThisMonth !== null;
     const usage = isLimited ? { scansThisMonth: known.scansThisMonth + counted, monthStart } : null;
     return { outcomes, usage };
@@ -47,13 +45,13 @@ async function lockAndLoad(db, organisation, arrivals, monthStart) {
   const ids = arrivals.map(({ upload }) => upload.id);
   const wanted = arrivals.map(({ service, upload }) => historyWanted(service, upload));
 
-  const [, stored, earlier, scansThisMonth] = await Promise.all([
+  const [, storedIds, earlier, scansThisMonth] = await Promise.all([
     takeLocks(db, locks),
-    findScans(db, organisation.id, ids),
+    findStoredIds(db, organisation.id, ids),
     findEarlierUses(db, wanted.filter(Boolean)),
     isLimited ? countUsage(db, organisation.id, monthStart) : null,
   ]);
-  return { stored, earlier, scansThisMonth };
+  return { stored: await findScans(db, organisation.id, storedIds), earlier, scansThisMonth };
 }
 
 /** One request may hold an id twice: it is inserted once, and its last change is what stays. */

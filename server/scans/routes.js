@@ -7,28 +7,21 @@ import {
   scanUploadSchema,
 } from '@scanstead/core/schemas/scan.js';
 import { onlineAnswerSchema, validationRequestSchema } from '@scanstead/core/schemas/validation.js';
-import { createTurns } from '@scanstead/core/turns.js';
 import { z } from 'zod';
 import { MEMBERS } from '../auth/authenticate.js';
 import { parseOrRefuse } from '../errors.js';
 import { loadVisibleService } from '../services/access.js';
 import { USE_COLUMNS } from './columns.js';
-import { receiveScans } from './receiveScans.js';
+import { createReception } from './reception.js';
 import { readScanFeed } from './scanFeed.js';
 import { validateOnline } from './validateOnline.js';
 
 const envelopeSchema = scansRequestSchema(z.unknown());
 const ACCEPTED_SCAN_COLUMNS = `${USE_COLUMNS}, s.voided, s.counts_as_use as counts`;
-const SMALLEST_BACKLOG = 20;
-
-function isBacklog(scans) {
-  return scans.length >= SMALLEST_BACKLOG && scans.every((scan) => scan?.offline);
-}
 
 export async function scanRoutes(app, parts) {
-  const { pool, now } = parts;
-  // Nobody at a gate waits for a backlog, so backlogs go one at a time and leave room for live scans.
-  const backlogTurns = createTurns();
+  const { pool } = parts;
+  const receive = createReception(parts);
 
   app.post('/scans', {
     config: MEMBERS,
@@ -40,10 +33,7 @@ export async function scanRoutes(app, parts) {
     },
     // Only the envelope can fail the request. Each scan is checked alone and gets its own answer.
     validatorCompiler: () => (body) => ({ value: parseOrRefuse(envelopeSchema, body) }),
-    handler({ user, organisation, body }) {
-      const receive = () => receiveScans(pool, { user, organisation }, body.scans, now());
-      return isBacklog(body.scans) ? backlogTurns(receive) : receive();
-    },
+    handler: ({ user, organisation, body }) => receive({ user, organisation }, body.scans),
   });
 
   app.post('/validate', {

@@ -29,7 +29,7 @@ async function takeIn(data, user, item) {
   const organisation = organisationOf(data, user);
   const { scansThisMonth } = organisation;
   const known = { stored: data.scans, earlier: data.scans.filter(countsAsUse), scansThisMonth };
-  const [{ scan, error }] = takeInScans([{ upload, service, row }], known, { user, organisation });
+  const [{ scan, error }] = takeInScans([{ user, upload, service, row }], known, organisation);
   if (error) return { id: item.id, error };
   data.scans = [...data.scans.filter(({ id }) => id !== scan.id), scan];
   return scan;

@@ -1,7 +1,14 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { callerFor, newAdmin, newService, scanOf, serviceWithRows } from '../support/callers.js';
+import {
+  callerFor,
+  newAdmin,
+  newOperator,
+  newService,
+  scanOf,
+  serviceWithRows,
+} from '../support/callers.js';
 import { phoneFor } from '../support/phone.js';
-import { serverForTests } from '../support/server.js';
+import { serverForTests, SMALL_POOL } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { scansOnServer } from '../support/stored.js';
 
@@ -9,7 +16,7 @@ const server = serverForTests();
 let secondServer;
 
 beforeAll(async () => {
-  secondServer = await startServerProcess(server.databaseUrl);
+  secondServer = await startServerProcess(server.databaseUrl, SMALL_POOL);
 });
 afterAll(() => secondServer.stop());
 
@@ -128,4 +135,17 @@ test('a phone that follows the values of concurrent writers misses none', async 
   const rows = await follow(admin, path, 'values', writing);
 
   expect(new Set(rows.map(({ value }) => value)).size).toBe(800);
+});
+
+test('scans that arrive together are each judged by their own sender', async () => {
+  const admin = await newAdmin(server);
+  const service = await serviceWithRows(admin, ['T1']);
+  const assigned = await newOperator(server, admin, [service]);
+  const unassigned = await newOperator(server, admin, []);
+  const bothScan = () => Promise.all([assigned, unassigned].map((one) => one.scan(service, 'T1')));
+
+  const answers = await Promise.all(Array.from({ length: 20 }, bothScan));
+
+  const pair = [{ userId: assigned.user.id }, { error: { code: 'service_unavailable' } }];
+  expect(answers).toMatchObject(Array(20).fill(pair));
 });
