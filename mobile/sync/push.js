@@ -6,10 +6,8 @@ import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { listPending, markFailed } from '../storage/outbox.js';
 import { acknowledgeRuns } from '../storage/runs.js';
+import { BATCHES_AT_ONCE, intoBatches } from './batches.js';
 import { postScans } from './postScans.js';
-
-/** Keeps a request far below the server's limit, however long its values and answers are. */
-const MAX_BATCH_CHARACTERS = 1_000_000;
 
 /** Uploads the user's pending scans, oldest first, and then their runs. */
 export async function pushWork(phone, user) {
@@ -19,33 +17,31 @@ export async function pushWork(phone, user) {
 
 async function pushQueue(phone, user, table, post) {
   while (phone.status.getState().unsent[table] > 0) {
-    const batch = await nextBatch(phone, user, table);
-    if (batch.length === 0 || !(await maySend(phone, user, batch))) return;
+    const items = await nextItems(phone, user, table);
+    if (items.length === 0 || !(await maySend(phone, user, items))) return;
 
-    const answers = await post(phone, batch).catch((error) => refuseAll(batch, error));
-    const refusals = batch
-      .map(({ record, revision }, index) => ({ id: record.id, revision, ...answers[index].error }))
-      .filter(({ message }) => message);
-    await markFailed(phone.db, table, refusals);
+    const uploads = intoBatches(items).map((batch) => pushBatch(phone, table, post, batch));
+    await Promise.allSettled(uploads);
     await storageChanged(phone);
+    await Promise.all(uploads);
   }
 }
 
-async function nextBatch(phone, user, table) {
+async function pushBatch(phone, table, post, batch) {
+  const answers = await post(phone, batch).catch((error) => refuseAll(batch, error));
+  const refusals = batch
+    .map(({ record, revision }, index) => ({ id: record.id, revision, ...answers[index].error }))
+    .filter(({ message }) => message);
+  await markFailed(phone.db, table, refusals);
+}
+
+async function nextItems(phone, user, table) {
   // Scans that are confirmed while this reads are skipped too: what was read of them is out of date.
   const skipped = heldIds(phone);
-  const limit = Math.ceil(MAX_SCANS_PER_REQUEST * phone.pace);
+  const limit = Math.ceil(BATCHES_AT_ONCE * MAX_SCANS_PER_REQUEST * phone.pace);
   const pending = await listPending(phone.db, table, user, limit);
   skipped.push(...heldIds(phone));
-
-  const batch = [];
-  let characters = 0;
-  for (const item of pending.filter(({ record }) => !skipped.includes(record.id))) {
-    batch.push(item);
-    characters += item.size;
-    if (characters >= MAX_BATCH_CHARACTERS) break;
-  }
-  return batch;
+  return pending.filter(({ record }) => !skipped.includes(record.id));
 }
 
 /** An admin demoted since the last sync would have colleagues' work stored as their own. */

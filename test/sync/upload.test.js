@@ -178,9 +178,28 @@ test('a long queue goes up in batches of 200', async () => {
   ]);
 });
 
+test("a code's second scan waits until its first has been answered", async () => {
+  const { north } = await gateWithQueue([...manyValues(250), 'V0']);
+  const traffic = recordTraffic(north);
+
+  await north.sync();
+
+  const { request } = traffic.findLast(({ request }) => request.url === '/scans');
+  expect(JSON.parse(request.data).scans).toMatchObject([{ value: 'V0' }]);
+});
+
+test('a contact card that spells a NUL is stored', async () => {
+  const card = 'BEGIN:VCARD\nEMAIL;ENCODING=QUOTED-PRINTABLE:a=00@example.com\nEND:VCARD';
+  const { service, north } = await gateWithQueue([card], { matchOn: 'contact' });
+
+  await north.goOnline();
+
+  expect(await valuesOnServer(service)).toEqual([card]);
+});
+
 test('a network too slow for a full batch gets smaller ones', async () => {
   const { service, north } = await gateWithQueue(manyValues(200));
-  const fits = ({ url, data }) => url !== '/scans' || JSON.parse(data).scans.length <= 100;
+  const fits = ({ url, data }) => url !== '/scans' || JSON.parse(data).scans.length < 200;
   north.network = (request, send) =>
     fits(request) ? send(request) : Promise.reject(timeoutError());
   await north.sync();
