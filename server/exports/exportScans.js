@@ -1,28 +1,13 @@
 import { exportFileName } from '@scanstead/core/schemas/export.js';
-import { columnOf } from '../db/columns.js';
 import { loadScope } from '../scans/scope.js';
+import { FIXED_COLUMNS, fixedCells } from './columns.js';
 import { sendCsv } from './csv.js';
 import { layOutFields, withoutRepeats } from './layout.js';
-import { inMilliseconds, listFieldsInUse, readPages } from './queries.js';
+import { listFieldsInUse, readPages } from './queries.js';
 import { createTimeWriter } from './times.js';
 
-/** Fields that go from the database to the file as they are. */
-const PLAIN_FIELDS = [
-  ...['value', 'result', 'reason', 'response', 'warning', 'username', 'station', 'deviceId'],
-  ...['captureType', 'symbology', 'mode', 'validatedBy', 'serviceId', 'runId', 'note'],
-  ...['offline', 'overLimit', 'conflict', 'conflictReason', 'recordedAnyway', 'unanswered'],
-];
-
-const HEADINGS = [
-  ...['id', 'scannedAt', 'service', ...PLAIN_FIELDS, 'details'],
-  ...['lat', 'lng', 'accuracyM', 'voidedAt', 'voidedBy', 'voidReason', 'receivedAt'],
-];
-
-const EXPRESSIONS = [
-  ...['id', inMilliseconds('scanned_at'), inMilliseconds('received_at')],
-  ...['lat', 'lng', 'accuracy_m', 'voided', 'gs1', "nullif(answers, '[]')"],
-  ...[...PLAIN_FIELDS.map(columnOf), "nullif(details, '{}')"],
-];
+const HEADINGS = FIXED_COLUMNS.map(({ heading }) => heading);
+const EXPRESSIONS = [...FIXED_COLUMNS.map(({ sql }) => sql), 'gs1', "nullif(answers, '[]')"];
 
 const parsed = (json) => json && JSON.parse(json);
 
@@ -34,15 +19,10 @@ export async function exportScans({ pool, config }, reply, organisation, wanted)
   const writeTime = createTimeWriter(organisation.timeZone);
 
   function cellsOf(service, row) {
-    const [id, scannedAt, receivedAt, lat, lng, accuracyM, voiding, gs1, answers, ...plain] = row;
-    const voided = parsed(voiding);
-    return [id, writeTime(Number(scannedAt)), service.name].concat(
-      plain,
-      [parsed(lat), parsed(lng), parsed(accuracyM)],
-      [voided && writeTime(Date.parse(voided.at)), voided?.by, voided?.reason],
-      [writeTime(Number(receivedAt))],
-      fields.cellsOf(service, { id, gs1: parsed(gs1), answers: parsed(answers) }),
-    );
+    const [id] = row;
+    const [gs1, answers] = row.slice(FIXED_COLUMNS.length).map(parsed);
+    const further = fields.cellsOf(service, { id, gs1, answers });
+    return fixedCells(row, { service, writeTime }).concat(further);
   }
 
   async function* batches() {

@@ -2,9 +2,6 @@ import { FIRST_ID } from '../db/cursors.js';
 
 const PAGE_SIZE = 400;
 
-/** Cheaper to read than a formatted time, which would be parsed only to be written again. */
-export const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
-
 /** The GS1 identifiers and the questions that occur among the scans in a scope. */
 export async function listFieldsInUse(db, { serviceIds, from, to }) {
   const { rows } = await db.query(
