@@ -2,11 +2,8 @@ import { describeCorrection, typedValue } from './columns.js';
 import { SHAPES } from './statement.js';
 
 /** A row of `rowsSql` as the API gives it. `linkTo(ownerId, questionId)` makes a picture's link. */
-export function presentRow(
-  { cells: texts, status, correction, ...links },
-  { view, timeZone },
-  linkTo,
-) {
+export function presentRow(row, { view, timeZone }, linkTo) {
+  const { cells: texts, status, correction, ...links } = row;
   const { shape, words } = view.lines;
   const [usualWord, tone = null] = SHAPES[shape].statuses[status] ?? [];
 

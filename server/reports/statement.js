@@ -1,3 +1,4 @@
+import { createParameters } from '../db/parameters.js';
 import { valueOf } from './columns.js';
 import { conditionOf } from './figures.js';
 import { expected } from './shapes/expected.js';
@@ -13,16 +14,8 @@ export const SHAPES = { log, expected, state, pairs, totals };
  * Lines of the same shape and options share a relation, which PostgreSQL computes once.
  */
 export function newStatement(subject) {
-  const values = [];
-  const placeholders = new Map();
+  const { values, bind } = createParameters();
   const relations = new Map();
-
-  /** PostgreSQL refuses a statement that does not use every placeholder that was made for it. */
-  function bind(value, type = 'text') {
-    const key = JSON.stringify([type, value]);
-    if (!placeholders.has(key)) placeholders.set(key, `$${values.push(value)}::${type}`);
-    return placeholders.get(key);
-  }
 
   function relationOf({ only, details, words, ...options }) {
     const key = JSON.stringify(options);

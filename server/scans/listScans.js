@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { indexKey } from '../db/columns.js';
 import { readCursor } from '../db/cursors.js';
 import { containing, pageOf } from '../db/pages.js';
+import { createParameters } from '../db/parameters.js';
 import { SCAN_COLUMNS } from './columns.js';
 
 const FLAG_CONDITIONS = {
@@ -12,6 +13,8 @@ const FLAG_CONDITIONS = {
   voided: 'voided is not null',
   unanswered: 'unanswered',
 };
+
+const SEARCHED_COLUMNS = ['value', 'response', 'username'];
 
 const positionSchema = z.object({ scannedAt: instantSchema, id: idSchema });
 
@@ -22,38 +25,41 @@ const hasCode = (key) => `(
 
 /** One page of the scans in a scope, newest first. Each service's index gives its share in order. */
 export async function listScans(db, { serviceIds, from, to }, query) {
-  const { userId, runId, result, flag, limit } = query;
-  const after = readCursor(query.cursor, positionSchema);
-  const { key, pattern } = await readSearch(db, serviceIds, query.q);
+  const { limit } = query;
+  const search = await readSearch(db, serviceIds, query.q);
+  const { values, bind } = createParameters();
+  const conditions = [
+    'service_id = service.id',
+    `scanned_at >= ${bind(from, 'timestamptz')}`,
+    `scanned_at < ${bind(to, 'timestamptz')}`,
+    ...filtersOf({ ...query, ...search }, bind),
+  ];
+  const newestFirst = `order by s.scanned_at desc, s.id desc limit ${bind(limit + 1, 'int')}`;
 
   const { rows } = await db.query(
-    `select ${SCAN_COLUMNS} from unnest($1::uuid[]) as service(id), lateral (
-       select * from scans
-       where service_id = service.id and scanned_at >= $2 and scanned_at < $3
-         and ($4::timestamptz is null or (scanned_at, id) < ($4, $5))
-         and ($6::uuid is null or user_id = $6) and ($7::uuid is null or run_id = $7)
-         and ($8::text is null or result = $8) and ${FLAG_CONDITIONS[flag] ?? 'true'}
-         and ($9::text is null or ${hasCode('$9')})
-         and ($10::text is null or value ilike $10 or response ilike $10 or username ilike $10)
-       order by scanned_at desc, id desc limit $11
-     ) as s
-     order by s.scanned_at desc, s.id desc limit $11`,
-    [
-      serviceIds,
-      from,
-      to,
-      after?.scannedAt,
-      after?.id,
-      userId,
-      runId,
-      result,
-      key,
-      pattern,
-      limit + 1,
-    ],
+    `select ${SCAN_COLUMNS} from unnest(${bind(serviceIds, 'uuid[]')}) as service(id),
+       lateral (select * from scans s where ${conditions.join(' and ')} ${newestFirst}) as s
+     ${newestFirst}`,
+    values,
   );
   const { items, ...page } = pageOf(rows, limit, ({ scannedAt, id }) => ({ scannedAt, id }));
   return { scans: items, ...page };
+}
+
+function filtersOf({ cursor, userId, runId, result, flag, key, pattern }, bind) {
+  const after = readCursor(cursor, positionSchema);
+  const holdsPattern = (column) => `${column} ilike ${bind(pattern)}`;
+  const filters = [
+    after &&
+      `(scanned_at, id) < (${bind(after.scannedAt, 'timestamptz')}, ${bind(after.id, 'uuid')})`,
+    userId && `user_id = ${bind(userId, 'uuid')}`,
+    runId && `run_id = ${bind(runId, 'uuid')}`,
+    result && `result = ${bind(result)}`,
+    flag && FLAG_CONDITIONS[flag],
+    key && hasCode(bind(key)),
+    pattern && `(${SEARCHED_COLUMNS.map(holdsPattern).join(' or ')})`,
+  ];
+  return filters.filter(Boolean);
 }
 
 /** A code that has been scanned is looked up by its `key`. Other text has to be looked for. */

@@ -12,30 +12,32 @@ export const USER_COLUMNS = selectList('u', [
   'serviceIds',
 ]);
 
+const WRITTEN_COLUMNS = 'username, username_key, is_email, display_name, role, status, service_ids';
+
 /** Usernames are unique whatever their letter case, and however a keyboard composes accents. */
 export function usernameKey(username) {
   return username.normalize('NFC').toLowerCase();
 }
 
-function columnValues({ username, displayName, role, status, serviceIds }) {
-  return [
+/** The user as JSON that `json_populate_record` reads as a row of the table. */
+function asRow({ username, displayName, role, status, serviceIds }) {
+  return JSON.stringify({
     username,
-    usernameKey(username),
-    isEmailAddress(username),
-    displayName,
+    username_key: usernameKey(username),
+    is_email: isEmailAddress(username),
+    display_name: displayName,
     role,
     status,
-    serviceIds,
-  ];
+    service_ids: serviceIds,
+  });
 }
 
 export async function insertUser(db, orgId, user, passwordHash) {
   const { rows } = await db.query(
-    `insert into users as u (org_id, password_hash, username, username_key, is_email, display_name,
-                             role, status, service_ids)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `insert into users as u (org_id, password_hash, ${WRITTEN_COLUMNS})
+     select $1, $2, ${WRITTEN_COLUMNS} from json_populate_record(null::users, $3)
      returning ${USER_COLUMNS}`,
-    [orgId, passwordHash, ...columnValues(user)],
+    [orgId, passwordHash, asRow(user)],
   );
   return rows[0];
 }
@@ -43,14 +45,16 @@ export async function insertUser(db, orgId, user, passwordHash) {
 /** A null `passwordHash` keeps the password. A new username is no longer tied to a Google account. */
 export async function updateUser(db, user, passwordHash) {
   const { rows } = await db.query(
-    `update users u
-     set password_hash = coalesce($2, password_hash), username = $3, username_key = $4,
-         is_email = $5, display_name = $6, role = $7, status = $8, service_ids = $9,
-         auth_subject = case when username_key = $4 then auth_subject end,
-         former_usernames = former_usernames || array_remove(array[username], $3)
-     where id = $1 and not deleted
+    `with given as (select * from json_populate_record(null::users, $3))
+     update users u
+     set (${WRITTEN_COLUMNS}) = (select ${WRITTEN_COLUMNS} from given),
+         password_hash = coalesce($2, u.password_hash),
+         auth_subject = case when u.username_key = given.username_key then u.auth_subject end,
+         former_usernames = u.former_usernames || array_remove(array[u.username], given.username)
+     from given
+     where u.id = $1 and not u.deleted
      returning ${USER_COLUMNS}`,
-    [user.id, passwordHash, ...columnValues(user)],
+    [user.id, passwordHash, asRow(user)],
   );
   return rows[0];
 }
