@@ -5,10 +5,28 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const WEEKDAY_NAMES = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 export const MONTH_NAMES = [
-  ...['January', 'February', 'March', 'April', 'May', 'June'],
-  ...['July', 'August', 'September', 'October', 'November', 'December'],
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
 ];
 
 /** An ISO 8601 instant on the organisation's wall clock. */
@@ -20,6 +38,10 @@ export function localTime(instant, timeZone) {
 export function dayOf(instant, timeZone, startHour = 0) {
   const time = localTime(instant, timeZone);
   return addDays(time.toISODate(), time.hour < startHour ? -1 : 0);
+}
+
+export function minutesAfter(date, minutes) {
+  return new Date(date.getTime() + minutes * MINUTE_MS);
 }
 
 export function addDays(day, count) {

@@ -22,13 +22,16 @@ export const pageSchema = z.object({
 
 /** Adds the optional `from` and `to` days to an object's schema. */
 export function withDays(schema) {
-  return schema
-    .extend({
-      from: orNull(daySchema).describe("The first day, in the organisation's time zone."),
-      to: orNull(daySchema).describe('The last day, inclusive.'),
-    })
-    .refine(({ from, to }) => !from || !to || from <= to, {
-      path: ['to'],
-      error: 'The last day cannot be before the first.',
-    });
+  const days = {
+    from: orNull(daySchema).describe("The first day, in the organisation's time zone."),
+    to: orNull(daySchema).describe('The last day, inclusive.'),
+  };
+  return withDaysInOrder(schema.extend(days));
+}
+
+export function withDaysInOrder(schema) {
+  return schema.refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The last day cannot be before the first.',
+  });
 }

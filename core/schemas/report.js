@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { daySchema, idSchema, instantSchema, orNull, text, valueSchema } from './common.js';
+import { withDaysInOrder } from './page.js';
 
-export const reportQuerySchema = z
-  .object({
+export const reportQuerySchema = withDaysInOrder(
+  z.object({
     from: orNull(daySchema).describe(
       "The first day, counted from the hour the service's day starts.",
     ),
@@ -15,11 +16,8 @@ export const reportQuerySchema = z
       'One of the ids in `views`. By default the first.',
     ),
     page: z.coerce.number().pipe(z.int32().min(1)).default(1),
-  })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: 'The last day cannot be before the first.',
-  });
+  }),
+);
 
 const typeSchema = z
   .enum(['text', 'number', 'money', 'percent', 'minutes', 'time', 'day', 'link'])

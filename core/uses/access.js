@@ -75,22 +75,23 @@ function decide(facts, checked) {
 function lacksZone({ zones = '' }, { service, row }) {
   const { zone } = service.settings;
   if (!zone || !row) return undefined;
-  return zones.split(/[,;|]/).some((own) => isSameName(own, zone))
-    ? undefined
-    : `No ${zone} access`;
+  const hasZone = zones.split(/[,;|]/).some((own) => isSameName(own, zone));
+  return hasZone ? undefined : `No ${zone} access`;
+}
+
+function outsideHours({ service, scan, timeZone }) {
+  const today = dayOf(scan.scannedAt, timeZone);
+  const time = clockTime(scan.scannedAt, timeZone);
+  return isOpen(service.settings, today, time) ? undefined : 'Outside hours';
 }
 
 /** Hours that run past midnight belong to the day on which they began. */
-function outsideHours({ service, scan, timeZone }) {
-  const { days, opensAt, closesAt } = service.settings;
-  const time = clockTime(scan.scannedAt, timeZone);
-  const today = dayOf(scan.scannedAt, timeZone);
+function isOpen({ days, opensAt, closesAt }, today, time) {
   const opensOn = (day) => !days || hasWeekday(days, day);
-  const isOpen =
-    closesAt > (opensAt || '00:00')
-      ? opensOn(today) && time >= opensAt && time < closesAt
-      : (opensOn(today) && time >= opensAt) || (opensOn(addDays(today, -1)) && time < closesAt);
-  return isOpen ? undefined : 'Outside hours';
+  const hasOpenedToday = opensOn(today) && time >= opensAt;
+  const closesSameDay = closesAt > (opensAt || '00:00');
+  if (closesSameDay) return hasOpenedToday && time < closesAt;
+  return hasOpenedToday || (opensOn(addDays(today, -1)) && time < closesAt);
 }
 
 function alreadyInside(facts) {

@@ -2,8 +2,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { ROOT } from './expo.js';
 
-const ROOT = join(import.meta.dirname, '../..');
 const BRAND = join(ROOT, 'mobile/brand');
 const ICON_PIXELS = 1024;
 const MARK_UNITS = 32;

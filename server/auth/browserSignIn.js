@@ -1,3 +1,4 @@
+import { minutesAfter } from '@scanstead/core/days.js';
 import { Refusal } from '../errors.js';
 import {
   claimBrowserSignIn,
@@ -7,7 +8,7 @@ import {
 } from './browserQueries.js';
 import { hashSecret, newSecret } from './secrets.js';
 import { openSession } from './sessions.js';
-import { countTry, minutesAfter } from './throttles.js';
+import { countTry } from './throttles.js';
 
 /*
  * What Google and single sign-on share. The browser carries back only a one-time code, which is

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { minutesAfter } from '@scanstead/core/days.js';
 import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@scanstead/core/schemas/auth.js';
 import { inTransaction } from '../db/pool.js';
 import { invalidField } from '../errors.js';
@@ -7,7 +8,7 @@ import { hashPassword, passwordMatches } from './passwords.js';
 import { deleteTokensOfUser } from './queries.js';
 import { deleteResetCode, saveResetCode, tryResetCode } from './resetQueries.js';
 import { openSession } from './sessions.js';
-import { countTry, minutesAfter } from './throttles.js';
+import { countTry } from './throttles.js';
 
 const TRIES_PER_CODE = 5;
 const CODES = { perEmail: 3, perAddress: 300 };

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@scanstead/core/days.js';
+import { minutesAfter } from '@scanstead/core/days.js';
 import { Refusal } from '../errors.js';
 import { hashSecret } from './secrets.js';
 
@@ -7,10 +7,6 @@ import { hashSecret } from './secrets.js';
 const WINDOW_MINUTES = 15;
 
 const hashOf = ({ key }) => hashSecret(JSON.stringify(key));
-
-export function minutesAfter(now, minutes) {
-  return new Date(now.getTime() + minutes * MINUTE_MS);
-}
 
 function tooManyTries() {
   const message = `Too many tries. Wait ${WINDOW_MINUTES} minutes and try again.`;

@@ -35,14 +35,9 @@ function refuseRepeats(values) {
 function withCheckedColumns(definitions, row, index) {
   if (!row.columns) return row;
   const { columns, column, problem } = readColumns(definitions, row.columns);
-  if (problem)
-    throw new Refusal(
-      400,
-      'invalid_input',
-      `values.${index}.columns.${problem}`,
-      `values.${index}.columns.${column}`,
-    );
-  return { ...row, columns };
+  if (!problem) return { ...row, columns };
+  const path = `values.${index}.columns`;
+  throw new Refusal(400, 'invalid_input', `${path}.${problem}`, `${path}.${column}`);
 }
 
 export function deleteValues(pool, orgId, databaseId, values) {

@@ -1,12 +1,13 @@
 import { isAdmin, mayUseService } from '@scanstead/core/roles.js';
-import { found } from '../errors.js';
+import { notFound } from '../errors.js';
 import { findService } from './queries.js';
 
 /** Admins also see archived services. To an operator, one that is not theirs does not exist. */
 export async function loadVisibleService(db, user, id) {
   const service = await findService(db, user.orgId, id);
   const isVisible = service && (isAdmin(user) || mayUseService(user, service));
-  return found(isVisible && service, 'service');
+  if (!isVisible) throw notFound('service');
+  return service;
 }
 
 /** Operators' phones get no address that they do not call themselves, since it may hold a secret. */

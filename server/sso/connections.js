@@ -1,4 +1,4 @@
-import { minutesAfter } from '../auth/throttles.js';
+import { minutesAfter } from '@scanstead/core/days.js';
 import { newSecret } from '../auth/secrets.js';
 import { found, invalidField, Refusal } from '../errors.js';
 import { readMetadata } from './metadata.js';

@@ -1,4 +1,5 @@
 import formbody from '@fastify/formbody';
+import { KB } from '@scanstead/core/limits.js';
 import { providerPageSchema, ssoStartSchema } from '@scanstead/core/schemas/auth.js';
 import { ssoSettingsSchema, ssoStateSchema } from '@scanstead/core/schemas/organisation.js';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import { deleteConnection, findConnection } from './queries.js';
 import { CALLBACK_PATH, METADATA_PATH, ownAddresses, ownMetadata } from './saml.js';
 import { findSamlUser, providerPageUrl } from './signIn.js';
 
-const MAX_RESPONSE_BYTES = 256 * 1024;
+const MAX_RESPONSE_BYTES = 256 * KB;
 const callbackSchema = z.object({ SAMLResponse: z.string(), RelayState: z.string().default('') });
 
 export async function ssoRoutes(app, parts) {
