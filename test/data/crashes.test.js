@@ -9,8 +9,8 @@ import {
   startCustomerServer,
 } from '../support/customerServer.js';
 import { createThrowawayDatabase } from '../support/database.js';
-import { csvOfTickets, importCsv, send } from '../support/dataFlow.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { csvOfTickets, importCsv } from '../support/dataFlow.js';
+import { isHealthy, startServerProcess } from '../support/serverProcess.js';
 
 let database;
 let db;
@@ -61,18 +61,15 @@ async function holdUp(databaseId, value) {
   return () => client.query('rollback').finally(() => client.release());
 }
 
-async function isSomeoneWaiting() {
+async function hasConnection(condition) {
   const { rowCount } = await db.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    `select from pg_stat_activity where datname = current_database() and ${condition}`,
   );
   return rowCount > 0;
 }
 
-const isHealthy = (server) =>
-  send(server, null, '/health').then(
-    ({ ok }) => ok,
-    () => false,
-  );
+const isSomeoneWaiting = () => hasConnection("wait_event_type = 'Lock'");
+const isWorkerListening = () => hasConnection("query ilike 'listen%' and state = 'idle'");
 
 test('two servers can start together on an empty database', async () => {
   const servers = await Promise.all([start(), start()]);
@@ -128,6 +125,7 @@ test('after PostgreSQL drops its connections, the server takes scans and deliver
   );
   response.end();
   await eventually(() => isHealthy(server));
+  await eventually(isWorkerListening);
   const { id } = await admin.scan(service, 'A2');
 
   const { body } = await eventually(() => customer.calls.find((call) => call.body.id === id));

@@ -18,7 +18,7 @@ export async function startCustomerServer(answer = (response) => response.end())
   const calls = [];
   const listener = createServer(async (request, response) => {
     const raw = await text(request);
-    calls.push({ headers: request.headers, raw, body: raw && JSON.parse(raw) });
+    calls.push({ url: request.url, headers: request.headers, raw, body: raw && JSON.parse(raw) });
     customer.answer(response);
   });
   await once(listener.listen(0, '127.0.0.1'), 'listening');

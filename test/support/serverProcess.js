@@ -27,7 +27,7 @@ export async function startServerProcess(databaseUrl, settings) {
   const exited = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
 
-  while (!(await isHealthy(url))) {
+  while (!(await isHealthy({ url }))) {
     if (child.exitCode !== null) throw new Error('The server ended before it was ready.');
     await setTimeout(HEALTH_POLL_MS);
   }
@@ -40,7 +40,7 @@ export async function startServerProcess(databaseUrl, settings) {
   return { url, port, pid: child.pid, kill: () => end('SIGKILL'), stop: () => end('SIGTERM') };
 }
 
-function isHealthy(url) {
+export function isHealthy({ url }) {
   return fetch(`${url}/health`).then(
     ({ ok }) => ok,
     () => false,

@@ -4,7 +4,7 @@ import { phoneFor } from '../support/phone.js';
 import { serverForTests } from '../support/server.js';
 import { insertScansSql, newVenue } from '../support/venue.js';
 
-const SIZE = 100_000;
+const TICKET_COUNT = 100_000;
 const server = serverForTests();
 
 describe('with 100,000 values and 100,000 earlier scans on the phone', () => {
@@ -13,8 +13,10 @@ describe('with 100,000 values and 100,000 earlier scans on the phone', () => {
   let usedTickets;
 
   beforeAll(async () => {
-    venue = await newVenue(server, SIZE);
-    const { rows } = await server.db.query(`${insertScansSql(venue, SIZE)} returning value`);
+    venue = await newVenue(server, TICKET_COUNT);
+    const { rows } = await server.db.query(
+      `${insertScansSql(venue, TICKET_COUNT)} returning value`,
+    );
     usedTickets = new Set(rows.map(({ value }) => value));
     gate = await phoneFor(server, venue.admin);
   });

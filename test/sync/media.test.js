@@ -1,18 +1,16 @@
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { answerScans } from '../../mobile/scanning/changeScans.js';
+import { PICTURE } from '../support/dataFlow.js';
 import { eventWithTickets } from '../support/event.js';
 import { onlyFor, recordTraffic, serverError } from '../support/networks.js';
 import { serverForTests } from '../support/server.js';
 
 const server = serverForTests();
 const question = { id: 'damage', type: 'photo', prompt: 'Damage' };
-const create = { width: 8, height: 8, channels: 3, background: 'grey' };
 
-async function gateWithPhoto(values, bytes) {
+async function gateWithPhoto(values, photo = PICTURE) {
   const event = await eventWithTickets(server, ['T1', 'T2'], { questions: [question] });
   const { service, north } = event;
-  const photo = bytes ?? (await sharp({ create }).jpeg().toBuffer());
   north.device.mediaFiles.files.set('photo.jpg', new Blob([photo], { type: 'image/jpeg' }));
   await north.goOffline();
   const ids = (await north.read(service, values)).map(({ scan }) => scan.id);

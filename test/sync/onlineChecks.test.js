@@ -1,24 +1,18 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { ALLOW_LOOPBACK, answerWith, startCustomerServer } from '../support/customerServer.js';
 import { eventWithTickets } from '../support/event.js';
 import { recordTraffic } from '../support/networks.js';
 import { serverForTests } from '../support/server.js';
 
-const server = serverForTests({ settings: { OUTBOUND_ALLOW: '127.0.0.1' } });
+const server = serverForTests({ settings: ALLOW_LOOPBACK });
 const WELCOME = { valid: true, response: 'Welcome, Ada' };
 
 /** An event whose service asks a customer's server, which gives `reply` for every value. */
 async function eventAsking(reply, fields, rows = []) {
-  const requests = [];
-  const customer = createServer((request, response) => {
-    requests.push(request);
-    response.end(JSON.stringify(reply));
-  }).listen(0, '127.0.0.1');
-  await once(customer, 'listening');
-  onTestFinished(() => customer.close());
-  const onlineUrl = `http://127.0.0.1:${customer.address().port}/check?key=k%201`;
-  return { ...(await eventWithTickets(server, rows, { onlineUrl, ...fields })), requests };
+  const customer = await startCustomerServer(answerWith(200, JSON.stringify(reply)));
+  const onlineUrl = `${customer.url}?key=k%201`;
+  const event = await eventWithTickets(server, rows, { onlineUrl, ...fields });
+  return { ...event, requests: customer.calls };
 }
 
 describe('hybrid', () => {
@@ -108,7 +102,7 @@ describe('url', () => {
 
     await north.scan(service, 'a&b=c d');
 
-    expect(requests[0].url).toBe('/check?key=k%201&value=a%26b%3Dc%20d');
+    expect(requests[0].url).toBe('/hook?key=k%201&value=a%26b%3Dc%20d');
   });
 
   test("the customer's server never sees the operator's token", async () => {

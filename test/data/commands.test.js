@@ -1,13 +1,13 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { newAdmin } from '../test/support/callers.js';
-import { serverForTests } from '../test/support/server.js';
+import { newAdmin } from '../support/callers.js';
+import { serverForTests } from '../support/server.js';
 
 const server = serverForTests();
 
 function run(script, words, env) {
-  const path = join(import.meta.dirname, script);
+  const path = join(import.meta.dirname, '../../server', script);
   return spawnSync(process.execPath, [path, ...words], { env, encoding: 'utf8' });
 }
 
