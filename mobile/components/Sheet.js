@@ -44,7 +44,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               >
                 {children}
               </ScrollView>
-              {footer ? <View style={styles.content}>{footer}</View> : null}
+              {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
             </Modal>
           </View>
         </KeyboardAvoidingView>
@@ -75,4 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.gutter,
   },
+  footer: { paddingTop: spacing.gap },
 });
