@@ -61,6 +61,19 @@ test('a service without an address queues nothing', async () => {
   expect(await events()).toEqual([]);
 });
 
+test('a burst of scans is delivered in full, each once', async () => {
+  const { customer, admin, service } = await connected();
+
+  const scans = await admin.postScans(Array.from({ length: 80 }, () => scanOf(service, 'A1')));
+
+  await eventually(
+    async () => (await admin.get('/postbacks?state=pending')).postbacks.length === 0,
+  );
+  expect(customer.calls.map(({ body }) => body.id).sort()).toEqual(
+    scans.map(({ id }) => id).sort(),
+  );
+});
+
 describe('waiting for answers', () => {
   test('the postback of an unanswered scan waits an hour', async () => {
     const { admin, service, log } = await connected({ questions });
@@ -196,17 +209,4 @@ describe('a customer whose server fails', () => {
     await quick.customer.heard('scan.created');
     expect(slow.customer.calls.length).toBeLessThanOrEqual(8);
   });
-});
-
-test('a burst of scans is delivered in full, each once', async () => {
-  const { customer, admin, service } = await connected();
-
-  const scans = await admin.postScans(Array.from({ length: 80 }, () => scanOf(service, 'A1')));
-
-  await eventually(
-    async () => (await admin.get('/postbacks?state=pending')).postbacks.length === 0,
-  );
-  expect(customer.calls.map(({ body }) => body.id).sort()).toEqual(
-    scans.map(({ id }) => id).sort(),
-  );
 });
