@@ -3,7 +3,7 @@ export const overCamera = {
   ground: '#000000',
   ink: '#FFFFFF',
   onInk: '#0C0D12',
-  smoke: 'rgba(12, 13, 18, 0.78)',
+  smoke: 'rgba(12, 13, 18, 0.84)',
   edge: 'rgba(255, 255, 255, 0.16)',
   shade: 'rgba(0, 0, 0, 0.55)',
   wanted: '#8F88FF',
