@@ -17,6 +17,16 @@ export function useAccount(select) {
   return useStore(usePhone().account, select);
 }
 
+/** Undefined for a service that is archived, not assigned to this user, or not loaded yet. */
+export function useAssignedService(serviceId) {
+  return useAccount(({ services }) => services?.find(({ id }) => id === serviceId));
+}
+
+/** A screen can render once more after sign-out has cleared the organisation. */
+export function useTimeZone() {
+  return useAccount(({ organisation }) => organisation?.timeZone);
+}
+
 export function usePreferences(select) {
   return useStore(usePhone().preferences, select);
 }

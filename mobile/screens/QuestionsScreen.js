@@ -7,7 +7,7 @@ import { showNotice } from '../components/Notices.js';
 import { AskedScans } from '../components/questions/AskedScans.js';
 import { QuestionFlow } from '../components/questions/QuestionFlow.js';
 import { goBack, Screen } from '../components/Screen.js';
-import { useAccount, usePhone } from '../contexts/PhoneContext.js';
+import { useAssignedService, usePhone } from '../contexts/PhoneContext.js';
 import { useKioskIdle } from '../hooks/useKiosk.js';
 import { useScans } from '../hooks/useScans.js';
 import { strings } from '../locales/index.js';
@@ -18,7 +18,7 @@ const KIOSK_PATIENCE_MS = 120_000;
 
 export function QuestionsScreen() {
   const { serviceId, scanIds = '', askAt = 'scan' } = useLocalSearchParams();
-  const service = useAccount(({ services }) => services?.find(({ id }) => id === serviceId));
+  const service = useAssignedService(serviceId);
   const query = useScans(String(scanIds).split(','));
 
   const isAsked = (scan) =>

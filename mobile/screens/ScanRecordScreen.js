@@ -14,7 +14,7 @@ import { RetryBanner } from '../components/history/RetryBanner.js';
 import { VerdictCard } from '../components/history/VerdictCard.js';
 import { openQuestions } from '../components/questions/openQuestions.js';
 import { Screen } from '../components/Screen.js';
-import { useAccount, usePhone } from '../contexts/PhoneContext.js';
+import { useAssignedService, usePhone, useTimeZone } from '../contexts/PhoneContext.js';
 import { useScans } from '../hooks/useScans.js';
 import { strings } from '../locales/index.js';
 import { findDraft } from '../scanning/answerDrafts.js';
@@ -40,8 +40,8 @@ export function ScanRecordScreen() {
 
 function ScanRecord({ scan }) {
   const phone = usePhone();
-  const { timeZone } = useAccount((account) => account.organisation);
-  const service = useAccount(({ services }) => services?.find(({ id }) => id === scan.serviceId));
+  const timeZone = useTimeZone();
+  const service = useAssignedService(scan.serviceId);
   const gs1Fields = describeGs1Fields(scan.gs1, scan.scannedAt);
   const card = service && cardFor(service, scan, { timeZone });
 

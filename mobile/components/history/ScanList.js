@@ -2,7 +2,7 @@ import { addDays, dayOf, describeDay, spanOfDay, weekdayOf } from '@scanstead/co
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
-import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { useAccount, usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
 import { correctedNow } from '../../state/clock.js';
 import { SectionTitle } from '../ListSection.js';
@@ -11,7 +11,7 @@ import { ScanRow } from './ScanRow.js';
 
 /** Scans in one card for each day. Other props go to the list. */
 export function ScanList({ scans, ...list }) {
-  const { timeZone } = useAccount((account) => account.organisation);
+  const timeZone = useTimeZone();
   const services = useAccount((account) => account.services);
   const today = dayOf(correctedNow(usePhone()), timeZone);
   const days = useMemo(() => splitIntoDays(scans, timeZone), [scans, timeZone]);

@@ -2,7 +2,7 @@ import { lastUseText } from '@scanstead/client/scanFacts.js';
 import { countsAsUse } from '@scanstead/core/results.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
-import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
 import { offersRecordAnyway } from '../../hooks/useAutoNext.js';
 import { strings } from '../../locales/index.js';
 import { recordAnyway, undoScan } from '../../scanning/changeScans.js';
@@ -16,7 +16,7 @@ import { remarksOn } from './outcomeFacts.js';
 /** One code of a batch. Its scan can be changed only if there is an `onChange`. */
 export function BatchRow({ service, row: { read, outcome, verdict, colours }, number, onChange }) {
   const phone = usePhone();
-  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const timeZone = useTimeZone();
   const scan = outcome?.scan;
   const remarks = [
     ...(outcome ? remarksOn(outcome) : []),

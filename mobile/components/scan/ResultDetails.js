@@ -3,7 +3,7 @@ import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
 import { QUOTA_REFUSAL } from '@scanstead/core/quota.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
-import { useAccount } from '../../contexts/PhoneContext.js';
+import { useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
 import { Tag } from '../Tag.js';
 import { Text } from '../Text.js';
@@ -11,7 +11,7 @@ import { remarksOn } from './outcomeFacts.js';
 
 /** The body of a saved scan's card, with what its use adds as `children`. */
 export function ScanDetails({ service, scan, children }) {
-  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const timeZone = useTimeZone();
   // A use shows the response itself, as the name of what was scanned.
   const remarks = remarksOn({ scan: service.use ? { ...scan, response: '' } : scan });
   const [lead, ...others] = [...remarks, lastUseText(scan, timeZone)].filter(Boolean);

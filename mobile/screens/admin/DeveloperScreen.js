@@ -10,10 +10,10 @@ import { Loaded } from '../../components/EmptyState.js';
 import { showNotice } from '../../components/Notices.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useAccount, useDevice } from '../../contexts/PhoneContext.js';
+import { useDevice, useTimeZone } from '../../contexts/PhoneContext.js';
 
 export function DeveloperScreen() {
-  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const timeZone = useTimeZone();
   const { query, newKey, newSecret } = useCredentials();
   return (
     <Screen title={words.title}>

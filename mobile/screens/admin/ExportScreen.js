@@ -6,13 +6,13 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
 import { useShareDownload } from '../../hooks/useShareDownload.js';
 import { strings } from '../../locales/index.js';
 import { correctedNow } from '../../state/clock.js';
 
 export function ExportScreen() {
-  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const timeZone = useTimeZone();
   const today = dayOf(correctedNow(usePhone()), timeZone);
   const form = useExportForm({ today, download: useShareDownload().mutateAsync });
 
