@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { idSchema, orNull } from './common.js';
 import { pageQuerySchema, pageSchema } from './page.js';
 
-export const POSTBACK_STATES = ['pending', 'delivered', 'failed'];
-export const POSTBACK_EVENTS = [
+const POSTBACK_STATES = ['pending', 'delivered', 'failed'];
+const POSTBACK_EVENTS = [
   'scan.created',
   'scan.updated',
   'scan.media',

@@ -4,7 +4,7 @@ import { orNull, patternSchema, requiredName, text } from './common.js';
 
 const MAX_OPTIONS = 200;
 
-export const QUESTION_TYPES = [
+const QUESTION_TYPES = [
   'text',
   'number',
   'choice',
@@ -17,7 +17,7 @@ export const QUESTION_TYPES = [
 export const TYPES_WITH_OPTIONS = ['choice', 'dropdown'];
 
 /** After each scan, at a run's start or end, or when the operator asks for it on the result card. */
-export const ASK_MOMENTS = ['scan', 'runStart', 'runEnd', 'request'];
+const ASK_MOMENTS = ['scan', 'runStart', 'runEnd', 'request'];
 
 export const questionIdSchema = z
   .string()

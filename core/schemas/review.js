@@ -5,7 +5,7 @@ import { feedPageSchema, feedQuerySchema } from './feed.js';
 import { pageQuerySchema, pageSchema, withDays } from './page.js';
 import { RESULTS, scanSchema, scanUploadSchema } from './scan.js';
 
-export const SCAN_FLAGS = ['conflict', 'overLimit', 'voided', 'unanswered'];
+const SCAN_FLAGS = ['conflict', 'overLimit', 'voided', 'unanswered'];
 
 const reasonSchema = text(MAX_RESPONSE_LENGTH).trim().min(1, 'Say why.');
 

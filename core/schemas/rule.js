@@ -4,7 +4,7 @@ import { operatorsOf, RULE_FIELDS, ruleValueProblem, symbologyProblem } from '..
 import { SYMBOLOGY_IDS, symbologyIdOf } from '../symbologies.js';
 import { text } from './common.js';
 
-export const RULE_OPERATORS = ['equals', 'startsWith', 'matches', 'between'];
+const RULE_OPERATORS = ['equals', 'startsWith', 'matches', 'between'];
 
 export const ruleSchema = z
   .object({

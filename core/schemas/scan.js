@@ -9,7 +9,7 @@ import { onlineAnswerSchema } from './validation.js';
 
 export const RESULTS = ['valid', 'invalid', 'duplicate', 'recorded'];
 /** `manual` is a row found by name, or a missed scan that an admin added. */
-export const CAPTURE_TYPES = ['camera', 'nfc', 'ocr', 'keyboard', 'manual'];
+const CAPTURE_TYPES = ['camera', 'nfc', 'ocr', 'keyboard', 'manual'];
 const VALIDATORS = ['device', 'server', 'third-party', 'mask'];
 
 const name = text(MAX_NAME_LENGTH);

@@ -6,11 +6,11 @@ import { idSchema, orNull, patternSchema, requiredName, text, webAddressSchema }
 import { questionSchema, scriptSchema } from './question.js';
 import { ruleSchema, symbologySchema } from './rule.js';
 
-export const VALIDATIONS = ['record', 'database', 'hybrid', 'mask', 'url'];
+const VALIDATIONS = ['record', 'database', 'hybrid', 'mask', 'url'];
 export const DUPLICATE_POLICIES = ['reject', 'warn', 'allow'];
 export const MODES = ['single', 'batch', 'framing', 'targeting', 'selecting', 'triggering'];
-export const MATCH_PARTS = ['value', 'product', 'parcel', 'contact'];
-export const LIMIT_PERIODS = ['ever', 'day', 'run'];
+const MATCH_PARTS = ['value', 'product', 'parcel', 'contact'];
+const LIMIT_PERIODS = ['ever', 'day', 'run'];
 
 const LAST_HOUR = 23;
 const PIN = /^\d{4,8}$/;

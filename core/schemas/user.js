@@ -6,7 +6,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 const ID_DIGITS_IN_NAME = 4;
 
-export const ROLES = ['operator', 'admin'];
+const ROLES = ['operator', 'admin'];
 const STATUSES = ['active', 'disabled'];
 
 export const emailSchema = text(MAX_NAME_LENGTH).trim().pipe(z.email('Enter an e-mail address.'));
