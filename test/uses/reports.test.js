@@ -72,16 +72,19 @@ describe('a report', () => {
     expect(views.flatMap(({ table }) => table.rows)).toEqual([]);
   });
 
-  test('is paged, and its CSV is whole', async () => {
+  async function serviceWithSixtyScans() {
     const service = await newService(admin);
-    await admin.postScans(
-      Array.from({ length: 60 }, (unused, index) => scanOf(service, `A${index}`)),
-    );
+    await admin.postScans(Array.from({ length: 60 }, (_, index) => scanOf(service, `A${index}`)));
+    return service;
+  }
 
-    const { table } = await reportOf(service, { page: 2 });
-
+  test('comes in pages of 50 rows', async () => {
+    const { table } = await reportOf(await serviceWithSixtyScans(), { page: 2 });
     expect([table.total, table.rows.length]).toEqual([60, 10]);
-    expect(await csvLines(service)).toHaveLength(61);
+  });
+
+  test('as CSV has every row', async () => {
+    expect(await csvLines(await serviceWithSixtyScans())).toHaveLength(61);
   });
 
   test('as CSV keeps a formula text and a loss an amount with its cents', async () => {
