@@ -1,4 +1,8 @@
+import { createApi } from '@scanstead/client/api.js';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { networkError } from '../../test/support/phone.js';
+
+jest.useFakeTimers();
 
 const WIFI = { type: 'wifi', isConnected: true, details: {} };
 const AIRPLANE_MODE = { type: 'none', isConnected: false, details: null };
@@ -25,4 +29,17 @@ test("nobody else's server is asked whether the network works", () => {
   reportsAfter(WIFI);
 
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test.each([
+  [1_499, 'unreachable'],
+  [1_500, 'timed_out'],
+])('a plain network error after %i of 1,500 ms counts as %s', async (elapsedMs, code) => {
+  async function adapter() {
+    jest.advanceTimersByTime(elapsedMs);
+    throw networkError();
+  }
+  const api = createApi({ adapter, getToken: () => null });
+
+  await expect(api.get('/services', { timeout: 1_500 })).rejects.toMatchObject({ code });
 });
