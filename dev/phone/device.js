@@ -1,19 +1,37 @@
 import { basics } from '@scanstead/mobile/device/basics.js';
-import { accountParts } from './accountParts.js';
-import { answerParts } from './answerParts.js';
-import { captureParts } from './captureParts.js';
+import { otherApps } from '@scanstead/mobile/device/otherApps.js';
+import { photos } from '@scanstead/mobile/device/photos.js';
+import app from './app.json';
+import { StandInCamera } from './camera/StandInCamera.js';
 import { decoderParts } from './decoderParts.js';
-import { fileParts } from './fileParts.js';
+import { feedback } from './feedback.js';
+import { files } from './files.js';
+import { location } from './location.js';
+import { mediaFiles } from './mediaFiles.js';
 import { network } from './network.js';
+import { nfc } from './nfc.js';
+import { signInBrowser } from './signInBrowser.js';
+import { watchErrors } from './watchErrors.js';
+
+/** The phone's own parts that also work in a browser. */
+const realParts = { ...basics, ...otherApps, photos };
 
 /** The phone's parts as a browser can give them. Browser tests set `serverUrl` in local storage. */
 export const device = {
+  ...realParts,
   serverUrl: localStorage.getItem('serverUrl') ?? process.env.EXPO_PUBLIC_SERVER_URL,
-  ...basics,
-  network,
-  ...accountParts,
-  ...answerParts,
-  ...captureParts,
+  appVersion: app.expo.version,
+  hasFocusedField: () => document.activeElement.matches('input:not([type=file]), textarea, select'),
+  openSystemSettings() {},
+  stayAwake: () => () => {},
+  Camera: StandInCamera,
   ...decoderParts,
-  ...fileParts,
+  feedback,
+  files,
+  location,
+  mediaFiles,
+  network,
+  nfc,
+  signInBrowser,
+  watchErrors,
 };

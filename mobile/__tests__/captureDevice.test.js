@@ -3,10 +3,11 @@ import { File } from 'expo-file-system';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
-import { capture } from '../device/capture.js';
+import { feedback } from '../device/feedback.js';
+import { location } from '../device/location.js';
+import { stayAwake } from '../device/stayAwake.js';
 import { takeStill } from '../device/takeStill.js';
 
-jest.mock('../device/nfc.js', () => ({}));
 jest.mock('expo-keep-awake');
 jest.mock('expo-haptics');
 jest.mock('expo-location');
@@ -25,7 +26,7 @@ describe('location', () => {
     requestForegroundPermissionsAsync.mockResolvedValue({ granted });
     watchPositionAsync.mockImplementation(watching);
     const places = [];
-    capture.location.watch((place) => places.push(place));
+    location.watch((place) => places.push(place));
     await jest.advanceTimersByTimeAsync(0);
     const sendFix = (ageMs) =>
       watchPositionAsync.mock.lastCall[1]({ coords, timestamp: Date.now() - ageMs });
@@ -71,7 +72,7 @@ describe('location', () => {
     const remove = jest.fn();
     await watch({ watching: async () => ({ remove }) });
 
-    capture.location.watch(() => {})();
+    location.watch(() => {})();
     await jest.advanceTimersByTimeAsync(0);
 
     expect(remove).toHaveBeenCalledTimes(1);
@@ -86,14 +87,14 @@ describe('sound and haptic', () => {
       play: () => steps.push('play'),
     });
 
-    await capture.feedback.sound('good');
-    await capture.feedback.sound('good');
+    await feedback.sound('good');
+    await feedback.sound('good');
 
     expect(steps).toEqual([0, 'play', 0, 'play']);
   });
 
   test('each kind of result has a haptic of its own', () => {
-    ['good', 'caution', 'bad', 'neutral'].forEach(capture.feedback.haptic);
+    ['good', 'caution', 'bad', 'neutral'].forEach(feedback.haptic);
 
     expect(notificationAsync.mock.calls.flat()).toEqual(['success', 'warning', 'error']);
     expect(impactAsync).toHaveBeenCalledTimes(1);
@@ -101,8 +102,8 @@ describe('sound and haptic', () => {
 });
 
 test('one screen that stops staying awake does not end another’s request', () => {
-  const stopFirst = capture.stayAwake();
-  capture.stayAwake();
+  const stopFirst = stayAwake();
+  stayAwake();
 
   stopFirst();
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { showToCamera } from './support/captureParts.js';
+import { showToCamera } from './support/camera.js';
 import { hardware } from './support/expoCamera.js';
 import { openScan } from './support/openScan.js';
 import { at, inTheMiddle, nearTheTop, sheetOf } from './support/placedCodes.js';

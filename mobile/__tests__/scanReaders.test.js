@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { pasteFromScanner, pressKeys, scanByKeyboard } from './support/captureParts.js';
+import { pasteFromScanner, pressKeys, scanByKeyboard } from './support/keyboardScanner.js';
 import { hardware } from './support/expoCamera.js';
 import { findCard, openScan } from './support/openScan.js';
 import { letTimePass, tap, typeInto } from './support/renderApp.js';

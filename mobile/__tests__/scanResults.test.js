@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { scanOf } from '../../test/support/callers.js';
-import { scanByKeyboard, showToCamera } from './support/captureParts.js';
+import { showToCamera } from './support/camera.js';
+import { scanByKeyboard } from './support/keyboardScanner.js';
 import { findCard, openScan } from './support/openScan.js';
 import { letTimePass, tap } from './support/renderApp.js';
 import './suites/duplicateCards.js';

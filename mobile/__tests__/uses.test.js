@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServer } from '../../test/fakeApi/index.js';
 import { newAdmin, serviceWithRows } from '../../test/support/callers.js';
 import { startRun } from '../scanning/runs.js';
-import { scanByKeyboard } from './support/captureParts.js';
+import { scanByKeyboard } from './support/keyboardScanner.js';
 import { letTimePass, renderApp, tap, testPhone, typeInto } from './support/renderApp.js';
 
 const row = (value, response, columns) => ({ value, response, columns });
@@ -113,6 +113,16 @@ describe('in a count', () => {
     await tap('Start scanning');
 
     expect(await screen.findByText('0 of 1 items found')).toBeOnTheScreen();
+  });
+
+  test('going back with a typed answer asks first', async () => {
+    await openScan('inventory');
+    await tap('Start count');
+    await typeInto('Which bin are you counting?', 'A1');
+
+    await tap('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a typed quantity counts for the next scan only', async () => {

@@ -1,28 +1,41 @@
 import Constants from 'expo-constants';
-import { accountParts } from './account.js';
+import { TextInput } from 'react-native';
 import { basics } from './basics.js';
-import { capture } from './capture.js';
+import { Camera } from './Camera.js';
 import { DecoderHost } from './DecoderHost.js';
+import { feedback } from './feedback.js';
 import { files } from './files.js';
+import { location } from './location.js';
 import { mediaFiles } from './mediaFiles.js';
 import { network } from './network.js';
+import { nfc } from './nfc.js';
 import { otherApps } from './otherApps.js';
 import { photos } from './photos.js';
+import { signInBrowser } from './signInBrowser.js';
+import { stayAwake } from './stayAwake.js';
 import { stillDecoder } from './stillDecoder.js';
 import { textReader } from './textReader.js';
+import { watchErrors } from './watchErrors.js';
 
 /** The real parts of a phone. */
 export const device = {
   serverUrl: Constants.expoConfig.extra.serverUrl,
+  appVersion: Constants.expoConfig.version,
+  hasFocusedField: () => Boolean(TextInput.State.currentlyFocusedInput()),
   ...basics,
-  ...accountParts,
-  ...capture,
   ...otherApps,
+  Camera,
   DecoderHost,
+  feedback,
   files,
+  location,
   mediaFiles,
   network,
+  nfc,
   photos,
+  signInBrowser,
+  stayAwake,
   stillDecoder,
   textReader,
+  watchErrors,
 };

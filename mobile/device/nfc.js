@@ -1,7 +1,7 @@
 import { spellTagId } from '@scanstead/core/reads.js';
+import { createTurns } from '@scanstead/core/turns.js';
 import { Platform } from 'react-native';
 import NfcManager, { Ndef, NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
-import { createTurns } from '@scanstead/core/turns.js';
 
 const TECHNOLOGIES = [NfcTech.Ndef, NfcTech.NfcA, NfcTech.NfcB, NfcTech.NfcV, NfcTech.IsoDep];
 /** Outside reader mode, Android pauses the app at each tag and plays a sound of its own. */

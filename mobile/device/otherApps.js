@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 export const otherApps = {
   copyText: setStringAsync,
+  openSystemSettings: () => Linking.openSettings(),
 
   /** Rejects on a phone with no maps app. */
   showOnMap({ lat, lng }) {

@@ -1,5 +1,5 @@
-import { File } from 'expo-file-system';
 import { createTurns } from '@scanstead/core/turns.js';
+import { File } from 'expo-file-system';
 
 const OPTIONS = { base64: true, quality: 0.8, shutterSound: false };
 /** On Android a picture asked for while the camera restarts never comes. */

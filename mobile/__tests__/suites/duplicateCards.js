@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { showToCamera } from '../support/captureParts.js';
+import { showToCamera } from '../support/camera.js';
 import { findCard, openScan } from '../support/openScan.js';
 import { letTimePass, tap } from '../support/renderApp.js';
 

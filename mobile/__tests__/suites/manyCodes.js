@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { scanOf } from '../../../test/support/callers.js';
-import { showToCamera } from '../support/captureParts.js';
+import { showToCamera } from '../support/camera.js';
 import { findCard, openScan } from '../support/openScan.js';
 import { at, nearTheTop, sheetOf } from '../support/placedCodes.js';
 import { tap, typeInto } from '../support/renderApp.js';

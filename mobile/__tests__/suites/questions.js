@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { scanByKeyboard, showToCamera } from '../support/captureParts.js';
+import { showToCamera } from '../support/camera.js';
+import { scanByKeyboard } from '../support/keyboardScanner.js';
 import { openScan } from '../support/openScan.js';
 import { letTimePass, tap, typeInto } from '../support/renderApp.js';
 import { restartApp } from '../support/restartApp.js';
@@ -122,7 +123,7 @@ test('a second photo takes the place of the first', async () => {
   await tap('Submit');
 
   expect(await answers()).toMatchObject([{ mediaPath: '2.jpg' }]);
-  expect([...device.mediaFiles.kept]).toEqual(['2.jpg']);
+  expect(device.mediaFiles.listNames()).toEqual(['2.jpg']);
 });
 
 test('submit waits for a photo that is still being shrunk', async () => {
@@ -168,7 +169,7 @@ test('a picture that no answer holds is removed at the next start', async () => 
 
 test.each(['Submit', 'Back'])('a photo is still there after %s and a restart', async (button) => {
   const { device, phone } = await askOne('photo');
-  await tap(/^Take (a )?photo/);
+  await tap('Take photo');
   await tap(button);
 
   await restartApp(phone);

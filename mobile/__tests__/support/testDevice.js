@@ -1,9 +1,6 @@
 import { memoryDevice } from '../../../test/support/memoryDevice.js';
 import { networkError } from '../../../test/support/phone.js';
-import { accountParts } from './accountParts.js';
-import { answerParts } from './answerParts.js';
-import { captureParts } from './captureParts.js';
-import { fileParts } from './fileParts.js';
+import { cameraAndDecoders } from './camera.js';
 
 /** Device parts that a test can drive, talking to the fake API. */
 export function testDevice(server, parts) {
@@ -13,10 +10,29 @@ export function testDevice(server, parts) {
     adapter: (request) =>
       network.connected ? server.adapter(request) : Promise.reject(networkError()),
     network,
-    ...accountParts(),
-    ...answerParts(),
-    ...captureParts(),
-    ...fileParts(),
+    appVersion: '1.0.0',
+    ...cameraAndDecoders(),
+    nfc: { isSupported: async () => false },
+    location: testLocation(),
+    feedback: { sound: jest.fn(), haptic: jest.fn() },
+    photos: {
+      take: jest.fn(async () => ({ uri: 'file:///cache/photo.jpg' })),
+      recover: jest.fn(async () => ({})),
+      ofView: jest.fn(async () => ({ uri: 'file:///cache/view.png' })),
+    },
+    mediaFiles: testMediaFiles(),
+    files: {
+      pickCsv: jest.fn(async () => null),
+      shareDownload: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    signInBrowser: { returnUrl: 'scanstead://signed-in', open: jest.fn(async () => null) },
+    copyText: jest.fn(async () => true),
+    showOnMap: jest.fn(async () => {}),
+    openSystemSettings: jest.fn(),
+    hasFocusedField: () => true,
+    stayAwake: () => () => {},
+    watchErrors: () => () => {},
     ...parts,
   });
 }
@@ -34,5 +50,37 @@ function testNetwork() {
       this.connected = connected;
       return Promise.all([...listeners].map((listener) => listener(connected)));
     },
+  };
+}
+
+function testLocation() {
+  const listeners = new Set();
+  let place = { lat: 52.52, lng: 13.405, accuracyM: 12 };
+  return {
+    watch(listener) {
+      listeners.add(listener);
+      listener(place);
+      return () => listeners.delete(listener);
+    },
+    moveTo(newPlace) {
+      place = newPlace;
+      listeners.forEach((listener) => listener(place));
+    },
+  };
+}
+
+function testMediaFiles() {
+  const kept = new Set();
+  let count = 0;
+  return {
+    async keep(uri, extension) {
+      count += 1;
+      kept.add(`${count}.${extension}`);
+      return `${count}.${extension}`;
+    },
+    listNames: () => [...kept],
+    uriOf: (name) => `file:///documents/media/${name}`,
+    remove: (name) => kept.delete(name),
+    formPart: (name) => name,
   };
 }

@@ -1,23 +1,23 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { redirectSystemPath } from '../app/+native-intent.js';
-import { accountParts } from '../device/account.js';
+import { signInBrowser } from '../device/signInBrowser.js';
+import { watchErrors } from '../device/watchErrors.js';
 
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const PROVIDER = 'https://provider.example/';
-const RETURNED = `${accountParts.signInBrowser.returnUrl}?code=abc`;
+const RETURNED = `${signInBrowser.returnUrl}?code=abc`;
 
 test('the system browser gives the address that it came back with', async () => {
   openAuthSessionAsync.mockResolvedValue({ type: 'success', url: RETURNED });
 
-  expect(await accountParts.signInBrowser.open(PROVIDER)).toBe(RETURNED);
+  expect(await signInBrowser.open(PROVIDER)).toBe(RETURNED);
 });
 
 test.each(['cancel', 'dismiss'])('a browser that ends with %s gives nothing', async (type) => {
   openAuthSessionAsync.mockResolvedValue({ type });
 
-  expect(await accountParts.signInBrowser.open(PROVIDER)).toBeNull();
+  expect(await signInBrowser.open(PROVIDER)).toBeNull();
 });
 
 test('the router stays where it is when a sign-in comes back', () => {
@@ -33,7 +33,7 @@ test('other links reach the router as they are', () => {
 test("an uncaught error is reported before React Native's handler ends the app", async () => {
   const steps = [];
   ErrorUtils.setGlobalHandler(() => steps.push('crash'));
-  accountParts.watchErrors(() => Promise.resolve().then(() => steps.push('report')));
+  watchErrors(() => Promise.resolve().then(() => steps.push('report')));
 
   await ErrorUtils.getGlobalHandler()(new Error('It broke'), true);
 

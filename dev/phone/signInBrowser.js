@@ -1,5 +1,3 @@
-import app from './app.json';
-
 const returnUrl = `${location.origin}/signed-in.html`;
 
 /** A frame over the preview stands in for the system browser. */
@@ -25,12 +23,4 @@ function open(url) {
   });
 }
 
-export const accountParts = {
-  appVersion: app.expo.version,
-  signInBrowser: { returnUrl, open },
-  watchErrors(report) {
-    const listener = ({ error }) => report(error);
-    window.addEventListener('error', listener);
-    return () => window.removeEventListener('error', listener);
-  },
-};
+export const signInBrowser = { returnUrl, open };

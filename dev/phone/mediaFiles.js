@@ -1,6 +1,4 @@
 import { basics } from '@scanstead/mobile/device/basics.js';
-import { otherApps } from '@scanstead/mobile/device/otherApps.js';
-import { photos } from '@scanstead/mobile/device/photos.js';
 
 const urls = new Map();
 const opening = openFolder();
@@ -15,7 +13,7 @@ async function openFolder() {
   return folder;
 }
 
-const mediaFiles = {
+export const mediaFiles = {
   async keep(uri, extension) {
     const name = `${basics.newId()}.${extension}`;
     const blob = await (await fetch(uri)).blob();
@@ -31,5 +29,3 @@ const mediaFiles = {
     return file.blob();
   },
 };
-
-export const answerParts = { photos, mediaFiles, ...otherApps };

@@ -1,0 +1,36 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+const fieldTexts = new WeakMap();
+
+export function scanByKeyboard(value) {
+  return pressKeys(`${value}\n`);
+}
+
+/** Types with no pause, into a field that ignores `clear()` as a busy phone's does. */
+export function pressKeys(keys) {
+  return inScannerField((field) => {
+    for (const key of keys) {
+      const nativeEvent = { text: fieldTexts.get(field) ?? '' };
+      if (key === '\r' || key === '\n') fireEvent(field, 'submitEditing', { nativeEvent });
+      else append(field, key);
+    }
+  });
+}
+
+export function pasteFromScanner(text) {
+  return inScannerField((field) => append(field, text));
+}
+
+function append(field, text) {
+  fieldTexts.set(field, (fieldTexts.get(field) ?? '') + text);
+  fireEvent.changeText(field, fieldTexts.get(field));
+}
+
+async function inScannerField(type) {
+  const field = await screen.findByLabelText('Scanner input');
+  await act(async () => {
+    type(field);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
