@@ -1,7 +1,7 @@
 import { localTime } from '@scanstead/core/days.js';
 import { countOf } from '@scanstead/core/text.js';
 
-const MINUTES_IN_HOUR = 60;
+export const MINUTES_IN_HOUR = 60;
 const NO_VALUE = '–';
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
 

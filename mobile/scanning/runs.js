@@ -64,17 +64,18 @@ export async function contentsOfRun({ db }, service, run) {
   return { ...summariseRun(service, scans), hasScans };
 }
 
-/** Voids the run's accepted scans of this code. */
-export async function removeLine(phone, run, code) {
-  for (const { id } of await scansOfLine(phone, run, code)) await undoScan(phone, id, REMOVED);
+/** Voids the run's accepted scans of this code, at this `price` if one is given. */
+export async function removeLine(phone, run, code, price) {
+  const scans = await scansOfLine(phone, run, code, price);
+  for (const { id } of scans) await undoScan(phone, id, REMOVED);
 }
 
 /**
  * Replaces a line by one scan with this `input`, and returns that scan's outcome. The line is voided
  * only once its replacement is accepted, so a refusal leaves it as it was.
  */
-export async function correctLine(phone, { service, run, code }, input) {
-  const replaced = await scansOfLine(phone, run, code);
+export async function correctLine(phone, { service, run, code, price }, input) {
+  const replaced = await scansOfLine(phone, run, code, price);
   const capture = { service, mode: 'single', note: CORRECTED, input };
   const [outcome] = await saveInRun(phone, run, capture, [{ value: code, captureType: 'manual' }]);
   if (outcome.scan && countsAsUse(outcome.scan)) {
@@ -99,8 +100,11 @@ export async function closeRun(phone, run, answers = []) {
   return closed;
 }
 
-async function scansOfLine({ db }, run, code) {
-  return (await loadCountedScans(db, run.id)).filter((scan) => scan.code === code);
+async function scansOfLine({ db }, run, code, price) {
+  const scans = (await loadCountedScans(db, run.id)).filter((scan) => scan.code === code);
+  return price === undefined
+    ? scans
+    : scans.filter(({ details }) => (details.price ?? null) === price);
 }
 
 async function store({ db }, run, save) {

@@ -178,6 +178,18 @@ describe('a correction', () => {
     expect((await contents()).lines).toMatchObject([{ units: 24 }]);
   });
 
+  test('leaves the line that the same item has at another price', async () => {
+    const { handset, run, scan, contents, saveRows } = await openOrder();
+    await scan('GLOVES');
+    await saveRows([row('GLOVES', 'Gloves', { price: '21.00' })]);
+    await handset.sync();
+    await scan('GLOVES');
+
+    await removeLine(handset.phone, run, 'GLOVES', '19.99');
+
+    expect((await contents()).total).toBe('21.00');
+  });
+
   test('that removes a line takes it out of the total', async () => {
     const { handset, run, scan, contents } = await openOrder();
     await scan('CLIPS');

@@ -15,7 +15,7 @@ export function LinePad({ service, run, line, onCorrected, onClose }) {
   async function correct(units) {
     const { scan, refusal } = await correctLine(
       phone,
-      { service, run, code: line.code },
+      { service, run, code: line.code, price: line.price },
       { units },
     );
     if (refusal) throw new Error(refusal.message);

@@ -24,7 +24,7 @@ export function RunLines({ run, lines, onChangeQuantity, onRemoved }) {
   const [shownCount, setShownCount] = useState(LINES_A_PAGE);
   const [unwanted, setUnwanted] = useState(null);
   const removal = useMutation({
-    mutationFn: () => removeLine(phone, run, unwanted.code),
+    mutationFn: () => removeLine(phone, run, unwanted.code, unwanted.price),
     onSuccess: onRemoved,
     onSettled: () => setUnwanted(null),
   });

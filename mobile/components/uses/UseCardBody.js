@@ -63,7 +63,7 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
 
   // A listed item that was refused, as for its multiple, can be given another quantity too.
   if (use?.run?.hasQuantities && scan.runId === run?.id && (countsAsUse(scan) || scan.response)) {
-    const line = contents?.lines.find(({ code }) => code === scan.code) ?? {
+    const line = contents?.lines.filter(({ code }) => code === scan.code).pop() ?? {
       code: scan.code,
       name: scan.response,
       units: 0,
@@ -84,10 +84,14 @@ function buttonsFor(service, scan, { use, run, contents, openSheet }) {
       onPress: () => open('/contact', { scanId: scan.id }),
     });
   }
-  if (service.questions.some(({ askAt }) => askAt === 'request')) {
+  const onRequest = service.questions
+    .filter(({ askAt }) => askAt === 'request')
+    .map(({ id }) => id);
+  if (onRequest.length > 0) {
+    const isAnswered = scan.answers.some(({ questionId }) => onRequest.includes(questionId));
     buttons.push({
-      icon: 'flag-outline',
-      label: use?.requestLabel ?? words.addDetails,
+      icon: isAnswered ? 'checkmark-circle' : 'flag-outline',
+      label: isAnswered ? words.editReport : (use?.requestLabel ?? words.addDetails),
       onPress: () => open('/questions', { scanIds: scan.id, askAt: 'request' }),
     });
   }

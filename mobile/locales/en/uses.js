@@ -7,6 +7,7 @@ export default {
   notSaved: 'This could not be saved. Try again.',
   editContact: 'Edit contact',
   addDetails: 'Add details',
+  editReport: 'Edit the report',
 
   left: {
     title: 'What is left',

@@ -69,6 +69,7 @@ function Editor({ database }) {
         </>
       ) : (
         <>
+          <StartScanning databaseId={id} isEmpty />
           <EmptyState icon="list-outline" {...words.noValues} />
           <ColumnGuide columns={columns} />
         </>
@@ -81,11 +82,11 @@ function Editor({ database }) {
   );
 }
 
-function StartScanning({ databaseId }) {
+function StartScanning({ databaseId, isEmpty }) {
   const service = useAccount(({ services }) =>
     services?.find((one) => one.databaseId === databaseId),
   );
-  if (!service) return null;
+  if (!service || (isEmpty && service.validation !== 'record')) return null;
   const label = strings.admin.startScanning;
   return (
     <ListSection>

@@ -1,7 +1,8 @@
 import { findUse } from '@scanstead/core/uses/index.js';
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useId } from 'react';
+import { useEffect, useId, useState } from 'react';
+import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { Loaded } from '../../components/EmptyState.js';
 import { QuestionFlow } from '../../components/questions/QuestionFlow.js';
 import { goBack, Screen } from '../../components/Screen.js';
@@ -24,10 +25,18 @@ export function ServiceQuestions({ prepare }) {
     gcTime: 0,
   });
   const flow = query.data;
+  const [entered, setEntered] = useState([]);
+  const [isSaved, setSaved] = useState(false);
+  const isUnsaved = !isSaved && entered.some((answer) => !flow?.initialAnswers?.includes(answer));
+
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
 
   async function submit(answers) {
     await flow.onSubmit(answers);
-    goBack();
+    setSaved(true);
   }
 
   if (flow === undefined) {
@@ -38,5 +47,15 @@ export function ServiceQuestions({ prepare }) {
     );
   }
   if (!service || !flow?.questions.length) return <Redirect href="/" />;
-  return <QuestionFlow service={service} {...flow} onSubmit={submit} />;
+  return (
+    <>
+      <DiscardGuard when={isUnsaved} />
+      <QuestionFlow
+        service={service}
+        {...flow}
+        onProgress={({ answers }) => setEntered(answers)}
+        onSubmit={submit}
+      />
+    </>
+  );
 }

@@ -1,19 +1,25 @@
 import { BarChart } from '@mantine/charts';
-import { toneOf } from '@scanstead/client/reports/format.js';
+import { MINUTES_IN_HOUR, toneOf } from '@scanstead/client/reports/format.js';
 import { formatCount } from '@scanstead/core/text.js';
 import { Section } from '../../components/Page.jsx';
 
 const PLAIN_TONES = ['accent', 'neutral'];
 
 export function ReportChart({ chart, figures }) {
-  if (!chart || chart.points.length === 0) return null;
+  if (!chart?.points.some(({ values }) => Object.values(values).some(Boolean))) return null;
 
   const series = chart.series.map(({ key, label }, index) => {
     const figure = figures.find(({ id }) => id === key);
     const tone = (figure && toneOf(figure)) ?? PLAIN_TONES[index % PLAIN_TONES.length];
     return { name: key, label, color: `var(--mantine-color-${tone}-text)` };
   });
-  const data = chart.points.map(({ label, values }) => ({ ...values, label }));
+  const data = chart.points.map(({ label, values }) => {
+    const bars = chart.series.map(({ key, type }) => [
+      key,
+      type === 'minutes' ? values[key] / MINUTES_IN_HOUR : values[key],
+    ]);
+    return { ...Object.fromEntries(bars), label };
+  });
 
   return (
     <Section title={chart.title}>

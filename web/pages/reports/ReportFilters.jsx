@@ -12,7 +12,7 @@ const TYPING_PAUSE_MS = 500;
 export function ReportFilters({ services, service, report, filters, timeZone, onFilter }) {
   const navigate = useNavigate();
   const periods = usePeriods(service, report);
-  const chosen = findPeriod(periods, filters);
+  const chosen = filters.at ? null : findPeriod(periods, filters);
   const from = filters.from ?? report?.from;
   const to = filters.to ?? report?.to;
 
