@@ -52,7 +52,11 @@ export async function api(app, parts) {
   app.decorateRequest('user', null);
   app.decorateRequest('organisation', null);
   allowEmptyJson(app);
-  app.addHook('onRequest', (request) => authenticate(parts.pool, request));
+  app.addHook('onRequest', (request, reply) => {
+    // A phone's HTTP cache would keep downloaded lists on its disk after sign-out.
+    reply.header('cache-control', 'no-store');
+    return authenticate(parts.pool, request);
+  });
   for (const routes of FEATURES) app.register(routes, parts);
   for (const routes of BULK_FEATURES) app.register(routes, { ...parts, pool: parts.bulkPool });
 }

@@ -177,3 +177,9 @@ test("a service cannot check another organisation's database", async () => {
 
   await expect(creating).rejects.toMatchObject({ field: 'databaseId' });
 });
+
+test("replies are kept out of a phone's HTTP cache", async () => {
+  const reply = await send(server, await newAdmin(server), '/services');
+
+  expect(reply.headers.get('cache-control')).toBe('no-store');
+});
