@@ -1,19 +1,22 @@
+import { sendCsv } from '../exports/csv.js';
 import { createTimeWriter } from '../exports/times.js';
+import { connectFor, fetchRows } from './downloads.js';
 import { presentRow } from './rows.js';
-import { newStatement, prepareForReport, rowsSql } from './statement.js';
+import { newStatement, rowsSql } from './statement.js';
 
-const ROWS_PER_FETCH = 2_000;
 const HOUR_MINUTES = 60;
 
-export function csvHeader({ view }) {
-  return [...view.columns.map(({ label }) => label), 'Correction', 'Run id'];
-}
-
-/** Every row of the subject's view, in batches for `sendCsv`. A refusal comes before the download. */
-export function csvBatches(pool, subject, linkTo) {
+/** Streams every row of the subject's view. Whatever can refuse comes before the first byte. */
+export async function sendReportCsv(pool, reply, subject, linkTo) {
+  const { service, view, period, timeZone } = subject;
   const scope = newStatement(subject);
-  const statement = scope.finish(`select * from (${rowsSql(subject.view, scope)}) as found`);
-  return asCells(fetchRows(pool, statement, subject.timeZone), subject, linkTo);
+  const statement = scope.finish(`select * from (${rowsSql(view, scope)}) as found`);
+  const db = await connectFor(reply, pool);
+
+  const fileName = `${service.name}-${view.id}-${period.asOfDay}.csv`;
+  const header = [...view.columns.map(({ label }) => label), 'Correction', 'Run id'];
+  const batches = asCells(fetchRows(db, statement, timeZone), subject, linkTo);
+  return sendCsv(reply, fileName, header, batches);
 }
 
 async function* asCells(batches, subject, linkTo) {
@@ -33,23 +36,6 @@ async function* asCells(batches, subject, linkTo) {
         runId,
       ];
     });
-  }
-}
-
-async function* fetchRows(pool, { text, values }, timeZone) {
-  const db = await pool.connect();
-  try {
-    await db.query('begin; set local cursor_tuple_fraction = 1');
-    await prepareForReport(db, timeZone);
-    await db.query(`declare report no scroll cursor for ${text}`, values);
-    let rows;
-    do {
-      ({ rows } = await db.query(`fetch ${ROWS_PER_FETCH} from report`));
-      yield rows;
-    } while (rows.length === ROWS_PER_FETCH);
-  } finally {
-    // Closing the connection ends its transaction, however the download ended.
-    db.release(true);
   }
 }
 

@@ -1,19 +1,15 @@
-import { MINUTE_MS } from '@scanstead/core/days.js';
 import { idParamsSchema } from '@scanstead/core/schemas/common.js';
 import { reportQuerySchema, reportSchema } from '@scanstead/core/schemas/report.js';
-import { createPool } from '../db/pool.js';
-import { sendCsv } from '../exports/csv.js';
 import { loadVisibleService } from '../services/access.js';
+import { createDownloadPool } from './downloads.js';
 import { readReport } from './readReport.js';
-import { csvBatches, csvHeader } from './reportCsv.js';
+import { sendReportCsv } from './reportCsv.js';
 import { loadSubject } from './subject.js';
 
 const schema = { tags: ['Reports'], params: idParamsSchema, querystring: reportQuerySchema };
-const DOWNLOAD_POOL = { max: 4, idle_in_transaction_session_timeout: MINUTE_MS };
 
 export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
-  // A download holds its connection for as long as the reader takes, so no other call may need it.
-  const downloadPool = createPool(config.DATABASE_URL, DOWNLOAD_POOL);
+  const downloadPool = createDownloadPool(config.DATABASE_URL);
   app.addHook('onClose', () => downloadPool.end());
 
   async function subjectOf({ user, organisation: { timeZone }, params, query }) {
@@ -40,11 +36,7 @@ export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
   app.get('/services/:id/report.csv', {
     schema: { ...schema, summary: "Download the whole of one of a service's report tables" },
     async handler(request, reply) {
-      const subject = await subjectOf(request);
-      const { service, view, period } = subject;
-      const fileName = `${service.name}-${view.id}-${period.asOfDay}.csv`;
-      const batches = csvBatches(downloadPool, subject, linksFor(request));
-      return sendCsv(reply, fileName, csvHeader(subject), batches);
+      return sendReportCsv(downloadPool, reply, await subjectOf(request), linksFor(request));
     },
   });
 }

@@ -158,6 +158,21 @@ describe('a report', () => {
     await expect(admin.get(`/services/${id}/${name}?from=2020-01-01`)).rejects.toThrow(/366 days/);
   });
 
+  test('that is the fifth to be downloaded at once is told to try again', async () => {
+    const path = `/services/${(await newService(admin)).id}/report.csv`;
+    const holdUp = await server.db.connect();
+    await holdUp.query('begin; lock table runs');
+    const downloads = Array.from({ length: 5 }, async () =>
+      (await send(server, admin, path)).text(),
+    );
+
+    const firstToEnd = await Promise.race(downloads);
+
+    holdUp.release(true);
+    await Promise.all(downloads);
+    expect(firstToEnd).toContain('Try again in a minute.');
+  });
+
   test("is closed to the service's operators", async () => {
     const service = await newService(admin);
     const operator = await newOperator(server, admin, [service]);
