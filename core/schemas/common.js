@@ -36,7 +36,11 @@ export const daySchema = z.iso
 
 /** Comes out in UTC with milliseconds, so that instants can be compared as text. */
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Must be an ISO 8601 time with an offset or Z.', abort: true })
+  .datetime({
+    offset: true,
+    error: 'Write a time like 2027-07-10T18:00:00+02:00, or with Z for UTC.',
+    abort: true,
+  })
   .refine(isInRange, { error: 'Must be between the years 1970 and 2999.', abort: true })
   .overwrite((instant) => new Date(instant).toISOString());
 

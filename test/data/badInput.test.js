@@ -114,3 +114,11 @@ test('a change whose settings are no object is refused', async () => {
 
   await expect(changing).rejects.toMatchObject({ field: 'settings' });
 });
+
+test('a time in another form is shown the one to use', async () => {
+  const { admin, service } = await adminWithService(server);
+
+  const { error } = await admin.scan(service, 'A1', { scannedAt: '2027-03-01T10:00+0100' });
+
+  expect(error.message).toContain('like 2027-07-10T18:00:00+02:00');
+});
