@@ -6,8 +6,8 @@ import { measurePrint } from './measurePrint.js';
 import { loadPicture, pixelsOf, regionOf } from './picture.js';
 
 const WORKING_SIDE = 1200;
-/** The height of capitals, in pixels, at which Tesseract reads best. */
-const LINE_HEIGHT = 30;
+/** Heights of capitals, in pixels. Tesseract errs differently at each, and its surest read wins. */
+const LINE_HEIGHTS = [20, 28, 40];
 const GREATEST_ENLARGEMENT = 2;
 const ONE_BLOCK_OF_TEXT = '6';
 /** Edges and dirt come out as lines of punctuation. */
@@ -28,26 +28,28 @@ async function startEngine() {
 export async function readText({ base64, crop }) {
   startedEngine ??= startEngine();
   const [engine, picture] = await Promise.all([startedEngine, loadPicture(base64)]);
-  const pixels = await cleanPrint(picture, regionOf(picture, crop));
-  if (!pixels) return NO_TEXT;
+  const region = regionOf(picture, crop);
+  const { pixels } = pixelsOf(picture, { region, scale: WORKING_SIDE / longSide(region) });
 
+  // Tesseract needs level, black print on white.
+  const flat = flattenLight(pixels);
+  const print = measurePrint(flat);
+  if (!print) return NO_TEXT;
+  const paper = await createImageBitmap(flat);
+  const level = { region: grown(regionOf(paper), print.lineHeight), angle: print.angle };
+
+  const reads = LINE_HEIGHTS.map((height) => {
+    const scale = Math.min(GREATEST_ENLARGEMENT, height / print.lineHeight);
+    return recognise(engine, pixelsOf(paper, { ...level, scale }).pixels);
+  });
+  return reads.filter(({ text }) => text).sort((a, b) => b.confidence - a.confidence)[0] ?? NO_TEXT;
+}
+
+function recognise(engine, pixels) {
   engine.loadImage(pixels);
   const lines = engine.getTextBoxes('line').filter(({ text }) => LETTER_OR_DIGIT.test(text));
-  if (lines.length === 0) return NO_TEXT;
   return {
     text: lines.map(({ text }) => text.trim()).join('\n'),
     confidence: Math.min(...lines.map(({ confidence }) => confidence)),
   };
-}
-
-/** Tesseract needs level, black print on white. Null when the region is blank. */
-async function cleanPrint(picture, region) {
-  const { pixels } = pixelsOf(picture, { region, scale: WORKING_SIDE / longSide(region) });
-  const flat = flattenLight(pixels);
-  const print = measurePrint(flat);
-  if (!print) return null;
-
-  const scale = Math.min(GREATEST_ENLARGEMENT, LINE_HEIGHT / print.lineHeight);
-  const view = { region: grown(regionOf(flat), print.lineHeight), angle: print.angle, scale };
-  return pixelsOf(await createImageBitmap(flat), view).pixels;
 }

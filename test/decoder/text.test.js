@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { renderLabel, renderSerialLabel } from '../../dev/pictures/label.js';
 import { DECODER_PAGE, openDecoder } from '../../dev/tools/openDecoder.js';
 
-const LABELS = 20;
+const LABELS = 24;
 
 let decoder;
 beforeAll(async () => {
