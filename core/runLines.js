@@ -41,6 +41,12 @@ function numbersAmong(values) {
   return values.filter((value) => DECIMAL.test(value));
 }
 
+/** The run's start answers by question id. A verdict sees the run only through these. */
+export function inputOfRun(run) {
+  const typed = (run?.answers ?? []).filter(({ mediaPath }) => !mediaPath);
+  return Object.fromEntries(typed.map(({ questionId, value }) => [questionId, value]));
+}
+
 /** What to ask on closing a run with these start answers, when `missing` rows were not scanned. */
 export function questionsAtRunEnd(service, { input, missing }) {
   const asksAtEnd = findUse(service)?.run?.asksAtEnd;

@@ -1,3 +1,4 @@
+import { inputOfRun } from '@scanstead/core/runLines.js';
 import { findUse } from '@scanstead/core/uses/index.js';
 import { correctedNow } from '../state/clock.js';
 import { findRows } from '../storage/listRows.js';
@@ -9,7 +10,6 @@ import {
 } from '../storage/progress.js';
 import { listCountedCodes } from '../storage/runs.js';
 import { isListComplete } from './decideOnPhone.js';
-import { inputOfRun } from './runs.js';
 
 const MOST_ROWS_LEFT_LISTED = 50;
 const NO_CODES = new Set();

@@ -1,5 +1,5 @@
 import { countsAsUse } from '@scanstead/core/results.js';
-import { summariseRun } from '@scanstead/core/runLines.js';
+import { inputOfRun, summariseRun } from '@scanstead/core/runLines.js';
 import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { queueMedia } from '../storage/media.js';
@@ -42,12 +42,6 @@ export async function startRun(phone, service, answers = []) {
 export async function discardRun(phone, run) {
   await deleteDraftRun(phone.db, run.id);
   await storageChanged(phone);
-}
-
-/** The run's start answers by question id. A verdict sees the run only through these. */
-export function inputOfRun(run) {
-  const typed = (run?.answers ?? []).filter(({ mediaPath }) => !mediaPath);
-  return Object.fromEntries(typed.map(({ questionId, value }) => [questionId, value]));
 }
 
 /** As `saveReads`, for scans that belong to this run. */

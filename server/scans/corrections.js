@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { inputOfRun } from '@scanstead/core/runLines.js';
 import { inTransaction } from '../db/pool.js';
 import { found, invalidField, Refusal } from '../errors.js';
 import { findRuns } from '../runs/queries.js';
@@ -33,7 +34,8 @@ export function voidScan(pool, { orgId, username }, { id, reason }, now) {
 export async function addMissedScan(pool, sender, missed, now) {
   const { orgId } = sender.user;
   found(await findService(pool, orgId, missed.serviceId), 'service');
-  const input = { ...(await inputOfRun(pool, orgId, missed)), ...missed.input };
+  const run = missed.runId ? await loadRunOf(pool, orgId, missed) : null;
+  const input = { ...inputOfRun(run), ...missed.input };
   const upload = { ...missed, id: missed.id ?? randomUUID(), captureType: 'manual', input };
 
   const [scan] = (
@@ -43,11 +45,8 @@ export async function addMissedScan(pool, sender, missed, now) {
   return scan;
 }
 
-/** A verdict sees its run only through the run's answers in the scan's `input`. */
-async function inputOfRun(db, orgId, { runId, serviceId }) {
-  if (!runId) return {};
+async function loadRunOf(db, orgId, { runId, serviceId }) {
   const [run] = await findRuns(db, orgId, [runId]);
   if (run?.serviceId !== serviceId) throw invalidField('runId', 'This service has no such run.');
-  const typed = run.answers.filter(({ mediaPath }) => !mediaPath);
-  return Object.fromEntries(typed.map(({ questionId, value }) => [questionId, value]));
+  return run;
 }

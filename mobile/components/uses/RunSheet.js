@@ -1,4 +1,4 @@
-import { questionsAtRunEnd } from '@scanstead/core/runLines.js';
+import { inputOfRun, questionsAtRunEnd } from '@scanstead/core/runLines.js';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { usePhone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
-import { closeRun, discardRun, inputOfRun } from '../../scanning/runs.js';
+import { closeRun, discardRun } from '../../scanning/runs.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { ChipRow } from '../ChipRow.js';

@@ -1,7 +1,7 @@
-import { questionsAtRunEnd } from '@scanstead/core/runLines.js';
+import { inputOfRun, questionsAtRunEnd } from '@scanstead/core/runLines.js';
 import { showNotice } from '../../components/Notices.js';
 import { strings } from '../../locales/index.js';
-import { closeRun, findOpenRun, inputOfRun } from '../../scanning/runs.js';
+import { closeRun, findOpenRun } from '../../scanning/runs.js';
 import { ServiceQuestions } from './ServiceQuestions.js';
 
 const words = strings.uses.run;
