@@ -20,8 +20,9 @@ export function wantsOnlineAnswer(service, row) {
 }
 
 function checkMask({ service, scan }) {
-  if (matchesWhole(service.maskPattern, scan.value))
+  if (matchesWhole(service.maskPattern, scan.value)) {
     return { result: 'valid', validatedBy: 'mask' };
+  }
   return { result: 'invalid', reason: REASONS.patternMismatch, validatedBy: 'mask' };
 }
 

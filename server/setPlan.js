@@ -11,8 +11,9 @@ async function setPlan(adminEmail, plan) {
   const pool = createPool(readConfig(process.env).DATABASE_URL);
   try {
     const admin = (await findLogin(pool, adminEmail))?.user;
-    if (admin?.role !== 'admin')
+    if (admin?.role !== 'admin') {
       throw new Error(`No administrator has the username ${adminEmail}.`);
+    }
     await updatePlan(pool, admin.orgId, plan);
     const { name } = await findOrganisation(pool, admin.orgId, new Date());
     console.log(`${name} is now on the ${plan} plan.`);

@@ -59,8 +59,9 @@ function decide(facts, checked) {
   const details = { direction: isExit ? 'out' : 'in', zones: cells.zones ?? '' };
   const isBadBadge = checked.result === 'invalid';
   // Exits are never refused.
-  if (isExit && isBadBadge)
+  if (isExit && isBadBadge) {
     return { result: 'recorded', reason: '', warning: checked.reason, details };
+  }
   if (isExit || isBadBadge) return { details };
 
   const reason =

@@ -104,8 +104,9 @@ function findRepeatedUse(facts) {
 function card(scan, { settings: { rewardStamps } }) {
   const { action, worth, usesLeft, balance } = scan.details;
   if (action === 'stamp') return { headline: `${balance} of ${rewardStamps} stamps`, facts: {} };
-  if (action === 'reward')
+  if (action === 'reward') {
     return { headline: 'Give the reward', facts: { 'Stamps left': balance } };
+  }
   return { facts: { Worth: worth, 'Uses left': usesLeft } };
 }
 

@@ -32,8 +32,9 @@ export async function seedDemo({ url, setPlan }) {
   for (const operator of OPERATORS) {
     userIds[operator.username] = (await api.post('/users', { ...operator, serviceIds })).id;
   }
-  for (const [index, demo] of DEMO_SERVICES.entries())
+  for (const [index, demo] of DEMO_SERVICES.entries()) {
     await postHistory({ api, userIds }, serviceIds[index], demo);
+  }
 }
 
 async function register(api) {

@@ -76,8 +76,9 @@ async function postRecords(api, kind, records) {
     if (refused) throw new Error(`The server refused a demo ${kind}: ${refused.error.message}`);
   }
   for (const { id, answers } of records) {
-    for (const answer of answers.filter(({ mediaPath }) => mediaPath))
+    for (const answer of answers.filter(({ mediaPath }) => mediaPath)) {
       await postPicture(api, `${kind}Id`, id, answer);
+    }
   }
 }
 

@@ -1,9 +1,33 @@
 import { addDays, dayOf, instantOn, MINUTE_MS, sinceMidnight } from '@scanstead/core/days.js';
 
-const FIRST_NAMES = 'Mia Noah Lena Ravi Sofia Jonas Aiko Tariq Clara Mateo Ines Felix Zara'.split(
-  ' ',
-);
-const LAST_NAMES = 'Berg Costa Dubois Novak Osei Park Quinn Rossi Sato Vogel Weiss'.split(' ');
+const FIRST_NAMES = [
+  'Mia',
+  'Noah',
+  'Lena',
+  'Ravi',
+  'Sofia',
+  'Jonas',
+  'Aiko',
+  'Tariq',
+  'Clara',
+  'Mateo',
+  'Ines',
+  'Felix',
+  'Zara',
+];
+const LAST_NAMES = [
+  'Berg',
+  'Costa',
+  'Dubois',
+  'Novak',
+  'Osei',
+  'Park',
+  'Quinn',
+  'Rossi',
+  'Sato',
+  'Vogel',
+  'Weiss',
+];
 
 /** As an answer, stands for a photo or a signature. */
 export const PICTURE = Symbol('picture');

@@ -35,8 +35,9 @@ export async function mergeValues(db, database, values, { isPreview = false } = 
   await writing;
 
   const rowCount = database.rowCount + countChanges(merged).added;
-  if (!isPreview)
+  if (!isPreview) {
     await updateTotals(db, database.id, { version, rowCount, columnNames: [...names] });
+  }
   return merged;
 }
 

@@ -58,8 +58,9 @@ function widthProblem(cells, { width }) {
 function problemWith({ value, status, columns }) {
   if (value === '') return 'The value is empty.';
   if (value.toLowerCase() === 'value') return 'Repeats the header.';
-  if (TOTALS_LABEL.test(value))
+  if (TOTALS_LABEL.test(value)) {
     return 'Looks like a line of totals. If it is a code, add it by hand.';
+  }
   const damaged = [value, columns?.sameAs].find((code) => DAMAGED_NUMBER.test(code ?? ''));
   if (damaged) {
     return `${quoted(damaged)} was damaged by a spreadsheet. Format the column as Text and enter the codes again.`;

@@ -41,9 +41,11 @@ export function createCustomerCaller(allowedAddresses) {
 
 function describeFailure({ message, code }, { signal, timeoutMs, maxBytes }) {
   if (signal.aborted) return `There was no reply within ${timeoutMs / SECOND_MS} s.`;
-  if (message.includes('maxContentLength'))
+  if (message.includes('maxContentLength')) {
     return `The reply was larger than ${describeByteLimit(maxBytes)}.`;
-  if (message.includes('is not allowed'))
+  }
+  if (message.includes('is not allowed')) {
     return 'The address is on a private network, which is not allowed.';
+  }
   return `The address could not be reached (${code ?? 'no connection'}).`;
 }

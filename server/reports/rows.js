@@ -9,8 +9,9 @@ export function presentRow(row, { view, timeZone }, linkTo) {
 
   function cellOf({ source, key, type, questionId }, text) {
     if (source === 'field' && key === 'status') return words?.[status] ?? usualWord;
-    if (type === 'link' && text)
+    if (type === 'link' && text) {
       return linkTo(source === 'answer' ? links.scanId : links.runId, questionId);
+    }
     return typedValue(type, text);
   }
 

@@ -13,8 +13,9 @@ import { findBeginnings } from './queries.js';
 export async function loadSubject(db, { service, timeZone, query, now }) {
   const report = findUse(service)?.report ?? REPORT_OF_BLANK_SERVICE;
   const view = query.view ? report.views.find(({ id }) => id === query.view) : report.views[0];
-  if (!view)
+  if (!view) {
     throw invalidField('view', `Choose one of ${report.views.map(({ id }) => id).join(', ')}.`);
+  }
 
   const database = await findDatabase(db, service.orgId, service.databaseId);
   return {

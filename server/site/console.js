@@ -8,8 +8,9 @@ const BUILT_CONSOLE = join(import.meta.dirname, '../../web/dist');
 /** Serves the administrators' console. Any address that is no file opens its page, which routes. */
 export async function consoleSite(app, { consoleFolder = BUILT_CONSOLE }) {
   const isBuilt = existsSync(join(consoleFolder, 'index.html'));
-  if (isBuilt)
+  if (isBuilt) {
     app.register(staticFiles, { root: consoleFolder, prefix: '/console/', wildcard: false });
+  }
 
   const schema = { hide: true };
   for (const entrance of ['/', '/console']) {

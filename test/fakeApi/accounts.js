@@ -49,8 +49,9 @@ export const openCalls = {
 
   'POST /auth/login': ({ data, body }) => {
     const user = userNamed(data, body.username);
-    if (user?.password !== body.password)
+    if (user?.password !== body.password) {
       refuse(401, 'wrong_credentials', 'Wrong username or password.');
+    }
     return sessionFor(data, user);
   },
 
