@@ -9,6 +9,9 @@ export async function replyLost(request, send) {
   throw timeoutError();
 }
 
+/** On a busy test machine a phone could give up waiting for the server, and decide alone. */
+export const withoutTimeout = (request, send) => send({ ...request, timeout: 0 });
+
 export function replying(status, body) {
   return async () => ({
     status,

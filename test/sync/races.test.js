@@ -7,6 +7,7 @@ import {
   scanOf,
   serviceWithRows,
 } from '../support/callers.js';
+import { withoutTimeout } from '../support/networks.js';
 import { phoneFor } from '../support/phone.js';
 import { serverForTests, SMALL_POOL } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -28,9 +29,9 @@ const onEitherServer = (admin, index) => callerFor(eitherServer(index), admin.se
 test('50 phones racing on one ticket against two server processes get exactly one Valid', async () => {
   const admin = await newAdmin(server);
   const service = await serviceWithRows(admin, ['T1']);
-  // On a busy test machine the 1.5 s could pass, and this is about the server's word.
-  const network = (request, send) => send({ ...request, timeout: 0 });
-  const gates = await times(50, (index) => phoneFor(eitherServer(index), admin, { network }));
+  const gates = await times(50, (index) =>
+    phoneFor(eitherServer(index), admin, { network: withoutTimeout }),
+  );
 
   const scans = await Promise.all(gates.map((gate) => gate.scan(service, 'T1')));
 

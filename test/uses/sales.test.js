@@ -2,7 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { removeLine } from '../../mobile/scanning/runs.js';
 import { retryScan } from '../../mobile/scanning/saveReads.js';
 import { ALLOW_LOOPBACK, startCustomerServer } from '../support/customerServer.js';
-import { replyLost } from '../support/networks.js';
+import { replyLost, withoutTimeout } from '../support/networks.js';
 import { at, CONNECTIONS, row, serverWithClock, setUpUse } from './workday.js';
 
 const server = serverWithClock(ALLOW_LOOPBACK);
@@ -56,9 +56,7 @@ test('50 phones racing on a three-use coupon get exactly three Valid', async () 
   const tills = await Promise.all(
     Array.from({ length: 50 }, (unused, index) => day.phoneAt(`Till ${index}`)),
   );
-  // A busy test machine must not make a phone give up waiting and decide alone.
-  for (const { handset } of tills)
-    handset.network = (request, send) => send({ ...request, timeout: 0 });
+  for (const { handset } of tills) handset.network = withoutTimeout;
 
   const scans = await Promise.all(tills.map((till) => till.read(['K3'])));
 
@@ -105,18 +103,34 @@ describe.each(CONNECTIONS)('loyalty, with stamps given %s', (connection) => {
   });
 });
 
-test('a reward waits for the server, and Retry pays it once under the same id', async () => {
-  const day = await setUpUse(server, { ...LOYALTY, rows: [row('L1', 'Ada', { stamps: '20' })] });
-  const { handset } = await day.phoneAt('North');
-  const working = handset.network;
-  handset.network = replyLost;
-  const [unanswered] = await handset.read(day.service, ['L1'], REWARD);
-  handset.network = working;
+describe('a reward whose reply was lost', () => {
+  async function askForReward() {
+    const day = await setUpUse(server, { ...LOYALTY, rows: [row('L1', 'Ada', { stamps: '20' })] });
+    const { handset } = await day.phoneAt('North');
+    const working = handset.network;
+    handset.network = replyLost;
+    const [unanswered] = await handset.read(day.service, ['L1'], REWARD);
+    handset.network = working;
+    return { day, handset, unanswered };
+  }
 
-  const { scan } = await retryScan(handset.phone, day.service, unanswered);
+  test('is not given, and offers Retry', async () => {
+    const { unanswered } = await askForReward();
 
-  expect(unanswered).toMatchObject({ canRetry: true, scan: { result: 'invalid' } });
-  expect(scan).toMatchObject({ id: unanswered.scan.id, result: 'valid', details: { balance: 11 } });
+    expect(unanswered).toMatchObject({ canRetry: true, scan: { result: 'invalid' } });
+  });
+
+  test('is paid once on Retry, under the same id', async () => {
+    const { day, handset, unanswered } = await askForReward();
+
+    const { scan } = await retryScan(handset.phone, day.service, unanswered);
+
+    expect(scan).toMatchObject({
+      id: unanswered.scan.id,
+      result: 'valid',
+      details: { balance: 11 },
+    });
+  });
 });
 
 describe.each(CONNECTIONS)('scan-to-order, %s', (connection) => {
