@@ -5,8 +5,9 @@ const NEIGHBOURHOOD = 0.12;
 const BLACK_SHARE = 0.005;
 /** What is less dark than this share of the ink is grain, and becomes white. */
 const GRAIN = 0.25;
-/** Without a floor, the grain of blank paper would be stretched into ink. */
+/** Without these floors, the grain of blank paper would be stretched into ink. */
 const FAINTEST_INK = 0.12;
+const INK_PER_ROUGHNESS = 5;
 
 /** Black print on evenly white paper, whatever the shade, and from light print on dark too. */
 export function flattenLight({ data, width, height }) {
@@ -15,18 +16,19 @@ export function flattenLight({ data, width, height }) {
   });
   const reach = Math.ceil((Math.max(width, height) * NEIGHBOURHOOD) / 2);
   const light = meansAround(grey, width, reach);
-  const darker = meansAround(grey, width, 1).map((level, index) => light[index] - level);
+  const smooth = meansAround(grey, width, 1);
+  const darker = smooth.map((level, index) => light[index] - level);
 
   // Print covers less than paper does, so it lies further from the mean.
   const isDarkPrint = darker.reduce((sum, amount) => sum + amount ** 3, 0) >= 0;
   const ink = darker.map((amount, index) => (isDarkPrint ? amount : -amount) / (light[index] + 1));
-  const black = Math.max(
-    FAINTEST_INK,
-    ink
-      .slice()
-      .sort()
-      .at(-Math.ceil(ink.length * BLACK_SHARE)),
-  );
+  const darkest = ink
+    .slice()
+    .sort()
+    .at(-Math.ceil(ink.length * BLACK_SHARE));
+  const specks = grey.map((level, index) => Math.abs(level - smooth[index]) / (light[index] + 1));
+  const roughness = specks.reduce((sum, speck) => sum + speck, 0) / specks.length;
+  const black = Math.max(darkest, FAINTEST_INK, roughness * INK_PER_ROUGHNESS);
 
   const flat = new ImageData(width, height);
   flat.data.fill(WHITE);
