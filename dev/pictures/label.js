@@ -1,4 +1,4 @@
-import { chanceFrom } from './chance.js';
+import { seededRandom } from '../seededRandom.js';
 import { photograph } from './photograph.js';
 
 /** `#` stands for a digit and `@` for a letter. */
@@ -17,13 +17,13 @@ const STEEPEST_TILT = 12;
 
 /** A random serial number, and a tilted, shaded, noisy JPEG of it. */
 export async function renderSerialLabel(seed) {
-  const random = chanceFrom(seed);
+  const random = seededRandom(seed);
   const shape = random.pick(SERIAL_SHAPES);
   const text = shape.replace(/[#@]/g, (mark) => random.pick(mark === '#' ? DIGITS : LETTERS));
   return { text, picture: await renderLabel(text, random) };
 }
 
-export function renderLabel(text, random = chanceFrom(text)) {
+export function renderLabel(text, random = seededRandom(text)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-500 -160 1000 320">
     <text y="20" text-anchor="middle" font-family="${random.pick(FONTS)}"
       font-size="${random.between(48, 90)}" font-weight="${random.pick(['normal', 'bold'])}"

@@ -1,10 +1,9 @@
 import { toBuffer } from 'bwip-js';
 import sharp from 'sharp';
-import { chanceFrom } from './chance.js';
+import { seededRandom } from '../seededRandom.js';
+import { bwipNameOf } from './bwipNames.js';
 import { photograph } from './photograph.js';
 
-/** bwip-js's names, where they differ from our ids. */
-const BWIP_NAMES = { qr: 'qrcode', aztec: 'azteccode', itf: 'interleaved2of5', upc_a: 'upca' };
 const BAR_TYPES = ['code128', 'code39', 'code93', 'itf', 'ean13', 'ean8', 'upc_a'];
 const BAR_HEIGHT_MM = 12;
 /** How much of its cell a code may fill. */
@@ -17,7 +16,7 @@ const FILL = { bars: 0.78, square: 0.55 };
  */
 export async function renderSheet(codes, options = {}) {
   const { width = 4000, height = 3000, tilt = 3, blur = 0.8, noise = 10, seed = 1 } = options;
-  const random = chanceFrom(seed);
+  const random = seededRandom(seed);
   const columns = Math.ceil(Math.sqrt(codes.length));
   const cell = { width: width / columns, height: height / Math.ceil(codes.length / columns) };
 
@@ -35,7 +34,7 @@ export async function renderSheet(codes, options = {}) {
 async function drawInCell({ value, symbology }, cell, angle) {
   const hasBars = BAR_TYPES.includes(symbology);
   const code = await toBuffer({
-    bcid: BWIP_NAMES[symbology] ?? symbology,
+    bcid: bwipNameOf(symbology),
     text: value,
     scale: 4,
     backgroundcolor: 'FFFFFF',

@@ -2,7 +2,7 @@ import { undoScan } from '../../mobile/scanning/changeScans.js';
 import { saveReads } from '../../mobile/scanning/saveReads.js';
 import { connectionChanged, syncNow } from '../../mobile/sync/triggers.js';
 import { newAdmin, newOperator, serviceWithRows } from '../support/callers.js';
-import { seededRandom } from '../support/seededRandom.js';
+import { seededRandom } from '../../dev/seededRandom.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { startServer } from '../support/startServer.js';
 import { scansOnServer } from '../support/stored.js';

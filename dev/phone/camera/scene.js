@@ -1,19 +1,13 @@
 import { toCanvas } from 'bwip-js/browser';
 import { createStore } from 'zustand/vanilla';
+import { bwipNameOf } from '../../pictures/bwipNames.js';
 
 /** An upright 3:4 sensor. As on Android, it sees more to the sides than a phone's screen shows. */
 const SENSOR = { width: 2250, height: 3000 };
 const SHEET = { width: 1380, height: 1800 };
 const LARGEST_LABEL = { width: 1100, height: 800 };
 const BAR_HEIGHT_MM = 12;
-/** For the types whose name or shape in bwip-js is not the one wanted. */
-const BWIP_OPTIONS = {
-  qr: { bcid: 'qrcode' },
-  aztec: { bcid: 'azteccode' },
-  upc_a: { bcid: 'upca' },
-  itf: { bcid: 'interleaved2of5', height: BAR_HEIGHT_MM },
-  code128: { height: BAR_HEIGHT_MM },
-};
+const TALL_TYPES = ['itf', 'code128'];
 
 /** What the stand-in camera sees: a `picture` as `takeStill` gives it, and whether it `isDrawn` here. */
 export const scene = createStore(() => ({ picture: null }));
@@ -62,8 +56,8 @@ function paint(draw) {
 
 function drawCode(context, { value, symbology }, cell) {
   const code = toCanvas(document.createElement('canvas'), {
-    bcid: symbology,
-    ...BWIP_OPTIONS[symbology],
+    bcid: bwipNameOf(symbology),
+    ...(TALL_TYPES.includes(symbology) && { height: BAR_HEIGHT_MM }),
     text: value,
     scale: 1,
     padding: 10,
