@@ -1,12 +1,13 @@
 import { toCanvas } from 'bwip-js/browser';
 import { createStore } from 'zustand/vanilla';
-import { bwipNameOf } from '../../pictures/bwipNames.js';
 
 /** An upright 3:4 sensor. As on Android, it sees more to the sides than a phone's screen shows. */
 const SENSOR = { width: 2250, height: 3000 };
 const SHEET = { width: 1380, height: 1800 };
 const LARGEST_LABEL = { width: 1100, height: 800 };
 const BAR_HEIGHT_MM = 12;
+/** As in dev/pictures, which lies outside the workspaces that Metro reads. */
+const BWIP_NAMES = { qr: 'qrcode', aztec: 'azteccode', itf: 'interleaved2of5', upc_a: 'upca' };
 const TALL_TYPES = ['itf', 'code128'];
 
 /** What the stand-in camera sees: a `picture` as `takeStill` gives it, and whether it `isDrawn` here. */
@@ -56,7 +57,7 @@ function paint(draw) {
 
 function drawCode(context, { value, symbology }, cell) {
   const code = toCanvas(document.createElement('canvas'), {
-    bcid: bwipNameOf(symbology),
+    bcid: BWIP_NAMES[symbology] ?? symbology,
     ...(TALL_TYPES.includes(symbology) && { height: BAR_HEIGHT_MM }),
     text: value,
     scale: 1,
