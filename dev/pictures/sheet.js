@@ -1,9 +1,10 @@
 import { toBuffer } from 'bwip-js';
 import sharp from 'sharp';
 import { seededRandom } from '../seededRandom.js';
-import { bwipNameOf } from './bwipNames.js';
 import { photograph } from './photograph.js';
 
+/** bwip-js's names, where they differ from our ids. */
+const BWIP_NAMES = { qr: 'qrcode', aztec: 'azteccode', itf: 'interleaved2of5', upc_a: 'upca' };
 const BAR_TYPES = ['code128', 'code39', 'code93', 'itf', 'ean13', 'ean8', 'upc_a'];
 const BAR_HEIGHT_MM = 12;
 /** How much of its cell a code may fill. */
@@ -34,7 +35,7 @@ export async function renderSheet(codes, options = {}) {
 async function drawInCell({ value, symbology }, cell, angle) {
   const hasBars = BAR_TYPES.includes(symbology);
   const code = await toBuffer({
-    bcid: bwipNameOf(symbology),
+    bcid: BWIP_NAMES[symbology] ?? symbology,
     text: value,
     scale: 4,
     backgroundcolor: 'FFFFFF',
