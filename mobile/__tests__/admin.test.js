@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createFakeServer } from '../../test/fakeApi/index.js';
 import { rowsOf } from '../../test/fakeApi/lists.js';
 import { newAdmin, PASSWORD, serviceWithRows } from '../../test/support/callers.js';
@@ -158,4 +159,17 @@ test("one service's export goes to the share sheet", async () => {
   expect(device.files.shareDownload.mock.lastCall[0].url).toBe(
     `https://scanstead.test/export?serviceId=${service.id}`,
   );
+});
+
+test('a list is read again on return to the app', async () => {
+  AppState.addEventListener.mockClear();
+  const { admin } = await adminAt('/manage/databases');
+  await admin.post('/databases', { name: 'Late guests' });
+
+  for (const state of ['background', 'active']) {
+    const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+    await act(async () => listeners.forEach((listener) => listener(state)));
+  }
+
+  expect(await screen.findByText('Late guests')).toBeOnTheScreen();
 });

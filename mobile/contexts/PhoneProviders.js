@@ -1,6 +1,7 @@
 import { ApiContext, createQueryClient } from '@scanstead/client/ApiContext.js';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { PaletteProvider } from './PaletteContext.js';
 import { PhoneContext } from './PhoneContext.js';
@@ -14,6 +15,14 @@ export function PhoneProviders({ phone, children }) {
   useEffect(() => {
     if (!token) queryClient.clear();
   }, [queryClient, token]);
+
+  // By itself, TanStack Query notices only a return to a browser's tab.
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state !== 'background'),
+    );
+    return () => changes.remove();
+  }, []);
 
   return (
     <PhoneContext value={phone}>
