@@ -1,9 +1,11 @@
 import { basics } from '@scanstead/mobile/device/basics.js';
 import { otherApps } from '@scanstead/mobile/device/otherApps.js';
 import { photos } from '@scanstead/mobile/device/photos.js';
+import { stillDecoder } from '@scanstead/mobile/device/stillDecoder.js';
+import { textReader } from '@scanstead/mobile/device/textReader.js';
 import app from './app.json';
 import { StandInCamera } from './camera/StandInCamera.js';
-import { decoderParts } from './decoderParts.js';
+import { DecoderHost } from './DecoderHost.js';
 import { feedback } from './feedback.js';
 import { files } from './files.js';
 import { location } from './location.js';
@@ -14,7 +16,7 @@ import { signInBrowser } from './signInBrowser.js';
 import { watchErrors } from './watchErrors.js';
 
 /** The phone's own parts that also work in a browser. */
-const realParts = { ...basics, ...otherApps, photos };
+const realParts = { ...basics, ...otherApps, photos, stillDecoder, textReader };
 
 /** The phone's parts as a browser can give them. Browser tests set `serverUrl` in local storage. */
 export const device = {
@@ -25,7 +27,7 @@ export const device = {
   openSystemSettings() {},
   stayAwake: () => () => {},
   Camera: StandInCamera,
-  ...decoderParts,
+  DecoderHost,
   feedback,
   files,
   location,

@@ -1,65 +1,11 @@
 import { findUse } from '@scanstead/core/uses/index.js';
 import { screen } from '@testing-library/react-native';
-import { createFakeServer } from '../../test/fakeApi/index.js';
-import { newAdmin, serviceWithRows } from '../../test/support/callers.js';
-import { startRun } from '../scanning/runs.js';
-import { scanByKeyboard } from './support/keyboardScanner.js';
-import { letTimePass, renderApp, tap, testPhone, typeInto } from './support/renderApp.js';
-
-const row = (value, response, columns) => ({ value, response, columns });
-const ROWS = {
-  tickets: [row('T1', 'Ada Lind', { type: 'Weekend' }), row('T2', 'Ben Okafor')],
-  access: [row('B1', 'Ada Lind'), row('B2', 'Ben Okafor')],
-  inventory: [row('BOLTS', 'Bolts', { bin: 'A1', expected: '30' })],
-  logistics: [row('P1', 'Lind Bakery', { route: 'R1' }), row('P2', 'Sato Books', { route: 'R1' })],
-  patrols: [row('C1', 'Main entrance'), row('C2', 'Loading dock')],
-  leads: [],
-  coupons: [row('L1', 'Ada Lind', { stamps: '10' })],
-  priceAudits: [row('TEA', 'Tea', { price: '2.49' })],
-  orders: [
-    row('ROPE', 'Rope', { price: '2.00' }),
-    row('CLIPS', 'Clips', { price: '0.35', multiple: '12' }),
-  ],
-};
-
-/** Opens Scan for a use, within a run if its start answers are given. Returns the server's data. */
-async function openScan(use, { run, ...fields } = {}) {
-  const server = createFakeServer();
-  const admin = await newAdmin(server);
-  const service = await serviceWithRows(admin, ROWS[use], {
-    ...findUse({ use }).service,
-    use,
-    ...fields,
-  });
-  const phone = await testPhone(server, admin);
-  if (run)
-    await startRun(
-      phone,
-      service,
-      Object.entries(run).map(([questionId, value]) => ({ questionId, value })),
-    );
-  await renderApp(phone, `/scan/${service.id}`);
-  await settle();
-  return server.data;
-}
-
-const openOrder = () => openScan('orders', { run: { customer: 'C42' } });
-const settle = () => letTimePass(100);
-
-async function scan(value) {
-  await scanByKeyboard(value);
-  await settle();
-}
-
-async function keyIn(number) {
-  for (const key of number) await tap(key === '.' ? 'Decimal point' : key);
-  await tap('Done');
-  await settle();
-}
+import { keyIn, openUse, scan, settle } from './support/openUse.js';
+import { tap, typeInto } from './support/renderApp.js';
 
 describe('at a gate', () => {
   test("the card shows the ticket's holder and type, and the running count", async () => {
-    await openScan('tickets');
+    await openUse('tickets');
 
     await scan('T1');
 
@@ -69,7 +15,7 @@ describe('at a gate', () => {
   });
 
   test('a guest who is found by name is checked like a scan', async () => {
-    const data = await openScan('tickets');
+    const data = await openUse('tickets');
     await tap('Find by name');
     await typeInto('Name or code', 'okaf');
 
@@ -80,13 +26,13 @@ describe('at a gate', () => {
   });
 
   test('a kiosk lets nobody search the list', async () => {
-    await openScan('tickets', { kiosk: true, kioskPin: '1234' });
+    await openUse('tickets', { kiosk: true, kioskPin: '1234' });
 
     expect(screen.queryByRole('button', { name: 'Find by name' })).toBeNull();
   });
 
   test('Out stays chosen from one badge to the next', async () => {
-    const data = await openScan('access');
+    const data = await openUse('access');
     await tap('Out', 'radio');
 
     await scan('B1');
@@ -98,7 +44,7 @@ describe('at a gate', () => {
 
 describe('in a count', () => {
   test('nothing is saved before the count is started', async () => {
-    const data = await openScan('inventory');
+    const data = await openUse('inventory');
 
     await scan('BOLTS');
 
@@ -106,7 +52,7 @@ describe('in a count', () => {
   });
 
   test('the bin is asked at the start', async () => {
-    await openScan('inventory');
+    await openUse('inventory');
     await tap('Start count');
     await typeInto('Which bin are you counting?', 'A1');
 
@@ -116,7 +62,7 @@ describe('in a count', () => {
   });
 
   test('going back with a typed answer asks first', async () => {
-    await openScan('inventory');
+    await openUse('inventory');
     await tap('Start count');
     await typeInto('Which bin are you counting?', 'A1');
 
@@ -126,7 +72,7 @@ describe('in a count', () => {
   });
 
   test('a typed quantity counts for the next scan only', async () => {
-    await openScan('inventory', { run: { bin: 'A1' } });
+    await openUse('inventory', { run: { bin: 'A1' } });
     await tap('Quantity of the next scan: 1');
     await keyIn('12');
 
@@ -140,7 +86,7 @@ describe('in a count', () => {
     ['shown', false, 1],
     ['hidden when the count is blind', true, 0],
   ])('the expected quantity is %s', async (title, blind, count) => {
-    await openScan('inventory', { run: { bin: 'A1' }, settings: { blind } });
+    await openUse('inventory', { run: { bin: 'A1' }, settings: { blind } });
 
     await scan('BOLTS');
 
@@ -149,6 +95,8 @@ describe('in a count', () => {
 });
 
 describe('in an order', () => {
+  const openOrder = () => openUse('orders', { run: { customer: 'C42' } });
+
   test('a quantity that is changed in the basket changes the total', async () => {
     await openOrder();
     await scan('ROPE');
@@ -181,20 +129,31 @@ describe('in an order', () => {
   });
 });
 
-test('closing a load names the missing parcel and asks why', async () => {
-  await openScan('logistics', { run: { route: 'R1', stage: 'Load' } });
-  await scan('P1');
-  await tap(/1 of 2 loaded/);
+describe('closing a load with a parcel missing', () => {
+  async function closeHalfLoaded() {
+    await openUse('logistics', { run: { route: 'R1', stage: 'Load' } });
+    await scan('P1');
+    await tap(/1 of 2 loaded/);
+    await tap('Close run');
+  }
 
-  await tap('Close run');
-  expect(screen.getByText('Sato Books')).toBeOnTheScreen();
+  test('names the parcel', async () => {
+    await closeHalfLoaded();
 
-  await tap('Close anyway');
-  expect(await screen.findByLabelText('Why are parcels missing?')).toBeOnTheScreen();
+    expect(screen.getByText('Sato Books')).toBeOnTheScreen();
+  });
+
+  test('asks why', async () => {
+    await closeHalfLoaded();
+
+    await tap('Close anyway');
+
+    expect(await screen.findByLabelText('Why are parcels missing?')).toBeOnTheScreen();
+  });
 });
 
 test('a reward is given once, and then cards are stamped again', async () => {
-  await openScan('coupons');
+  await openUse('coupons');
   await tap('Reward', 'radio');
 
   await scan('L1');
@@ -205,7 +164,7 @@ test('a reward is given once, and then cards are stamped again', async () => {
 
 describe('in a price audit', () => {
   test('the shelf price is asked before the verdict', async () => {
-    await openScan('priceAudits');
+    await openUse('priceAudits');
     await scan('TEA');
 
     await keyIn('2.49');
@@ -214,7 +173,7 @@ describe('in a price audit', () => {
   });
 
   test('closing the pad saves nothing', async () => {
-    const data = await openScan('priceAudits');
+    const data = await openUse('priceAudits');
     await scan('TEA');
 
     await tap('Close');
@@ -223,7 +182,7 @@ describe('in a price audit', () => {
   });
 
   test('a code that is not listed is refused without asking', async () => {
-    await openScan('priceAudits');
+    await openUse('priceAudits');
 
     await scan('SALT');
 
@@ -232,10 +191,15 @@ describe('in a price audit', () => {
 });
 
 describe('on a patrol', () => {
-  test('the checkpoints that are left can be listed, but not found by name', async () => {
-    await openScan('patrols');
-    await scan('C1');
+  test('a checkpoint cannot be found by name', async () => {
+    await openUse('patrols');
+
     expect(screen.queryByRole('button', { name: 'Find by name' })).toBeNull();
+  });
+
+  test('the checkpoints that are left can be listed', async () => {
+    await openUse('patrols');
+    await scan('C1');
 
     await tap(/1 of 2 this round/);
 
@@ -243,7 +207,7 @@ describe('on a patrol', () => {
   });
 
   test('an incident is saved with its checkpoint', async () => {
-    const data = await openScan('patrols');
+    const data = await openUse('patrols');
     await scan('C1');
     await tap('Report an incident');
     await typeInto('What happened?', 'Door open');
@@ -256,15 +220,26 @@ describe('on a patrol', () => {
   });
 });
 
-test("a lead's card shows the contact as edited", async () => {
-  const [name] = findUse({ use: 'leads' }).service.questions;
-  await openScan('leads', { questions: [name] });
-  await scan('MECARD:N:Muller,Eva;;');
-  await tap('Edit contact');
-  expect(await screen.findByDisplayValue('Eva Muller')).toBeOnTheScreen();
-  await typeInto('Full name', 'Eva Müller');
+describe("editing a lead's contact", () => {
+  async function editContact() {
+    const [name] = findUse({ use: 'leads' }).service.questions;
+    await openUse('leads', { questions: [name] });
+    await scan('MECARD:N:Muller,Eva;;');
+    await tap('Edit contact');
+  }
 
-  await tap('Save');
+  test('starts from what the badge said', async () => {
+    await editContact();
 
-  expect(await screen.findByText('Eva Müller')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('Eva Muller')).toBeOnTheScreen();
+  });
+
+  test('changes the card', async () => {
+    await editContact();
+    await typeInto('Full name', 'Eva Müller');
+
+    await tap('Save');
+
+    expect(await screen.findByText('Eva Müller')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useReducer } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useAccount, useDevice, usePhone, usePreferences } from '../contexts/PhoneContext.js';
+import { useAndroidBack } from './useAndroidBack.js';
 
 /** The service that this phone is locked to, if any. */
 export function useKioskService() {
@@ -24,22 +24,16 @@ export function useKiosk({ id, kiosk }) {
   const { preferences } = usePhone();
   useFocusEffect(
     useCallback(() => {
-      if (!kiosk) return undefined;
-      preferences.setState({ kioskServiceId: id });
-      return onAndroidBack(() => router.dismissTo('/'));
+      if (kiosk) preferences.setState({ kioskServiceId: id });
     }, [preferences, id, kiosk]),
   );
+  useAndroidBack(kiosk ? goHome : null);
   return kiosk;
 }
 
-/** Gives Android's back button this job in place of its own, until the returned function is called. */
-export function onAndroidBack(job) {
-  if (Platform.OS !== 'android') return undefined;
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    job();
-    return true;
-  });
-  return () => subscription.remove();
+/** In a kiosk, home is the PIN prompt. */
+function goHome() {
+  router.dismissTo('/');
 }
 
 export function returnToKiosk(serviceId) {

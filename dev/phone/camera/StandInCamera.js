@@ -2,9 +2,9 @@ import { boxInView, cornersOf, cropFor } from '@scanstead/core/boxes.js';
 import { GROUP_SEPARATOR } from '@scanstead/core/gs1.js';
 import { liveTypesFor, SYMBOLOGIES } from '@scanstead/core/symbologies.js';
 import { readsOfEvent } from '@scanstead/mobile/device/cameraEvents.js';
+import { stillDecoder } from '@scanstead/mobile/device/stillDecoder.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
-import { decoderParts } from '../decoderParts.js';
 import { scene, showLabels } from './scene.js';
 import { ScenePicker } from './ScenePicker.js';
 
@@ -38,7 +38,7 @@ export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
     let codes = [];
     const view = sizeOf(imageRef.current);
     const options = { crop: cropFor(view, view, picture), quick: isDrawn };
-    decoderParts.stillDecoder.readCodes(picture, options).then((found) => {
+    stillDecoder.readCodes(picture, options).then((found) => {
       codes = found.codes;
     }, console.debug);
     const frames = setInterval(() => sendFrame(codes), FRAME_MS);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ask, askOne } from '../support/ask.js';
 import { showToCamera } from '../support/camera.js';
 import { scanByKeyboard } from '../support/keyboardScanner.js';
 import { openScan } from '../support/openScan.js';
@@ -18,18 +18,6 @@ const DAMAGE = [
     showIf: { questionId: 'damaged', equals: 'Yes' },
   },
 ];
-
-/** Scans A100 with a service that has these questions. */
-async function ask(questions, fields) {
-  const opened = await openScan({ questions, ...fields });
-  await scanByKeyboard('A100');
-  await screen.findByText(/^Question 1 of/);
-  return { ...opened, answers: async () => (await opened.stored())[0].answers };
-}
-
-function askOne(type, question, fields) {
-  return ask([{ id: 'q', type, prompt: 'The question', ...question }], fields);
-}
 
 async function resumeFromHistory(value) {
   await act(async () => router.navigate('/history'));
@@ -113,78 +101,6 @@ test('the code just scanned does not answer a secondary scan by staying in view'
   await tap('Submit');
 
   expect(await stored()).toMatchObject([{ answers: [{ value: 'PALLET-7' }] }]);
-});
-
-test('a second photo takes the place of the first', async () => {
-  const { answers, device } = await askOne('photo');
-  await tap('Take photo');
-
-  await tap('Take another');
-  await tap('Submit');
-
-  expect(await answers()).toMatchObject([{ mediaPath: '2.jpg' }]);
-  expect(device.mediaFiles.listNames()).toEqual(['2.jpg']);
-});
-
-test('submit waits for a photo that is still being shrunk', async () => {
-  const { answers, device } = await askOne('photo');
-  const slowly = (resolve) => setTimeout(resolve, 500, { uri: 'file:///cache/photo.jpg' });
-  device.photos.take.mockImplementation(() => new Promise(slowly));
-  await tap('Take photo');
-
-  await tap('Submit');
-  await letTimePass(500);
-
-  expect(await answers()).toMatchObject([{ mediaPath: '1.jpg' }]);
-});
-
-test('a denied camera leads to the system settings', async () => {
-  const { device } = await askOne('photo');
-  device.photos.take.mockResolvedValue({ denied: true });
-
-  await tap('Take photo');
-  await tap('Open settings');
-
-  expect(device.openSystemSettings).toHaveBeenCalled();
-});
-
-test('a photo during which the app was killed is in its question at the next start', async () => {
-  const { answers, device, phone } = await askOne('photo');
-  device.photos.recover.mockResolvedValue({ uri: 'file:///cache/photo.jpg' });
-
-  await restartApp(phone);
-  await tap('Submit');
-
-  expect(await answers()).toMatchObject([{ mediaPath: '1.jpg' }]);
-});
-
-test('a picture that no answer holds is removed at the next start', async () => {
-  const { device, phone } = await askOne('photo');
-  await device.mediaFiles.keep('file:///cache/dropped.jpg', 'jpg');
-
-  await restartApp(phone);
-
-  expect(device.mediaFiles.listNames()).toEqual([]);
-});
-
-test.each(['Submit', 'Back'])('a photo is still there after %s and a restart', async (button) => {
-  const { device, phone } = await askOne('photo');
-  await tap('Take photo');
-  await tap(button);
-
-  await restartApp(phone);
-
-  expect(device.mediaFiles.listNames()).toEqual(['1.jpg']);
-});
-
-test('a drawn signature is stored as a picture', async () => {
-  const { answers } = await askOne('signature', { required: true });
-  const stroke = [10, 40, 90].map((x) => ({ x, y: 50 }));
-
-  await act(async () => fireGestureHandler(getByGestureTestId('pen'), stroke));
-  await tap('Submit');
-
-  expect(await answers()).toMatchObject([{ mediaPath: '1.png' }]);
 });
 
 test('a GPS question stores the place', async () => {

@@ -60,15 +60,25 @@ describe('Settings', () => {
     expect(phone.preferences.getState()).toMatchObject({ sound: false, haptics: true });
   });
 
-  test('signing out with unsent work warns first', async () => {
+  async function signOutWithUnsentScan() {
     const { phone, scan, setConnected } = await openTab('/settings');
     await setConnected(false);
     await scan('A100');
-
     await tap('Sign out');
+    return phone;
+  }
+
+  test('signing out with unsent work warns first', async () => {
+    await signOutWithUnsentScan();
+
     expect(screen.getByText(/^1 unsent scan. This work stays/)).toBeOnTheScreen();
+  });
+
+  test('that warning can be overruled', async () => {
+    const phone = await signOutWithUnsentScan();
 
     await tap('Sign out anyway');
+
     expect(phone.account.getState().user).toBeNull();
   });
 });

@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@scanstead/core/days.js';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, textStyles } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { usePhone, usePreferences } from '../../contexts/PhoneContext.js';
-import { onAndroidBack, returnToKiosk, useKioskIdle } from '../../hooks/useKiosk.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import { returnToKiosk, useKioskIdle } from '../../hooks/useKiosk.js';
 import { useNow } from '../../hooks/useNow.js';
 import { strings } from '../../locales/index.js';
 import { pinPauseLeft, pinTriesLeft, unlockKiosk } from '../../state/kiosk.js';
@@ -28,7 +28,7 @@ export function PinPrompt({ service }) {
   const noteActivity = useKioskIdle(PATIENCE_MS);
 
   const leave = useCallback(() => returnToKiosk(service.id), [service.id]);
-  useFocusEffect(useCallback(() => onAndroidBack(leave), [leave]));
+  useAndroidBack(leave);
 
   function enter(change) {
     noteActivity();

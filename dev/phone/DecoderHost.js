@@ -1,8 +1,6 @@
 import decoderPage from '@scanstead/mobile/decoder/dist/decoder.html';
 import { hearPage } from '@scanstead/mobile/device/decoderLink.js';
 import { DecoderSlot } from '@scanstead/mobile/device/DecoderSlot.js';
-import { stillDecoder } from '@scanstead/mobile/device/stillDecoder.js';
-import { textReader } from '@scanstead/mobile/device/textReader.js';
 import { Asset } from 'expo-asset';
 import { useEffect, useRef, useState } from 'react';
 
@@ -35,12 +33,10 @@ function DecoderFrame() {
   );
 }
 
-function DecoderHost() {
+export function DecoderHost() {
   return (
     <DecoderSlot>
       <DecoderFrame />
     </DecoderSlot>
   );
 }
-
-export const decoderParts = { DecoderHost, stillDecoder, textReader };
