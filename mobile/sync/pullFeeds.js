@@ -35,17 +35,27 @@ export function feedsOf(service) {
   return feeds;
 }
 
+export function openServices({ account, openServiceId }) {
+  return (account.getState().services ?? []).filter(({ id }) => id === openServiceId);
+}
+
+/** A service that is opened meanwhile goes first, and scans made meanwhile go up between pages. */
 export async function pullFeeds(phone, user, services) {
-  const kindsById = new Map(services.flatMap(feedsOf).map(({ id, kind }) => [id, kind]));
-  for (const [id, kind] of kindsById) {
-    try {
-      // Scans made during a long download go up between its pages.
-      while (await pullPage(phone, id, kind)) await pushWork(phone, user);
-    } catch (error) {
-      // The service was taken away just now. The next full sync drops it.
-      if (error.code !== 'not_found') throw error;
-    }
+  const finished = new Set();
+  const nextFeed = () =>
+    [...openServices(phone), ...services].flatMap(feedsOf).find(({ id }) => !finished.has(id));
+
+  for (let feed = nextFeed(); feed; feed = nextFeed()) {
+    const more = await pullPage(phone, feed.id, feed.kind).catch(skipIfTakenAway);
+    if (more) await pushWork(phone, user);
+    else finished.add(feed.id);
   }
+}
+
+/** The next full sync drops a service that was taken away just now. */
+function skipIfTakenAway(error) {
+  if (error.code !== 'not_found') throw error;
+  return false;
 }
 
 export async function dropUnusedFeeds({ db, status }, services) {

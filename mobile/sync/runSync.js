@@ -1,7 +1,7 @@
 import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { pullAccount } from './pullAccount.js';
-import { dropUnusedFeeds, pullFeeds } from './pullFeeds.js';
+import { dropUnusedFeeds, openServices, pullFeeds } from './pullFeeds.js';
 import { pushWork } from './push.js';
 import { pushMedia } from './pushMedia.js';
 
@@ -63,10 +63,6 @@ async function pullEverything(phone, user) {
   const { services } = phone.account.getState();
   if (!services) return;
   await dropUnusedFeeds(phone, services);
-  await pullFeeds(phone, user, [...openServices(phone), ...services]);
+  await pullFeeds(phone, user, services);
   await phone.account.setState({ lastSyncAt: correctedNow(phone) });
-}
-
-function openServices({ account, openServiceId }) {
-  return (account.getState().services ?? []).filter(({ id }) => id === openServiceId);
 }

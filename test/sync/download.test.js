@@ -141,3 +141,20 @@ test('the list of a service that is no longer assigned leaves the phone', async 
 
   expect(await north.phone.db.getAllAsync('select * from list_rows')).toEqual([]);
 });
+
+test('a service that is opened during a download gets its list first', async () => {
+  const admin = await newAdmin(server);
+  const gate = await phoneFor(server, admin);
+  const services = [];
+  for (const name of ['A', 'B', 'C']) services.push(await serviceWithRows(admin, ['T1'], { name }));
+  const downloaded = [];
+  gate.network = onlyFor('/values', (request, send) => {
+    downloaded.push(services.find(({ databaseId }) => request.url.includes(databaseId)).name);
+    watchService(gate.phone, services.at(-1).id);
+    return send(request);
+  });
+
+  await gate.sync();
+
+  expect(downloaded).toEqual(['A', 'C', 'B']);
+});
