@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { corners, spacing } from '../constants/metrics.js';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
@@ -8,10 +8,14 @@ import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { Text } from './Text.js';
 
+/** Large text scrolls past this share of the window, so that the buttons stay on screen. */
+const WORDS_SHARE_OF_HEIGHT = 0.5;
+
 /** Guards something that cannot be undone. */
 export function ConfirmDialog(props) {
   const { visible, title, message, confirmLabel, cancelLabel, busy, onConfirm, onCancel } = props;
   const { scheme } = usePalette();
+  const maxHeight = useWindowDimensions().height * WORDS_SHARE_OF_HEIGHT;
   useKeyboardPutAway(visible);
   if (!visible) return null;
 
@@ -25,12 +29,16 @@ export function ConfirmDialog(props) {
           contentContainerStyle={styles.dialog}
         >
           <Card role="alertdialog">
-            <Text kind="heading" role="heading">
-              {title}
-            </Text>
-            <Text muted style={styles.message}>
-              {message}
-            </Text>
+            <ScrollView
+              style={{ maxHeight }}
+              contentContainerStyle={styles.words}
+              alwaysBounceVertical={false}
+            >
+              <Text kind="heading" role="heading">
+                {title}
+              </Text>
+              <Text muted>{message}</Text>
+            </ScrollView>
             <Button kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
             <Button
               kind="secondary"
@@ -46,5 +54,5 @@ export function ConfirmDialog(props) {
 
 const styles = StyleSheet.create({
   dialog: { marginHorizontal: spacing.inCard, borderRadius: corners.card },
-  message: { marginBottom: spacing.gap },
+  words: { gap: spacing.betweenSections, paddingBottom: spacing.gap },
 });

@@ -20,6 +20,7 @@ export function TabsLayout() {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: palette.accent.ink,
         tabBarInactiveTintColor: palette.textMuted,
         tabBarLabelStyle: styles.label,

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
 import { Text } from '../Text.js';
@@ -18,7 +19,8 @@ export function FactList({ title, facts }) {
 }
 
 function Fact({ label, value }) {
-  if (value.length <= LONGEST_BESIDE_LABEL) return <ListRow label={label} value={value} />;
+  const fitsBeside = value.length * useWindowDimensions().fontScale <= LONGEST_BESIDE_LABEL;
+  if (fitsBeside) return <ListRow label={label} value={value} />;
   return (
     <ListRow label={label}>
       <Text muted>{value}</Text>

@@ -31,7 +31,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
             <Text kind="code" numberOfLines={1} style={[styles.fill, scan.voided && styles.struck]}>
               {scan.value.slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
             </Text>
-            <Text kind="caption" muted>
+            <Text inBar kind="caption" muted>
               {clockTime(scan.scannedAt, timeZone)}
             </Text>
           </View>
@@ -40,7 +40,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
               {[result.label, why || serviceName].filter(Boolean).join(' · ')}
             </Text>
             <Icon name={sync.icon} tone={sync.tone} size={14} />
-            <Text kind="caption" tone={sync.tone}>
+            <Text inBar kind="caption" tone={sync.tone}>
               {sync.label}
             </Text>
           </View>

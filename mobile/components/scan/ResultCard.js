@@ -83,6 +83,7 @@ function Headline({ verdict: { word, tone, icon }, isFresh, onUndo, onClose }) {
     <View style={[styles.headline, { backgroundColor: fill }]}>
       <Icon name={icon} size={30} color={color} />
       <Text
+        inBar
         kind="tabTitle"
         role="heading"
         numberOfLines={1}
@@ -94,7 +95,7 @@ function Headline({ verdict: { word, tone, icon }, isFresh, onUndo, onClose }) {
       <View style={styles.headlineButtons}>
         {onUndo ? (
           <Tappable onPress={onUndo} style={[styles.undo, { borderColor: color }]}>
-            <Text kind="strong" style={{ color }}>
+            <Text inBar kind="strong" style={{ color }}>
               {words.undo}
             </Text>
           </Tappable>

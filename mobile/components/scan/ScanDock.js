@@ -47,7 +47,7 @@ export function ScanDock({ scanner }) {
       {captureType === 'camera' ? (
         <ModeChip mode={mode} onPress={() => scanner.setChoosingMode(true)} />
       ) : (
-        <Text kind="strong" numberOfLines={2} style={[styles.name, styles.captureName]}>
+        <Text inBar kind="strong" numberOfLines={2} style={[styles.name, styles.captureName]}>
           {CAPTURE_LABELS[captureType]}
         </Text>
       )}
@@ -81,7 +81,7 @@ function ModeChip({ mode, onPress }) {
       style={[styles.chip, smoked]}
     >
       <Icon name={MODE_ICONS[mode]} size={18} color={overCamera.ink} />
-      <Text kind="strong" numberOfLines={1} style={styles.name}>
+      <Text inBar kind="strong" numberOfLines={1} style={styles.name}>
         {label}
       </Text>
       <Icon name="chevron-up" size={14} />

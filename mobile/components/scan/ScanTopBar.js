@@ -28,7 +28,7 @@ export function ScanTopBar({ service, kiosk, lens }) {
         style={[styles.service, smoked]}
       >
         <Icon name={wayOut.icon} size={18} color={overCamera.ink} />
-        <Text kind="strong" numberOfLines={1} style={styles.name}>
+        <Text inBar kind="strong" numberOfLines={1} style={styles.name}>
           {service.name}
         </Text>
       </Tappable>

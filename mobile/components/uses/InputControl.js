@@ -46,6 +46,7 @@ function Segment({ label, lit, ...button }) {
   return (
     <Tappable style={[styles.segment, lit && styles.lit]} {...button}>
       <Text
+        inBar
         kind="strong"
         numberOfLines={1}
         style={{ color: lit ? overCamera.onInk : overCamera.ink }}

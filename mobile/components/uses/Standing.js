@@ -16,10 +16,10 @@ export function Standing({ workflow: { use, run, contents, progress, openSheet }
     const held = [words.run.lineCount(lines.length), total].filter(Boolean).join(' · ');
     return (
       <Frame onPress={() => openSheet({ kind: 'run' })}>
-        <Text kind="caption" muted numberOfLines={1}>
+        <Text inBar kind="caption" muted numberOfLines={1}>
           {run.name || words.run.unnamed(use.run.noun)}
         </Text>
-        <Text kind="strong" numberOfLines={1}>
+        <Text inBar kind="strong" numberOfLines={1}>
           {progress ? words.progress(progress) : held}
         </Text>
       </Frame>
@@ -29,7 +29,7 @@ export function Standing({ workflow: { use, run, contents, progress, openSheet }
 
   return (
     <Frame onPress={progress.rowsLeft ? () => openSheet({ kind: 'left' }) : null}>
-      <Text kind="strong" numberOfLines={1} style={styles.aboveBar}>
+      <Text inBar kind="strong" numberOfLines={1} style={styles.aboveBar}>
         {words.progress(progress)}
       </Text>
       <FoundBar progress={progress} />
