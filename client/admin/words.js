@@ -5,6 +5,7 @@ import { countOf } from '@scanstead/core/text.js';
 export const listWords = {
   more: 'Show more',
   noMatches: { title: 'No matches', message: 'Try fewer characters or another filter.' },
+  outOfDate: (error) => `This may be out of date. ${error.message}`,
   moveUp: (name) => `Move up: ${name}`,
   moveDown: (name) => `Move down: ${name}`,
   remove: (name) => `Remove: ${name}`,
@@ -24,7 +25,10 @@ export const serviceWords = {
   summary: 'What to scan, check and ask',
   create: 'Create a service',
   gallery: 'Start from what you scan for. Everything can be changed later.',
-  empty: { title: 'No services yet', message: 'A service says what to scan and how to check it.' },
+  empty: {
+    title: 'No services yet',
+    message: 'A service says what your team scans and how each code is checked.',
+  },
   submitNew: 'Create service',
   saved: 'Service saved',
   archived: 'Archived',
@@ -83,7 +87,7 @@ export const importWords = {
 
 export const exportWords = {
   title: 'Export',
-  summary: 'Scans as a CSV file, by days and service',
+  summary: 'Scans as a CSV file',
   submit: 'Export CSV',
 };
 

@@ -1,7 +1,9 @@
+import { listWords } from '@scanstead/client/admin/words.js';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { strings } from '../locales/index.js';
+import { Banner } from './Banner.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -46,10 +48,20 @@ export function FailedState({ error, onRetry }) {
 }
 
 /** Shows a TanStack query's loading or failed state, and `children(data)` once there is data. */
-export function Loaded({ query, children }) {
-  if (query.data !== undefined) return children(query.data);
-  if (query.error) return <FailedState error={query.error} onRetry={query.refetch} />;
-  return <LoadingState />;
+export function Loaded({ query: { data, error, isRefetchError, refetch }, children }) {
+  if (data === undefined)
+    return error ? <FailedState error={error} onRetry={refetch} /> : <LoadingState />;
+  const retry = { label: strings.common.retry, onPress: refetch };
+  return (
+    <>
+      <Banner
+        tone="caution"
+        message={isRefetchError && listWords.outOfDate(error)}
+        action={retry}
+      />
+      {children(data)}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ import { Figures } from '../components/reports/Figures.js';
 import { ShareViews } from '../components/reports/ShareViews.js';
 import { Screen } from '../components/Screen.js';
 import { SelectField } from '../components/SelectField.js';
-import { useAccount } from '../contexts/PhoneContext.js';
+import { useAccount, useTimeZone } from '../contexts/PhoneContext.js';
 import { strings } from '../locales/index.js';
 
 const words = strings.reports;
@@ -64,20 +64,17 @@ function ServiceReport({ services, service }) {
         <LoadingState />
       ) : (
         <Loaded query={query}>
-          {(report) => (
-            <Headlines service={service} report={report} days={days} failure={query.error} />
-          )}
+          {(report) => <Headlines service={service} report={report} days={days} />}
         </Loaded>
       )}
     </Screen>
   );
 }
 
-function Headlines({ service, report, days, failure }) {
-  const timeZone = useAccount(({ organisation }) => organisation.timeZone);
+function Headlines({ service, report, days }) {
+  const timeZone = useTimeZone();
   return (
     <>
-      <Banner message={failure?.message} />
       <Figures figures={report.figures} timeZone={timeZone} />
       <Banner tone="caution" message={describeUnsynced(report.unsyncedPhones, timeZone)} />
       <ShareViews service={service} report={report} days={days} />

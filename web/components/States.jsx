@@ -1,5 +1,7 @@
 import { Box, Button, Center, Loader, Stack, Text, Title } from '@mantine/core';
+import { listWords } from '@scanstead/client/admin/words.js';
 import { IoAlertCircleOutline, IoCloudOfflineOutline } from 'react-icons/io5';
+import { Banner } from './Banner.jsx';
 
 /** Stands where there is nothing to list. `action` is the button for the next step. */
 export function EmptyState({ icon: Icon, title, message, action }) {
@@ -26,8 +28,15 @@ export function LoadingState() {
 }
 
 /** Shows a TanStack query's loading or failed state, and `children(data)` once there is data. */
-export function Loaded({ query: { data, error, refetch }, children }) {
-  if (data !== undefined) return children(data);
+export function Loaded({ query: { data, error, isRefetchError, refetch }, children }) {
+  if (data !== undefined) {
+    return (
+      <>
+        <Banner tone="caution" message={isRefetchError && listWords.outOfDate(error)} />
+        {children(data)}
+      </>
+    );
+  }
   if (!error) return <LoadingState />;
   return (
     <EmptyState

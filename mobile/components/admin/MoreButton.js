@@ -6,7 +6,7 @@ import { Button } from '../Button.js';
 export function MoreButton({ query }) {
   return (
     <>
-      <Banner message={query.error?.message} />
+      <Banner message={query.isFetchNextPageError && query.error.message} />
       {query.hasNextPage ? (
         <Button
           kind="secondary"

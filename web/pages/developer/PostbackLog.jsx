@@ -3,7 +3,6 @@ import { describePostback, usePostbackLog } from '@scanstead/client/admin/develo
 import { developerWords } from '@scanstead/client/admin/words.js';
 import { valueText } from '@scanstead/client/valueText.js';
 import { IoCheckmarkCircle, IoCloseCircle, IoPaperPlaneOutline, IoTime } from 'react-icons/io5';
-import { Banner } from '../../components/Banner.jsx';
 import { DataTable } from '../../components/DataTable.jsx';
 import { MoreButton } from '../../components/MoreButton.jsx';
 import { showNotice } from '../../components/notices.js';
@@ -36,7 +35,6 @@ export function PostbackLog({ timeZone }) {
     <>
       {log.testable.length > 0 ? <Addresses log={log} /> : null}
       <Title order={2}>{words.title}</Title>
-      <Banner tone="caution" message={log.query.isRefetchError && log.query.error.message} />
       <Loaded query={log.query}>{list}</Loaded>
       <MoreButton query={log.query} />
     </>

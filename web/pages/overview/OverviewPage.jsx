@@ -5,7 +5,6 @@ import { serviceWords } from '@scanstead/client/admin/words.js';
 import { momentText } from '@scanstead/client/scanFacts.js';
 import { countOf, formatCount } from '@scanstead/core/text.js';
 import { Link } from 'react-router';
-import { Banner } from '../../components/Banner.jsx';
 import { Figure } from '../../components/Figure.jsx';
 import { Page, Section } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
@@ -32,7 +31,6 @@ export function OverviewPage() {
           }
         />
       ) : null}
-      <Banner tone="caution" message={query.isRefetchError && query.error.message} />
       <Loaded query={query}>{(overview) => <Overview {...overview} />}</Loaded>
     </Page>
   );

@@ -60,7 +60,6 @@ export function ServiceReport({ services, service }) {
         timeZone={timeZone}
         onFilter={changeFilters}
       />
-      <Banner message={query.isRefetchError && query.error.message} />
       <Loaded query={query}>
         {(report) => (
           <Stack gap="lg" opacity={query.isPlaceholderData ? 0.5 : 1} aria-busy={query.isFetching}>

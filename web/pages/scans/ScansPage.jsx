@@ -6,7 +6,6 @@ import { exportWords, listWords } from '@scanstead/client/admin/words.js';
 import { useState } from 'react';
 import { IoAdd, IoBarcodeOutline, IoDownloadOutline, IoSearchOutline } from 'react-icons/io5';
 import { useSearchParams } from 'react-router';
-import { Banner } from '../../components/Banner.jsx';
 import { MoreButton } from '../../components/MoreButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { EmptyState, Loaded } from '../../components/States.jsx';
@@ -68,10 +67,6 @@ export function ScansPage() {
       actions={actions}
     >
       <ScanFilters filters={filters} onChange={(change) => setFilters({ ...filters, ...change })} />
-      <Banner
-        tone="caution"
-        message={query.isRefetchError && `This list is not up to date. ${query.error.message}`}
-      />
       <Loaded query={query}>{list}</Loaded>
       <MoreButton query={query} />
       {openId ? <ScanDrawer id={openId} onClose={() => setOpenId(null)} /> : null}
