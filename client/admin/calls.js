@@ -56,18 +56,19 @@ export function useSettledText(text) {
 
 /**
  * A TanStack mutation that runs `change(api, input)`. It ends, and calls `onDone` with the reply,
- * only once everything on screen has been read again.
+ * only once everything on screen has been read again, but for what lies under `deletedPath`.
  */
-export function useChange(change, onDone) {
+export function useChange(change, onDone, { deletedPath } = {}) {
   const api = useApi();
   const queryClient = useQueryClient();
   const afterChange = useContext(AfterChangeContext);
+  const stillExists = ({ queryKey: [path] }) => !deletedPath || !path.startsWith(deletedPath);
 
   return useMutation({
     mutationFn: (input) => change(api, input),
     async onSuccess(reply) {
       afterChange?.();
-      await queryClient.invalidateQueries();
+      await queryClient.invalidateQueries({ predicate: stillExists });
       await onDone?.(reply);
     },
   });

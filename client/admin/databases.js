@@ -35,7 +35,8 @@ export function useDatabaseForm(database, onSaved) {
 }
 
 export function useDatabaseDeletion({ id }, onDeleted) {
-  return useChange((api) => api.delete(`/databases/${id}`), onDeleted);
+  const path = `/databases/${id}`;
+  return useChange((api) => api.delete(path), onDeleted, { deletedPath: path });
 }
 
 /** The active `services` that check a database, and its `columns` as `{ name, help, example }`. */
