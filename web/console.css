@@ -58,6 +58,12 @@ h1 {
   white-space: nowrap;
 }
 
+.pinned-last-column tr > :last-child {
+  position: sticky;
+  right: 0;
+  background: var(--card);
+}
+
 .mantine-NavLink-root {
   min-height: 44px;
   border-radius: var(--mantine-radius-md);

@@ -1,5 +1,6 @@
 import { localTime } from '@scanstead/core/days.js';
 import { countOf } from '@scanstead/core/text.js';
+import { valueText } from '../valueText.js';
 
 export const MINUTES_IN_HOUR = 60;
 const NO_VALUE = '–';
@@ -9,7 +10,7 @@ const PALETTE_TONES = { good: 'good', warning: 'caution', bad: 'bad' };
 const NUMERIC_TYPES = ['number', 'money', 'percent', 'minutes'];
 
 const FORMATS = {
-  text: String,
+  text: (text) => valueText(String(text)),
   link: String,
   number: formatAmount,
   money: formatAmount,

@@ -19,6 +19,7 @@ test.each([
   ],
   ['a day is the same in every zone', '2027-03-03', { type: 'day' }, 'Wed 3 Mar 2027'],
   ['an empty cell says what it means', null, { type: 'number', blank: 'Not listed' }, 'Not listed'],
+  ['a GS1 separator can be seen', '10L7\x1d21S', { type: 'text' }, '10L7‹GS›21S'],
   ['a code keeps its leading zeros', '0012345', { type: 'text' }, '0012345'],
 ])('%s', (title, value, column, words) => {
   expect(formatValue(value, column, ZONE)).toBe(words);

@@ -2,11 +2,11 @@ import { Card, Group, Pagination, Table, Text } from '@mantine/core';
 import { formatCount } from '@scanstead/core/text.js';
 
 /** A table in a card, which scrolls sideways on a narrow screen. `children` are its rows. */
-export function DataTable({ label, headings, minWidth = 640, children }) {
+export function DataTable({ label, headings, minWidth = 640, children, ...table }) {
   return (
     <Card padding={0}>
       <Table.ScrollContainer minWidth={minWidth} type="native">
-        <Table aria-label={label} highlightOnHover>
+        <Table aria-label={label} highlightOnHover {...table}>
           <Table.Thead>
             <Table.Tr>
               {headings.map((heading, index) => (

@@ -2,6 +2,7 @@ import { Chip, Group, Pill, Select, Stack, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { formatTime } from '@scanstead/client/reports/format.js';
 import { findPeriod, usePeriods } from '@scanstead/client/reports/periods.js';
+import { valueText } from '@scanstead/client/valueText.js';
 import { instantOn, localTime, sinceMidnight } from '@scanstead/core/days.js';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
@@ -85,7 +86,10 @@ export function ReportFilters({ services, service, report, filters, timeZone, on
           <Narrowing label="One run only" onRemove={() => onFilter({ runId: null })} />
         ) : null}
         {filters.code ? (
-          <Narrowing label={`Only ${filters.code}`} onRemove={() => onFilter({ code: null })} />
+          <Narrowing
+            label={`Only ${valueText(filters.code)}`}
+            onRemove={() => onFilter({ code: null })}
+          />
         ) : null}
       </Group>
     </Stack>

@@ -31,7 +31,12 @@ export function ReportTable({ title, table, timeZone, onFilter }) {
 
   return (
     <>
-      <DataTable label={title} headings={headings}>
+      <DataTable
+        label={title}
+        headings={headings}
+        horizontalSpacing="sm"
+        className="pinned-last-column"
+      >
         {rows.map((row, index) => (
           <Table.Tr key={index}>
             {columns.map((column) => (
@@ -40,7 +45,7 @@ export function ReportTable({ title, table, timeZone, onFilter }) {
                 {column === columns[0] ? <Correction words={row.correction} /> : null}
               </Table.Td>
             ))}
-            <Table.Td w={1} py={0} px={6} pos="sticky" right={0} bg="var(--card)">
+            <Table.Td w={1} py={0} px={6}>
               <LineMenu row={row} onFilter={onFilter} />
             </Table.Td>
           </Table.Tr>
