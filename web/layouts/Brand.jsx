@@ -18,7 +18,7 @@ export function Brand() {
         <IoScan size={26} aria-hidden />
         <IoCheckmarkSharp size={14} aria-hidden style={{ position: 'absolute' }} />
       </Avatar>
-      <Text fw={700} size="lg" truncate>
+      <Text fw={700} size="lg" lh={1.2} lineClamp={2}>
         {name}
       </Text>
     </Group>

@@ -3,7 +3,7 @@ import { countsAsUse } from '@scanstead/core/results.js';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { heights, spacing } from '../../constants/metrics.js';
-import { useAccount } from '../../contexts/PhoneContext.js';
+import { useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
@@ -12,7 +12,7 @@ const words = strings.uses;
 
 /** What the service's use shows on a result card: the name, what to do, some facts, and its buttons. */
 export function UseCardBody({ service, scan, workflow }) {
-  const timeZone = useAccount(({ organisation }) => organisation?.timeZone);
+  const timeZone = useTimeZone();
   const card = cardFor(service, scan, { timeZone, lines: workflow.contents?.lines });
   const buttons = service.kiosk ? [] : buttonsFor(service, scan, workflow);
   return (

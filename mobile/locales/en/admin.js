@@ -3,7 +3,7 @@ export default {
   setUp: 'Set up',
   results: 'Results',
   account: 'Account',
-  reports: { title: 'Reports', summary: 'The headline figures of each service' },
+  reports: { title: 'Reports', summary: "Each service's main figures" },
   organisation: { title: 'Organisation', summary: 'Name, time zone and brand' },
   newService: 'New service',
   editService: 'Edit service',

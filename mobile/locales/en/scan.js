@@ -98,7 +98,7 @@ export default {
     waiting: { title: 'Waiting for a tag', message: 'Hold the phone against the tag.' },
     stop: 'Stop reading',
     cancelled: 'Reading stopped. No tag was read.',
-    off: 'NFC is switched off. Turn it on in the phone’s settings.',
+    off: "NFC is switched off. Turn it on in the phone's settings.",
     failed: 'The tag could not be read. Hold it still and try again.',
   },
   entry: {

@@ -1,3 +1,4 @@
+import { serviceWords } from '@scanstead/client/admin/words.js';
 import { countOf, formatCount } from '@scanstead/core/text.js';
 
 export default {
@@ -7,10 +8,7 @@ export default {
   usage: (used, limit) => `${formatCount(used)}/${formatCount(limit)}`,
   unlimitedUsage: (used) => `${countOf(used, 'scan')} this month`,
   limitResets: 'The count starts again on the 1st.',
-  noneForAdmin: {
-    title: 'No services yet',
-    message: 'A service says what your team scans and how each code is checked.',
-  },
+  noneForAdmin: serviceWords.empty,
   createFirst: 'Create your first service',
   noneForOperator: {
     title: 'No services assigned',

@@ -6,7 +6,7 @@ import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { Loaded } from '../../components/EmptyState.js';
 import { QuestionFlow } from '../../components/questions/QuestionFlow.js';
 import { goBack, Screen } from '../../components/Screen.js';
-import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
+import { useAssignedService, usePhone } from '../../contexts/PhoneContext.js';
 
 /**
  * A screen that asks questions for the service in the route, and then goes back to Scan.
@@ -16,7 +16,7 @@ import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
 export function ServiceQuestions({ prepare }) {
   const phone = usePhone();
   const params = useLocalSearchParams();
-  const service = useAccount(({ services }) => services?.find(({ id }) => id === params.serviceId));
+  const service = useAssignedService(params.serviceId);
   const use = service && findUse(service);
   const query = useQuery({
     queryKey: ['serviceQuestions', useId()],

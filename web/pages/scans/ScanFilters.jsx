@@ -26,7 +26,7 @@ export function ScanFilters({ filters, onChange }) {
       <TextInput
         type="search"
         aria-label="Search scans"
-        placeholder="Search by value, response or username"
+        placeholder="A whole code, or part of a value, response or username"
         leftSection={<IoSearchOutline />}
         {...typed('q')}
       />
