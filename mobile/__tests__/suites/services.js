@@ -25,6 +25,15 @@ describe('Services', () => {
     expect(screen.getByText('0/50')).toBeOnTheScreen();
   });
 
+  test("the paid plan shows the month's scans too", async () => {
+    const { scan } = await openTab('/');
+    await scan('A100');
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Paid plan · 1 scan this month')).toBeOnTheScreen();
+  });
+
   test('an operator with no services is told whom to ask', async () => {
     const server = createFakeServer();
     const operator = await newOperator(server, await newAdmin(server), []);
