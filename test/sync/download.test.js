@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { syncIfDue, watchService } from '../../mobile/sync/triggers.js';
 import { writeCursor } from '../../server/db/cursors.js';
 import { newAdmin, serviceWithRows } from '../support/callers.js';
-import { eventWithTickets } from '../support/event.js';
+import { eventWithTickets, eventWithTwoGates } from '../support/event.js';
 import { dropped, onlyFor, recordTraffic } from '../support/networks.js';
 import { phoneFor } from '../support/phone.js';
 import { serverForTests } from '../support/server.js';
@@ -84,7 +84,7 @@ test("with Scan open, the next tick brings an edited row to the phone's copy", a
 });
 
 test("with Scan open, the next tick brings another phone's scan", async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   watchService(north.phone, service.id);
   await south.scan(service, 'T1');
 

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { recordAnyway, undoScan } from '../../mobile/scanning/changeScans.js';
-import { eventWithTickets } from '../support/event.js';
+import { eventWithTickets, eventWithTwoGates } from '../support/event.js';
 import { serverForTests } from '../support/server.js';
 import { scansOnServer } from '../support/stored.js';
 
 const server = serverForTests();
 
 test('a second gate is told when and where the ticket was used', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   const { scannedAt } = await north.scan(service, 'T1');
 
   const scan = await south.scan(service, 'T1');
@@ -28,7 +28,7 @@ test('a rejected duplicate is not counted twice', async () => {
 });
 
 test('an offline gate knows the tickets that another gate let in before it lost the network', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   await north.scan(service, 'T1');
   await south.sync();
   await south.goOffline();
@@ -39,7 +39,7 @@ test('an offline gate knows the tickets that another gate let in before it lost 
 });
 
 test('a ticket that two offline gates let in keeps both results, and one is flagged', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   await Promise.all([north.goOffline(), south.goOffline()]);
   await north.scan(service, 'T1');
   await south.scan(service, 'T1');
@@ -78,7 +78,7 @@ test('a live scan is a duplicate of one that this phone has not uploaded yet', a
 });
 
 test('an undone scan frees the ticket at an offline gate that has synced since', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   const { id } = await north.scan(service, 'T1');
   await south.sync();
   await undoScan(north.phone, id);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { eventWithTickets } from '../support/event.js';
+import { eventWithTickets, eventWithTwoGates } from '../support/event.js';
 import { recordTraffic, replyLost } from '../support/networks.js';
 import { timeoutError } from '../support/phone.js';
 import { serverForTests } from '../support/server.js';
@@ -53,7 +53,7 @@ test('once a request has succeeded the server has the last word again', async ()
 });
 
 test('what the operator saw replaces a live result that came too late, and is flagged', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   await south.scan(service, 'T1');
   north.network = replyLost;
   const { id } = await north.scan(service, 'T1');
@@ -65,7 +65,7 @@ test('what the operator saw replaces a live result that came too late, and is fl
 });
 
 test('a live request that arrives after its offline copy changes nothing', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   await south.scan(service, 'T1');
   let deliverLate;
   north.network = (request, send) => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { ALLOW_LOOPBACK, answerWith, startCustomerServer } from '../support/customerServer.js';
-import { eventWithTickets } from '../support/event.js';
+import { eventWithTickets, openGate } from '../support/event.js';
 import { recordTraffic } from '../support/networks.js';
 import { serverForTests } from '../support/server.js';
 
@@ -123,7 +123,8 @@ describe('url', () => {
   });
 
   test('our server still decides duplicates', async () => {
-    const { service, north, south } = await eventAsking(WELCOME, direct);
+    const { admin, service, north } = await eventAsking(WELCOME, direct);
+    const south = await openGate(server, { admin, service }, 'South gate');
     await north.scan(service, 'T1');
 
     expect((await south.scan(service, 'T1')).result).toBe('duplicate');

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@scanstead/core/days.js';
 import { expect, test } from 'vitest';
 import { signOut } from '../../mobile/state/session.js';
-import { callerFor, newAdmin, PASSWORD } from '../support/callers.js';
-import { eventWithTickets } from '../support/event.js';
+import { callerFor, newAdmin, newOperator, PASSWORD } from '../support/callers.js';
+import { eventWithTickets, eventWithTwoGates } from '../support/event.js';
 import { dropped, portalPage } from '../support/networks.js';
 import { phoneFor } from '../support/phone.js';
 import { serverForTests } from '../support/server.js';
@@ -64,16 +64,16 @@ test("an admin who signs in sends an operator's scans under their author", async
 });
 
 test("another operator who signs in does not send a colleague's scans", async () => {
-  const { service, north, south } = await gateWithThreePending();
+  const { admin, service, north } = await gateWithThreePending();
 
-  await handOver(north, south.operator);
+  await handOver(north, await newOperator(server, admin, [service]));
 
   expect(await authorsOnServer(service)).toEqual([]);
 });
 
 test("an admin who has been demoted meanwhile does not send a colleague's scans as their own", async () => {
-  const { service, north, south } = await gateWithThreePending();
-  const { session } = south.operator;
+  const { admin, service, north } = await gateWithThreePending();
+  const { session } = await newOperator(server, admin, [service]);
 
   await handOver(north, { session: { ...session, user: { ...session.user, role: 'admin' } } });
 
@@ -101,7 +101,7 @@ test.each([
 });
 
 test('signing out wipes the downloaded lists', async () => {
-  const { service, north, south } = await eventWithTickets(server, ['T1']);
+  const { service, north, south } = await eventWithTwoGates(server, ['T1']);
   await south.scan(service, 'T1');
   await north.sync();
 
