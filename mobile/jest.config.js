@@ -5,6 +5,8 @@ const shared = {
 
 export default {
   testTimeout: 120_000,
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     { displayName: 'ios', preset: 'jest-expo/ios', ...shared },
     { displayName: 'android', preset: 'jest-expo/android', ...shared },
