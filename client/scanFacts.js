@@ -34,6 +34,11 @@ export function checkedText({ result, reason, validatedBy }, phoneName = 'the ph
   return CHECKERS[validatedBy] ?? `Checked on ${phoneName}`;
 }
 
+/** The response, or '' where it is also the reason, as for a row that is marked invalid. */
+export function responseText({ response, reason }) {
+  return response === reason ? '' : response;
+}
+
 export function hasPlace({ lat, lng }) {
   return Number.isFinite(lat) && Number.isFinite(lng);
 }

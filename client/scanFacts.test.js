@@ -5,6 +5,7 @@ import {
   lastUseText,
   notableMarksOf,
   placeText,
+  responseText,
 } from './scanFacts.js';
 
 const ZONE = 'Europe/Berlin';
@@ -47,4 +48,8 @@ test('a photo whose question is gone is still shown as a photo', () => {
   const answers = [{ questionId: 'old', value: '', mediaPath: '1.jpg' }];
 
   expect(describeAnswers(answers, { questions: [] })).toMatchObject([{ type: 'photo' }]);
+});
+
+test('a response that is also the reason is not said twice', () => {
+  expect(responseText({ response: 'Refunded', reason: 'Refunded' })).toBe('');
 });

@@ -1,4 +1,4 @@
-import { lastUseText } from '@scanstead/client/scanFacts.js';
+import { lastUseText, responseText } from '@scanstead/client/scanFacts.js';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
@@ -16,6 +16,7 @@ const LONGEST_LARGE_VALUE = 60;
 export function VerdictCard({ scan, headline, timeZone }) {
   const { copyText } = useDevice();
   const result = resultTag(scan);
+  const response = responseText(scan);
   const notes = [scan.reason, scan.warning, lastUseText(scan, timeZone)].filter(Boolean);
 
   async function copy() {
@@ -29,9 +30,7 @@ export function VerdictCard({ scan, headline, timeZone }) {
       <Text kind="code" selectable style={scan.value.length <= LONGEST_LARGE_VALUE && styles.large}>
         {scan.value}
       </Text>
-      {scan.response && scan.response !== scan.reason ? (
-        <Text kind="title">{scan.response}</Text>
-      ) : null}
+      {response ? <Text kind="title">{response}</Text> : null}
       {headline ? <Text kind="strong">{headline}</Text> : null}
       {notes.length > 0 ? <Text tone={result.tone}>{notes.join('\n')}</Text> : null}
       <Button kind="secondary" icon="copy-outline" label={words.copy} onPress={copy} />

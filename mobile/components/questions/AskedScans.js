@@ -1,5 +1,5 @@
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
-import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
+import { responseText, RESULT_ICONS } from '@scanstead/client/scanFacts.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
@@ -23,7 +23,7 @@ export function AskedScans({ scans }) {
       <Icon name={RESULT_ICONS[scan.result]} tone={tone} size={26} />
       <View style={styles.words}>
         <Text kind="strong" tone={tone} numberOfLines={2}>
-          {[RESULT_LABELS[scan.result], scan.response].filter(Boolean).join(' · ')}
+          {[RESULT_LABELS[scan.result], responseText(scan)].filter(Boolean).join(' · ')}
         </Text>
         <Text kind="code" numberOfLines={1}>
           {scan.value}

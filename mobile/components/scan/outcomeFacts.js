@@ -1,5 +1,5 @@
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
-import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
+import { responseText, RESULT_ICONS } from '@scanstead/client/scanFacts.js';
 import { strings } from '../../locales/index.js';
 
 const TONES_GRAVEST_FIRST = ['bad', 'caution', 'good', 'neutral'];
@@ -17,7 +17,8 @@ export function verdictOf({ scan }) {
 /** What there is to say about an outcome besides its word, the most pressing first. */
 export function remarksOn({ scan, refusal }) {
   if (refusal) return [refusal.message];
-  const { result, warning, response, reason } = scan;
+  const { result, warning, reason } = scan;
+  const response = responseText(scan);
   return (result === 'invalid' ? [reason, response] : [warning, response, reason]).filter(Boolean);
 }
 

@@ -21,6 +21,7 @@ import {
   momentText,
   notableMarksOf,
   placeText,
+  responseText,
 } from '@scanstead/client/scanFacts.js';
 import { valueText } from '@scanstead/client/valueText.js';
 import { cardFor } from '@scanstead/core/cards.js';
@@ -97,7 +98,7 @@ function Detail({ scan }) {
 
 function verdictOf(scan, timeZone) {
   return [
-    ['Response', scan.response],
+    ['Response', responseText(scan)],
     ['Reason', scan.reason],
     ['Earlier use', lastUseText(scan, timeZone)],
     ['Check', checkedText(scan)],

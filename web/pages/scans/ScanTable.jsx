@@ -1,6 +1,6 @@
 import { Group, Table, Text } from '@mantine/core';
 import { useServices } from '@scanstead/client/admin/services.js';
-import { momentText, notableMarksOf } from '@scanstead/client/scanFacts.js';
+import { momentText, notableMarksOf, responseText } from '@scanstead/client/scanFacts.js';
 import { valueText } from '@scanstead/client/valueText.js';
 import { IoFlag } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
@@ -23,7 +23,7 @@ export function ScanTable({ scans, onOpen }) {
           <Table.Td>
             <RowLink code>{valueText(scan.value)}</RowLink>
             <Text size="xs" c="dimmed" maw={{ base: 150, md: 280 }} truncate>
-              {[scan.response, scan.reason, scan.warning].filter(Boolean).join(' · ')}
+              {[responseText(scan), scan.reason, scan.warning].filter(Boolean).join(' · ')}
             </Text>
           </Table.Td>
           <Table.Td>
