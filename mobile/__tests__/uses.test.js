@@ -172,6 +172,18 @@ describe('in a price audit', () => {
     expect(await screen.findByText('Match')).toBeOnTheScreen();
   });
 
+  test('a code that is scanned while the pad is open is refused aloud', async () => {
+    await openUse('priceAudits');
+    await scan('TEA');
+
+    await scan('JAM');
+
+    const refusal = await screen.findByText(/^That code was not saved/, {
+      includeHiddenElements: true,
+    });
+    expect(refusal).toBeOnTheScreen();
+  });
+
   test('closing the pad saves nothing', async () => {
     const data = await openUse('priceAudits');
     await scan('TEA');

@@ -52,7 +52,8 @@ function Scanner({ service }) {
   const { inFront, kiosk, workflow, camera, results, many, entry } = scanner;
   const lens = useLens();
   const insets = useSafeAreaInsets();
-  const takesKeys = inFront && !workflow.covered && !entry.draft;
+  const isTyping = Boolean(entry.draft) || workflow.sheet?.kind === 'find';
+  const takesKeys = inFront && !isTyping;
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
