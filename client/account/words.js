@@ -84,11 +84,10 @@ export const accountWords = {
     on: (domain) => `Single sign-on is on for ${domain}.`,
     copy: (label) => `Copy ${label}`,
     copied: 'Copied',
-    remove: 'Remove connection',
-    confirmRemoval: {
+    remove: {
+      label: 'Remove connection',
       title: 'Remove single sign-on?',
       message: 'Your users will need their passwords to sign in.',
-      confirmLabel: 'Remove',
     },
   },
 

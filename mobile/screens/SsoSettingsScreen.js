@@ -1,9 +1,8 @@
 import { useSso, useSsoSettings } from '@scanstead/client/account/organisation.js';
-import { useState } from 'react';
 import { StepField, Submit } from '../components/account/fields.js';
+import { GuardedButton } from '../components/admin/GuardedButton.js';
 import { Banner } from '../components/Banner.js';
 import { Button, IconButton } from '../components/Button.js';
-import { ConfirmDialog } from '../components/ConfirmDialog.js';
 import { DiscardGuard } from '../components/DiscardGuard.js';
 import { EmptyState, Loaded } from '../components/EmptyState.js';
 import { ListRow } from '../components/ListRow.js';
@@ -64,7 +63,7 @@ function Steps({ entityId, replyUrl, connection }) {
       <Submit form={form} label={words.save} kind={connection ? 'secondary' : 'main'} />
 
       {connection && !connection.proved ? <Proof connection={connection} prove={prove} /> : null}
-      {connection ? <Removal remove={remove} /> : null}
+      {connection ? <GuardedButton {...words.remove} change={remove} /> : null}
       <DiscardGuard when={form.isDirty} />
     </>
   );
@@ -78,33 +77,6 @@ function Proof({ connection, prove }) {
       </ListSection>
       <Banner message={prove.error?.message} />
       <Button label={words.prove} busy={prove.isPending} onPress={prove.mutate} />
-    </>
-  );
-}
-
-function Removal({ remove }) {
-  const [isAsking, setIsAsking] = useState(false);
-
-  function confirm() {
-    setIsAsking(false);
-    remove.mutate();
-  }
-
-  return (
-    <>
-      <Banner message={remove.error?.message} />
-      <Button
-        kind="danger"
-        label={words.remove}
-        busy={remove.isPending}
-        onPress={() => setIsAsking(true)}
-      />
-      <ConfirmDialog
-        visible={isAsking}
-        {...words.confirmRemoval}
-        onConfirm={confirm}
-        onCancel={() => setIsAsking(false)}
-      />
     </>
   );
 }

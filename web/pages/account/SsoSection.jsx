@@ -1,12 +1,11 @@
 import { ActionIcon, Button, CopyButton, Group, SimpleGrid, Text, TextInput } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { useSso, useSsoSettings } from '@scanstead/client/account/organisation.js';
 import { accountWords } from '@scanstead/client/account/words.js';
 import { useEffect } from 'react';
 import { IoCheckmark, IoCopyOutline } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { Form, FormField } from '../../components/Form.jsx';
+import { GuardedButton } from '../../components/GuardedButton.jsx';
 import { Section } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
 
@@ -59,7 +58,7 @@ function Steps({ entityId, replyUrl, connection, onDirty }) {
         <Button type="submit" loading={form.isSubmitting}>
           {words.save}
         </Button>
-        {connection ? <Removal remove={remove} /> : null}
+        {connection ? <GuardedButton {...words.remove} change={remove} /> : null}
       </Group>
 
       {connection && !connection.proved ? <Proof connection={connection} prove={prove} /> : null}
@@ -78,25 +77,6 @@ function Proof({ connection, prove }) {
           {words.prove}
         </Button>
       </Group>
-    </>
-  );
-}
-
-function Removal({ remove }) {
-  const [isAsking, dialog] = useDisclosure();
-  return (
-    <>
-      <Button variant="light" color="bad" onClick={dialog.open}>
-        {words.remove}
-      </Button>
-      <ConfirmDialog
-        visible={isAsking}
-        {...words.confirmRemoval}
-        busy={remove.isPending}
-        failure={remove.error?.message}
-        onConfirm={remove.mutate}
-        onCancel={dialog.close}
-      />
     </>
   );
 }
