@@ -60,9 +60,10 @@ export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
     patch: (url, data, options) => call({ ...options, method: 'PATCH', url, data }),
     delete: (url, options) => call({ ...options, method: 'DELETE', url }),
 
-    /** A GET to someone else's server, which never sees our token. */
+    /** A GET to someone else's server, which never sees our token. No cache may answer for it. */
     async getElsewhere(url, { schema, ...options }) {
-      const reply = await send({ ...options, method: 'GET', url });
+      const headers = { 'cache-control': 'no-cache' };
+      const reply = await send({ ...options, method: 'GET', url, headers });
       if (reply.status !== 200) throw unavailable('unexpected_reply');
       return bodyOf(reply, schema);
     },
