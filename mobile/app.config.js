@@ -6,8 +6,6 @@ const PURPOSES = {
   camera: `${brand.name} uses the camera to read barcodes and printed text, and to take the photos that a scan asks for.`,
   location: `${brand.name} saves where each scan was made, so that your organisation can see it.`,
   nfc: `${brand.name} reads the NFC tags and cards that you hold to the phone.`,
-  // Never shown. The App Store wants it because expo-image-picker holds code for the library.
-  photoLibrary: `${brand.name} uses only the photos that you add to a scan's answers.`,
 };
 
 /** Expo's template and libraries' own manifests ask for these, and the app uses none. */
@@ -50,7 +48,7 @@ const plugins = [
     'expo-image-picker',
     {
       cameraPermission: PURPOSES.camera,
-      photosPermission: PURPOSES.photoLibrary,
+      photosPermission: false,
       microphonePermission: false,
     },
   ],
