@@ -52,7 +52,7 @@ export function useCsvImport(databaseId) {
   };
 }
 
-function summariseImport({ added, updated, skipped, sample = [], columnNames }) {
+export function summariseImport({ added, updated, skipped, sample = [], columnNames }) {
   const unlisted = skipped.length - MOST_SKIPS_SHOWN;
   const hasChanges = added + updated > 0;
   return {
