@@ -42,6 +42,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -67,8 +67,9 @@ export function typedMissedScanSchema(services, timeZone) {
       const input = {};
       for (const { name, required } of inputsOf(services, scan)) {
         if (typed[name]) input[name] = typed[name];
-        else if (required)
+        else if (required) {
           context.addIssue({ code: 'custom', path: ['input', name], message: 'Fill this in.' });
+        }
       }
       return { ...scan, input, scannedAt: instantOn(day, sinceMidnight(time), timeZone) };
     });

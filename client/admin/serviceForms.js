@@ -59,8 +59,9 @@ export function useServiceForm(service, onSaved) {
   }
 
   function onValidationChosen(validation) {
-    if (validation === 'url' && typed.databaseId === NEW_DATABASE)
+    if (validation === 'url' && typed.databaseId === NEW_DATABASE) {
       form.setValue('databaseId', null);
+    }
     if (service || dirtyFields.duplicates) return;
     form.resetField('duplicates', { defaultValue: defaultDuplicatePolicy(validation) });
   }

@@ -14,8 +14,9 @@ export async function findStrayModules(folder, settings) {
   const problems = [];
   for (const platform of PLATFORMS) {
     const modules = await modulesOf(join(folder, '_expo/static/js', platform));
-    if (!modules.includes('/mobile/index.js'))
+    if (!modules.includes('/mobile/index.js')) {
       problems.push(`The ${platform} bundle has no entry.`);
+    }
     for (const module of modules.filter((path) => NOT_FOR_RELEASE.test(path))) {
       problems.push(`The ${platform} bundle holds ${module}.`);
     }

@@ -49,8 +49,9 @@ export function FailedState({ error, onRetry }) {
 
 /** Shows a TanStack query's loading or failed state, and `children(data)` once there is data. */
 export function Loaded({ query: { data, error, isRefetchError, refetch }, children }) {
-  if (data === undefined)
+  if (data === undefined) {
     return error ? <FailedState error={error} onRetry={refetch} /> : <LoadingState />;
+  }
   const retry = { label: strings.common.retry, onPress: refetch };
   return (
     <>

@@ -39,9 +39,9 @@ export async function confirmScans(phone, setting, entries) {
   for (const { scan } of answered) {
     const answer = answers.get(scan.id);
     if (answer && !answer.error) outcomes.set(scan.id, { scan: answer });
-    else if (answer?.error.code === QUOTA_REFUSAL.code)
+    else if (answer?.error.code === QUOTA_REFUSAL.code) {
       outcomes.set(scan.id, { refusal: answer.error });
-    else unconfirmed.push(scan);
+    } else unconfirmed.push(scan);
   }
 
   await deleteScans(

@@ -63,8 +63,9 @@ function ScanQuestions({ service, scans, askAt }) {
   }
 
   function leave() {
-    if (askAt === 'scan' && scans[0].unanswered && !service.kiosk)
+    if (askAt === 'scan' && scans[0].unanswered && !service.kiosk) {
       showNotice(words.left, 'neutral');
+    }
     goBack();
   }
 

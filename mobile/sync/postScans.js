@@ -22,7 +22,8 @@ export async function postScans(phone, items, options) {
   );
 
   const { organisation } = phone.account.getState();
-  if (usage && organisation)
+  if (usage && organisation) {
     await phone.account.setState({ organisation: { ...organisation, ...usage } });
+  }
   return scans;
 }

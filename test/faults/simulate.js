@@ -98,8 +98,9 @@ async function work({ random, withApp }, evening, total) {
     if (scan && random.happens(CHANCES.undo)) {
       shown.get(scan.id).undone = Boolean(await withApp((phone) => undoScan(phone, scan.id)));
     }
-    if (random.happens(CHANCES.sync))
+    if (random.happens(CHANCES.sync)) {
       await withApp((phone) => phone.status.getState().connected && syncNow(phone));
+    }
     if (random.happens(CHANCES.connectionChange)) {
       await withApp((phone) => connectionChanged(phone, random.happens(CHANCES.connected)));
     }
@@ -107,8 +108,9 @@ async function work({ random, withApp }, evening, total) {
 }
 
 function nextCode(random, { codes, recent }) {
-  if (recent.length > 0 && random.happens(CHANCES.recentCode))
+  if (recent.length > 0 && random.happens(CHANCES.recentCode)) {
     return random.pick(recent.slice(-RECENT_CODES));
+  }
   recent.push(`T${random.below(codes)}`);
   return recent.at(-1);
 }

@@ -73,9 +73,9 @@ test('a drop-down stores the chosen option', async () => {
   const { answers } = await askOne('dropdown', { options: ['Van', 'Lorry'] });
   const picker = screen.getByLabelText('The question');
 
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     fireEvent(picker, 'change', { nativeEvent: { newValue: 'Lorry', newIndex: 2 } });
-  else fireEvent(picker, 'select', { nativeEvent: { position: 2 } });
+  } else fireEvent(picker, 'select', { nativeEvent: { position: 2 } });
   await tap('Submit');
 
   expect(await answers()).toMatchObject([{ value: 'Lorry' }]);

@@ -31,12 +31,13 @@ export async function openUse(use, { run, ...fields } = {}) {
     ...fields,
   });
   const phone = await testPhone(server, admin);
-  if (run)
+  if (run) {
     await startRun(
       phone,
       service,
       Object.entries(run).map(([questionId, value]) => ({ questionId, value })),
     );
+  }
   await renderApp(phone, `/scan/${service.id}`);
   await settle();
   return server.data;

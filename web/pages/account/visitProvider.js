@@ -2,8 +2,9 @@ const VERIFIER_KEY = 'signInVerifier';
 
 /** Leaves for the provider's page. The verifier waits in this tab for the way back. */
 export async function visitProvider(start) {
-  if (!window.isSecureContext)
+  if (!window.isSecureContext) {
     throw new Error('Open the console over https:// to sign in this way.');
+  }
   const verifier = crypto.randomUUID() + crypto.randomUUID();
   const returnUrl = `${window.location.origin}/console/sign-in/return`;
   const { url } = await start({ challenge: await sha256(verifier), returnUrl });

@@ -63,12 +63,13 @@ function alignmentOf(column) {
 function Cell({ row, column, timeZone }) {
   const value = row.cells[column.key] ?? '';
   const words = formatValue(value, column, timeZone);
-  if (value === '')
+  if (value === '') {
     return (
       <Text size="sm" c="dimmed" style={ONE_LINE}>
         {words}
       </Text>
     );
+  }
   if (column.key === 'status') return <Tag tone={toneOf(row)} label={words} />;
   if (column.type === 'link') {
     return (

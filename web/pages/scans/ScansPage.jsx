@@ -30,8 +30,9 @@ export function ScansPage() {
 
   function list({ items }) {
     if (items.length > 0) return <ScanTable scans={items} onOpen={setOpenId} />;
-    if (Object.values(filters).some(Boolean))
+    if (Object.values(filters).some(Boolean)) {
       return <EmptyState icon={IoSearchOutline} {...listWords.noMatches} />;
+    }
     return (
       <EmptyState
         icon={IoBarcodeOutline}
