@@ -27,7 +27,7 @@ function timeColumn(heading, instant = columnOf(heading)) {
 export const FIXED_COLUMNS = [
   textColumn('id'),
   timeColumn('scannedAt'),
-  { heading: 'service', sql: "''", cellOf: (_, { service }) => service.name },
+  { heading: 'service', sql: 'service_id', cellOf: (_, { service }) => service.name },
   textColumn('value'),
   textColumn('result'),
   textColumn('reason'),
@@ -62,6 +62,7 @@ export const FIXED_COLUMNS = [
 export function fixedCells(texts, context) {
   return FIXED_COLUMNS.map(({ cellOf }, index) => {
     const text = texts[index];
-    return cellOf && text !== null ? cellOf(text, context) : text;
+    if (!text) return null;
+    return cellOf ? cellOf(text, context) : text;
   });
 }

@@ -1,3 +1,4 @@
+import { setImmediate as letQueryGoOut } from 'node:timers/promises';
 import { FIRST_ID } from '../db/cursors.js';
 
 const PAGE_SIZE = 400;
@@ -37,6 +38,7 @@ export async function* readPages(db, expressions, { serviceId, from, to }) {
     // PostgreSQL reads the next page while this one is written. A failure surfaces at its turn.
     reading = nextId && readFrom(new Date(Number(nextTime)), nextId);
     reading?.catch(() => {});
+    await letQueryGoOut();
     // Moved, not copied: a query's result can outlive its page by a long time.
     yield rows.splice(0, PAGE_SIZE);
   }
