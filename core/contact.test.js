@@ -10,7 +10,7 @@ test('a vCard gives its five fields', () => {
       'ORG:Lind Bakery;Buying',
       'TITLE:Buyer',
       'item1.email;type=work:ada@lind.example',
-      'TEL;TYPE="work,cell":tel:+15550101',
+      'TEL;type="work,cell":tel:+15550101',
     ),
   ).toEqual({
     name: 'Ada Lind',
