@@ -1,34 +1,39 @@
 import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/limits.js';
 
 /** iOS opens four connections to a host, and one must stay free for a live scan. */
-export const BATCHES_AT_ONCE = 3;
+export const LANES = 3;
+/** How much of the queue is read at a time. */
+export const BATCHES_PER_ROUND = 15;
 
 /** Keeps a request far below the server's limit, however long its values and answers are. */
 const MAX_BATCH_CHARACTERS = 1_000_000;
 
 /**
- * Splits the head of a queue into batches that can be sent side by side. The server must see one
- * code's scans in order, so a scan whose code is in an earlier batch is left for the next round.
+ * Splits queued items into lanes that can be sent side by side, each a list of batches. The server
+ * must see one code's scans in order, so they all go into one lane.
  */
-export function intoBatches(items) {
-  const batches = [];
-  let rest = items;
-  while (rest.length > 0 && batches.length < BATCHES_AT_ONCE) {
-    const batch = firstBatchOf(rest);
-    const codes = new Set(batch.map(({ record }) => record.code));
-    batches.push(batch);
-    rest = rest.filter(({ record }) => !codes.has(record.code));
-  }
-  return batches;
+export function intoLanes(items) {
+  const lanes = Array.from({ length: LANES }, () => []);
+  const laneOfCode = new Map();
+  items.forEach((item, index) => {
+    const { code } = item.record;
+    const lane = laneOfCode.get(code) ?? lanes[Math.floor(index / MAX_SCANS_PER_REQUEST) % LANES];
+    laneOfCode.set(code, lane);
+    lane.push(item);
+  });
+  return lanes.map(intoBatches);
 }
 
-function firstBatchOf(items) {
-  const batch = [];
-  let characters = 0;
-  for (const item of items.slice(0, MAX_SCANS_PER_REQUEST)) {
-    batch.push(item);
+function intoBatches(items) {
+  const batches = [];
+  let characters = Infinity;
+  for (const item of items) {
+    if (characters >= MAX_BATCH_CHARACTERS || batches.at(-1).length === MAX_SCANS_PER_REQUEST) {
+      batches.push([]);
+      characters = 0;
+    }
+    batches.at(-1).push(item);
     characters += item.size;
-    if (characters >= MAX_BATCH_CHARACTERS) break;
   }
-  return batch;
+  return batches;
 }

@@ -6,7 +6,7 @@ import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { listPending, markFailed } from '../storage/outbox.js';
 import { acknowledgeRuns } from '../storage/runs.js';
-import { BATCHES_AT_ONCE, intoBatches } from './batches.js';
+import { BATCHES_PER_ROUND, intoLanes } from './batches.js';
 import { postScans } from './postScans.js';
 
 /** Uploads the user's pending scans, oldest first, and then their runs. */
@@ -20,9 +20,11 @@ async function pushQueue(phone, user, table, post) {
     const items = await nextItems(phone, user, table);
     if (items.length === 0 || !(await maySend(phone, user, items))) return;
 
-    const uploads = intoBatches(items).map((batch) => pushBatch(phone, table, post, batch));
+    const uploads = intoLanes(items).map(async (batches) => {
+      for (const batch of batches) await pushBatch(phone, table, post, batch);
+    });
+    // One lane's failure ends the sync only when the others have ended too.
     await Promise.allSettled(uploads);
-    await storageChanged(phone);
     await Promise.all(uploads);
   }
 }
@@ -33,12 +35,13 @@ async function pushBatch(phone, table, post, batch) {
     .map(({ record, revision }, index) => ({ id: record.id, revision, ...answers[index].error }))
     .filter(({ message }) => message);
   await markFailed(phone.db, table, refusals);
+  await storageChanged(phone);
 }
 
 async function nextItems(phone, user, table) {
   // Scans that are confirmed while this reads are skipped too: what was read of them is out of date.
   const skipped = heldIds(phone);
-  const limit = Math.ceil(BATCHES_AT_ONCE * MAX_SCANS_PER_REQUEST * phone.pace);
+  const limit = Math.ceil(BATCHES_PER_ROUND * MAX_SCANS_PER_REQUEST * phone.pace);
   const pending = await listPending(phone.db, table, user, limit);
   skipped.push(...heldIds(phone));
   return pending.filter(({ record }) => !skipped.includes(record.id));

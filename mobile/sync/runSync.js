@@ -8,7 +8,8 @@ import { pushMedia } from './pushMedia.js';
 /** How far a sync goes. Each depth includes those before it. */
 export const DEPTH = { upload: 1, openService: 2, everything: 3 };
 
-const SLOWEST_PACE = 1 / 256;
+const SLOWDOWN = 8;
+const SLOWEST_PACE = 1 / 1024;
 
 /**
  * One sync runs at a time, and requests made meanwhile share the next one. Never rejects.
@@ -41,7 +42,7 @@ async function attempt(phone, depth) {
   } catch (error) {
     phone.backoff.fail();
     // A full batch may never fit through a slow network in time, so the next one is smaller.
-    if (error.code === 'timed_out') phone.pace = Math.max(phone.pace / 4, SLOWEST_PACE);
+    if (error.code === 'timed_out') phone.pace = Math.max(phone.pace / SLOWDOWN, SLOWEST_PACE);
     const reachable = error.kind !== 'unavailable';
     phone.status.setState({ syncing: false, syncProblem: error.message, reachable });
     return false;
