@@ -5,6 +5,7 @@ import { patternProblem } from '../patterns.js';
 import { formatCount, storableText } from '../text.js';
 
 const MAX_URL_LENGTH = 2_000;
+const IN_UTC_WITH_MS = /\.\d{3}Z$/;
 const LATEST_INSTANT = Date.UTC(3000, 0);
 
 /** Text from outside, made safe for both databases. */
@@ -42,7 +43,9 @@ export const instantSchema = z.iso
     abort: true,
   })
   .refine(isInRange, { error: 'Must be between the years 1970 and 2999.', abort: true })
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) =>
+    IN_UTC_WITH_MS.test(instant) ? instant : new Date(instant).toISOString(),
+  );
 
 function isInRange(instant) {
   const time = Date.parse(instant);

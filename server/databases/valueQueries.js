@@ -14,11 +14,11 @@ export async function findRows(db, databaseId, keys) {
   if (!databaseId) return [];
   const { rows } = await db.query({
     name: 'find-rows',
-    text: `select found.* from unnest($2::text[]) as wanted(key), lateral (
+    text: `select found.* from json_array_elements_text($2) as wanted(key), lateral (
              select value, response, status, columns from database_values
              where database_id = $1 and key = wanted.key and not deleted ${ONE_BY_ONE}
            ) as found`,
-    values: [databaseId, keys.map(indexKey)],
+    values: [databaseId, JSON.stringify(keys.map(indexKey))],
   });
   return rows;
 }

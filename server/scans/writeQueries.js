@@ -35,8 +35,10 @@ function asGivenRows(scans) {
 
 function columnsThatDiffer(scan, other) {
   const row = { code_key: indexKey(scan.code), counts_as_use: countsAsUse(scan) };
-  for (const [field, column] of COLUMN_OF_FIELD) {
-    if (scan[field] !== other[field]) row[column] = scan[field] ?? null;
+  for (const field in scan) {
+    const value = scan[field];
+    if (value !== other[field] && COLUMN_OF_FIELD.has(field))
+      row[COLUMN_OF_FIELD.get(field)] = value ?? null;
   }
   return row;
 }
