@@ -20,6 +20,8 @@ export function createPool(connectionString, options) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     pipeline: true,
     types,
+    // Among many scans PostgreSQL overrates a look-up, and would spend 300 ms compiling it each time.
+    onConnect: (client) => client.query('set jit = off'),
     ...options,
   });
   // A lost connection fails the query that was using it, and the pool opens a new one. Node would

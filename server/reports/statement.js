@@ -69,13 +69,12 @@ function isAboutRun({ source }) {
 /**
  * Sets up a transaction for a report. Right after an import PostgreSQL still takes a list for
  * empty, and would join it to the scans in nested loops, which take hours. Hash joins are
- * right at every size, and compiling these long statements costs more than it saves.
+ * right at every size.
  */
 export function prepareForReport(db, timeZone) {
   return db.query(
     `select set_config('timezone', $1, true), set_config('enable_nestloop', 'off', true),
-            set_config('enable_mergejoin', 'off', true), set_config('jit', 'off', true),
-            set_config('work_mem', '64MB', true)`,
+            set_config('enable_mergejoin', 'off', true), set_config('work_mem', '64MB', true)`,
     [timeZone],
   );
 }
