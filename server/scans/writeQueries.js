@@ -37,8 +37,9 @@ function columnsThatDiffer(scan, other) {
   const row = { code_key: indexKey(scan.code), counts_as_use: countsAsUse(scan) };
   for (const field in scan) {
     const value = scan[field];
-    if (value !== other[field] && COLUMN_OF_FIELD.has(field))
+    if (value !== other[field] && COLUMN_OF_FIELD.has(field)) {
       row[COLUMN_OF_FIELD.get(field)] = value ?? null;
+    }
   }
   return row;
 }
