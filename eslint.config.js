@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { hermesLint } from './dev/hermesLint.js';
 
 const PRODUCT = ['core', 'client', 'server', 'mobile', 'web'];
 const TESTS = ['**/*.test.js', '**/__tests__/**'];
@@ -24,6 +25,8 @@ const importZones = [
     target: inMobile('components', 'hooks', 'contexts'),
     from: inMobile('app', 'screens', 'device'),
   },
+  { target: 'mobile/hooks', from: 'mobile/components' },
+  { target: 'mobile/state', from: 'mobile/sync' },
   { target: PHONE_LOGIC, from: [...PHONE_VIEWS, 'mobile/device'] },
   { target: 'mobile/storage', from: [...PHONE_VIEWS, ...PHONE_LOGIC, 'mobile/device'] },
   { target: 'server/*/*.js', from: 'server/*/*{routes,Routes}.js' },
@@ -73,6 +76,7 @@ export default defineConfig([
     files: ['mobile/{state,scanning,sync,storage}/**/*.js'],
     rules: forbidImports('The background task runs this code with no views.', ...REACT_AND_NATIVE),
   },
+  hermesLint,
   { files: NODE_CODE, languageOptions: { globals: globals.node } },
   {
     files: ['mobile/__tests__/**'],
