@@ -1,4 +1,5 @@
-import { MONTH_NAMES } from '../days.js';
+import { DateTime } from 'luxon';
+import { MONTH_NAMES } from '../common/days.js';
 
 const CENTURY = 2000;
 const HALF_DAY_HOURS = 12;
@@ -6,9 +7,15 @@ const SHORTEST_MONTH_NAME = 3;
 const NOT_A_DATE = { problem: 'is not a date. Write it like 2027-07-10 or 10 July 2027.' };
 const NOT_A_TIME = { problem: 'is not a time of day. Write it like 07:00 or 7 pm.' };
 
+export const DAY_OR_MONTH_FIRST = 'could have the day or the month first.';
+
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 /** Spreadsheets add this to a date that has no time. */
 const MIDNIGHT = /[t ](?:0?0:00(?::00(?:\.0+)?)?z?|12:00(?::00)? am)$/;
+/** Shops add this to a last day. */
+const END_OF_DAY = /[t ]23:59(?::59)?$/;
+const TIME_AT_END =
+  /(?:t|,? | at )(?<clock>\d\d?:\d\d)(?::\d\d(?:\.\d+)?)?(?<half> ?[ap]m)? ?(?<offset>z|utc|[+-]\d\d:?\d\d)?$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$|^(20\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th|\.)?[-/ ]?([a-z]+)\.?,?[-/ ]?(\d{4}|\d\d)$/;
@@ -17,16 +24,43 @@ const CLOCK = /^(\d\d?)(?:[:.h]?([0-5]\d)(?::00)?)? ?(?:([ap])\.?m\.?|h)?$/;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
-export function readDate(typed) {
-  const text = typed.toLowerCase().replace(WEEKDAY, '').replace(MIDNIGHT, '');
+export function readDate(typed, { dateOrder } = {}) {
+  const text = typed
+    .toLowerCase()
+    .replace(WEEKDAY, '')
+    .replace(MIDNIGHT, '')
+    .replace(END_OF_DAY, '');
   if (text.includes(':')) return { problem: 'has a time of day. Give the day alone.' };
-  const days = [...new Set(possibleDays(text).filter(Boolean))];
+  const days = [...new Set(possibleDays(text, dateOrder).filter(Boolean))];
   if (days.length === 0) return NOT_A_DATE;
   if (days.length === 1) return { value: days[0] };
-  return { problem: `could have the day or the month first. Write ${days.join(' or ')}.` };
+  return { problem: `${DAY_OR_MONTH_FIRST} Write ${days.join(' or ')}.` };
 }
 
-function possibleDays(text) {
+/** A day, or a day and a time on the wall clock of `timeZone`: 2027-07-10 or 2027-07-10 18:00. */
+export function readDateAndTime(typed, { dateOrder, timeZone } = {}) {
+  const text = typed.toLowerCase().replace(MIDNIGHT, '');
+  const found = TIME_AT_END.exec(text);
+  if (!found) return readDate(text, { dateOrder });
+
+  const { clock, half = '', offset } = found.groups;
+  const day = readDate(text.slice(0, found.index), { dateOrder });
+  const time = readTime(clock === '24:00' ? '23:59' : clock + half);
+  if (day.problem || time.problem) return day.problem ? day : time;
+  if (offset && !timeZone) return { problem: 'has a time zone. Give the local time alone.' };
+
+  const moment = offset
+    ? wallClock(`${day.value}T${time.value}${offset.replace(/z|utc/, 'Z')}`, timeZone)
+    : `${day.value} ${time.value}`;
+  return { value: moment.replace(MIDNIGHT, '') };
+}
+
+function wallClock(instant, zone) {
+  const moment = DateTime.fromISO(instant, { zone });
+  return `${moment.toISODate()} ${twoDigits(moment.hour)}:${twoDigits(moment.minute)}`;
+}
+
+function possibleDays(text, dateOrder) {
   const yearFirst = YEAR_FIRST.exec(text);
   if (yearFirst) return [calendarDay(...yearFirst.slice(1).filter(Boolean))];
 
@@ -40,7 +74,8 @@ function possibleDays(text) {
   if (!yearLast) return [];
   const [, first, separator, second, year] = yearLast;
   // Wherever dates are written with dots, the day comes first.
-  if (separator === '.') return [calendarDay(year, second, first)];
+  if (separator === '.' || dateOrder === 'dayFirst') return [calendarDay(year, second, first)];
+  if (dateOrder === 'monthFirst') return [calendarDay(year, first, second)];
   return [calendarDay(year, second, first), calendarDay(year, first, second)];
 }
 

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { formatPrice } from '../money.js';
+import { formatPrice } from '../common/money.js';
 
 const LARGEST_NUMBER = 1e9;
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£¥₹]|[A-Z]{3}|kr\.?|Fr\.) ?| ?(?:[$€£¥₹]|[A-Z]{3}|kr\.?|zł|Kč)$/;
@@ -17,6 +17,11 @@ const SPELLINGS = [
 
 export function readNumber(text) {
   const { amount, problem } = readAmount(text);
+  return problem ? { problem } : { value: unmistakable(amount.toFixed()) };
+}
+
+export function readSignedNumber(text) {
+  const { amount, problem } = readAmount(text, { mayBeNegative: true });
   return problem ? { problem } : { value: unmistakable(amount.toFixed()) };
 }
 
@@ -40,12 +45,12 @@ export function readDegrees(text, most) {
   return { problem: `is not a number of degrees from -${most} to ${most}, such as 52.5200.` };
 }
 
-function readAmount(text) {
+function readAmount(text, { mayBeNegative = false } = {}) {
   const amount = parseDigits(text);
   if (!amount) return { problem: 'is not a number. Write it like 12 or 2.50.' };
-  if (amount.lt(0)) return { problem: 'is below zero.' };
+  if (amount.lt(0) && !mayBeNegative) return { problem: 'is below zero.' };
   if (amount.gte(LARGEST_NUMBER)) return { problem: 'is too large.' };
-  if (!THOUSANDS_OR_DECIMALS.test(text.replace('+', ''))) return { amount };
+  if (!THOUSANDS_OR_DECIMALS.test(text.replace(/^[+−]/, ''))) return { amount };
   const meanings = `${text.replace(/[.,]/, '')} or ${unmistakable(amount.toFixed())}`;
   return { problem: `could mean thousands or decimals. Write ${meanings}.` };
 }
@@ -59,6 +64,6 @@ function parseDigits(text) {
 }
 
 /** 1.234 is written 1.2340, so that it is not taken for thousands when it is read again. */
-function unmistakable(digits) {
+export function unmistakable(digits) {
   return THOUSANDS_OR_DECIMALS.test(digits) ? `${digits}0` : digits;
 }

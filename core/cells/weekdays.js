@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES, weekdayOf } from '../days.js';
+import { WEEKDAY_NAMES, weekdayOf } from '../common/days.js';
 
 const SHORT_NAME_LENGTH = 3;
 const NOT_WEEKDAYS = { problem: 'is not a list of days. Write it like Mon-Fri or Sat, Sun.' };

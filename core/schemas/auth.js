@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH } from '../common/limits.js';
 import { requiredName, text, timeZoneSchema } from './common.js';
 import { domainSchema, organisationNameSchema, organisationSchema } from './organisation.js';
-import { emailSchema, MAX_PASSWORD_LENGTH, newPasswordSchema, userSchema } from './user.js';
+import {
+  addressCodeSchema,
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  newPasswordSchema,
+  userSchema,
+} from './user.js';
 
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 15;
@@ -12,6 +18,7 @@ export const registrationSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   timeZone: timeZoneSchema.default('UTC'),
+  addressCode: addressCodeSchema,
 });
 
 export const credentialsSchema = z.object({
@@ -40,6 +47,9 @@ export const providerPageSchema = z.object({ url: z.url({ protocol: /^https?$/ }
 export const exchangeSchema = z.object({
   code: text(MAX_NAME_LENGTH),
   verifier: text(MAX_NAME_LENGTH),
+  password: credentialsSchema.shape.password
+    .optional()
+    .describe('After the refusal `password_needed`.'),
 });
 
 export const deletionSchema = z.object({
@@ -54,11 +64,3 @@ export const deletionOutcomeSchema = z.object({ deletesOrganisation: z.boolean()
 export const accountSchema = z.object({ user: userSchema, organisation: organisationSchema });
 
 export const sessionSchema = accountSchema.extend({ token: z.string() });
-
-export const checkInSchema = z.object({
-  deviceId: requiredName('Name the device.'),
-  station: text(MAX_NAME_LENGTH).default(''),
-  unsent: z.int32().min(0).default(0),
-});
-
-export const checkInReplySchema = accountSchema.extend({ serverTime: z.iso.datetime() });

@@ -1,11 +1,11 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_PATTERN_LENGTH, MAX_VALUE_LENGTH } from '../limits.js';
-import { patternProblem } from '../patterns.js';
-import { formatCount, storableText } from '../text.js';
+import { MAX_NAME_LENGTH, MAX_PATTERN_LENGTH, MAX_VALUE_LENGTH } from '../common/limits.js';
+import { patternProblem } from '../common/patterns.js';
+import { formatCount, storableText } from '../common/text.js';
 
 const MAX_URL_LENGTH = 2_000;
-const IN_UTC_WITH_MS = /\.\d{3}Z$/;
+export const IN_UTC_WITH_MS = /\.\d{3}Z$/;
 const LATEST_INSTANT = Date.UTC(3000, 0);
 
 /** Text from outside, made safe for both databases. */
@@ -35,13 +35,14 @@ export const daySchema = z.iso
   .date({ error: 'Enter a day as YYYY-MM-DD.', abort: true })
   .refine(isInRange, 'Enter a day between the years 1970 and 2999.');
 
+export const isoTimeSchema = z.iso.datetime({
+  offset: true,
+  error: 'Write a time like 2027-07-10T18:00:00+02:00, or with Z for UTC.',
+  abort: true,
+});
+
 /** Comes out in UTC with milliseconds, so that instants can be compared as text. */
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    error: 'Write a time like 2027-07-10T18:00:00+02:00, or with Z for UTC.',
-    abort: true,
-  })
+export const instantSchema = isoTimeSchema
   .refine(isInRange, { error: 'Must be between the years 1970 and 2999.', abort: true })
   .overwrite((instant) =>
     IN_UTC_WITH_MS.test(instant) ? instant : new Date(instant).toISOString(),

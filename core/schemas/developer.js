@@ -1,25 +1,31 @@
 import { z } from 'zod';
-import { idSchema, orNull } from './common.js';
+import { daySchema, idSchema, orNull } from './common.js';
 import { pageQuerySchema, pageSchema } from './page.js';
 
 const POSTBACK_STATES = ['pending', 'delivered', 'failed'];
-const POSTBACK_EVENTS = [
-  'scan.created',
-  'scan.updated',
-  'scan.media',
-  'scan.voided',
-  'run.completed',
-  'run.updated',
-  'test',
-];
+export const SCAN_EVENTS = ['scan.created', 'scan.updated', 'scan.media', 'scan.voided'];
+export const RUN_EVENTS = ['run.completed', 'run.updated', 'run.cancelled'];
+const POSTBACK_EVENTS = [...SCAN_EVENTS, ...RUN_EVENTS, 'test'];
 
 export const developerSchema = z.object({
   apiKey: z.object({ ending: z.string(), createdAt: z.string() }).nullable(),
   signingSecret: z.string(),
 });
 
-export const postbackQuerySchema = pageQuerySchema.extend({
+export const apiKeySchema = z.object({ key: z.string() });
+
+export const signingSecretSchema = developerSchema.pick({ signingSecret: true });
+
+export const resendAllSchema = z.object({
   serviceId: orNull(idSchema),
+  from: orNull(daySchema).describe('Only postbacks queued on this day or later.'),
+});
+
+export const resendAllReplySchema = z.object({ queued: z.int() });
+
+export const postbackQuerySchema = pageQuerySchema.extend({
+  ...resendAllSchema.shape,
+  tests: z.stringbool().default(true).describe('False leaves out the results of Send a test.'),
   scanId: orNull(idSchema),
   state: orNull(z.enum(POSTBACK_STATES)),
 });

@@ -1,10 +1,20 @@
 import { z } from 'zod';
-import { idSchema, orNull } from './common.js';
-import { withDays } from './page.js';
+import { scanFiltersSchema } from './review.js';
 
-export const exportSchema = withDays(z.object({ serviceId: orNull(idSchema) }));
+export const TABLE_MEDIA_TYPES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 
-export function exportFileName({ from, to }) {
-  const words = ['scans', from && `from-${from}`, to && `to-${to}`];
-  return `${words.filter(Boolean).join('-')}.csv`;
+export const tableFormatSchema = z.enum(['csv', 'xlsx'], 'Choose csv or xlsx.').default('csv');
+
+export const exportSchema = scanFiltersSchema.safeExtend({ format: tableFormatSchema });
+
+/** The export's file name, without its extension. */
+export function exportName({ from, to }) {
+  return ['scans', from && `from-${from}`, to && `to-${to}`].filter(Boolean).join('-');
+}
+
+export function exportFileName(wanted) {
+  return `${exportName(wanted)}.${wanted.format}`;
 }

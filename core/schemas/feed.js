@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_FEED_PAGE } from '../limits.js';
+import { MAX_FEED_PAGE } from '../common/limits.js';
 
 export const feedQuerySchema = z.object({
   cursor: z.string().optional().describe('From the last reply. Leave it out to start.'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_SCANS_PER_REQUEST } from '../limits.js';
+import { MAX_SCANS_PER_REQUEST } from '../common/limits.js';
 import { idSchema } from './common.js';
 import { questionIdSchema } from './question.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_SSO_METADATA_BYTES } from '../common/limits.js';
 import { orNull, requiredName, text, timeZoneSchema, webAddressSchema } from './common.js';
 
 export const PLANS = ['free', 'paid'];
@@ -47,10 +47,18 @@ export const domainSchema = text(MAX_NAME_LENGTH)
 // Metadata holds the keys that sign-ins are trusted by, so it never crosses a network in the clear.
 const HTTPS_OR_SAME_HOST = /^(https:|http:\/\/127\.0\.0\.1(:\d+)?\/)/i;
 
-export const ssoSettingsSchema = z.object({
-  domain: domainSchema,
-  metadataUrl: webAddressSchema.refine((url) => HTTPS_OR_SAME_HOST.test(url), NEEDS_HTTPS),
-});
+export const ssoSettingsSchema = z
+  .object({
+    domain: domainSchema,
+    metadataUrl: orNull(
+      webAddressSchema.refine((url) => HTTPS_OR_SAME_HOST.test(url), NEEDS_HTTPS),
+    ),
+    metadataXml: orNull(text(MAX_SSO_METADATA_BYTES).trim()),
+  })
+  .refine(({ metadataUrl, metadataXml }) => (metadataUrl === null) !== (metadataXml === null), {
+    path: ['metadataUrl'],
+    error: 'Give either the address of the metadata or the contents of its file, and not both.',
+  });
 
 export const ssoStateSchema = z.object({
   entityId: z.string(),
@@ -58,7 +66,8 @@ export const ssoStateSchema = z.object({
   connection: z
     .object({
       domain: z.string(),
-      metadataUrl: z.string(),
+      metadataUrl: z.string().nullable(),
+      metadataXml: z.string().nullable(),
       txtRecord: z.string(),
       proved: z.boolean(),
     })

@@ -21,6 +21,7 @@ export const overviewSchema = z.object({
   ),
   services: z.array(z.object({ id: z.string(), name: z.string(), scans: z.number() })),
   conflicts: z.number(),
+  unchecked: z.number().describe('Scans whose online check gave no usable answer.'),
   overLimit: z.number(),
   failedPostbacks: z.number(),
   phones: z.array(
@@ -28,7 +29,11 @@ export const overviewSchema = z.object({
       deviceId: z.string(),
       username: z.string(),
       station: z.string(),
-      unsent: z.number(),
+      appVersion: z.string().describe('Empty for an app that does not send it.'),
+      unsent: z.number().describe('All its unsent scans, whoever made them.'),
+      waiting: z
+        .array(z.object({ username: z.string(), unsent: z.number() }))
+        .describe('Those of them whose authors are not signed in there.'),
       syncedAt: z.string(),
     }),
   ),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_RESPONSE_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_RESPONSE_LENGTH } from '../common/limits.js';
 import { requiredName, text } from './common.js';
 import { emailSchema } from './user.js';
 
@@ -12,13 +12,21 @@ export const planOrderInputSchema = z.object({
   note: text(MAX_RESPONSE_LENGTH).trim().default(''),
 });
 
+const offer = {
+  price: z.string().describe('In words. Empty when whoever runs the server has set none.'),
+  terms: z.string(),
+};
+
 export const planOrderSchema = planOrderInputSchema.extend({
   id: z.string(),
+  ...offer,
+  isOpen: z.boolean().describe('False once the plan has changed since.'),
   orderedBy: z.string(),
   orderedAt: z.string(),
 });
 
 export const planOrdersSchema = z.object({
+  ...offer,
   orders: z.array(planOrderSchema),
   isMailed: z.boolean().describe('Whether this server mails orders to whoever runs it.'),
 });

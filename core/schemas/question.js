@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_QUESTIONS, MAX_VALUE_LENGTH } from '../limits.js';
+import { conditionProblem } from '../checks/conditionProblem.js';
+import { reads } from '../checks/conditions.js';
+import { SUBJECTS_OF_CODE } from '../checks/subjects.js';
+import { MAX_NAME_LENGTH, MAX_QUESTIONS, MAX_VALUE_LENGTH } from '../common/limits.js';
+import { conditionsOf, readsOnly } from '../questions/conditions.js';
+import { ASK_MOMENTS, isAskedOfScan } from '../questions/moments.js';
+import { conditionsSchema } from './check.js';
 import { orNull, patternSchema, requiredName, text } from './common.js';
 
 const MAX_OPTIONS = 200;
@@ -16,9 +22,6 @@ const QUESTION_TYPES = [
 ];
 export const TYPES_WITH_OPTIONS = ['choice', 'dropdown'];
 
-/** After each scan, at a run's start or end, or when the operator asks for it on the result card. */
-const ASK_MOMENTS = ['scan', 'runStart', 'runEnd', 'request'];
-
 export const questionIdSchema = z
   .string()
   .regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, hyphens or underscores.');
@@ -31,6 +34,7 @@ const questionFields = z.object({
   options: z.array(requiredName('An option cannot be empty.')).max(MAX_OPTIONS).default([]),
   required: z.boolean().default(false),
   showIf: orNull(z.object({ questionId: questionIdSchema, equals: text(MAX_NAME_LENGTH) })),
+  when: conditionsSchema.default([]).describe('It is asked only when all of these hold.'),
   validateRegex: orNull(patternSchema),
   min: orNull(z.number()),
   max: orNull(z.number()),
@@ -56,13 +60,20 @@ export const scriptSchema = z
     });
   });
 
-function placeProblem({ id, prompt, showIf, askAt }, before) {
+/** Why a question cannot follow those `before` it, or undefined. */
+function placeProblem(question, before) {
+  const { id, prompt, askAt } = question;
   if (id && before.some((other) => other.id === id)) return `Two questions have the id ${id}.`;
-  if (!showIf) return null;
-  const parent = before.find((other) => other.id === showIf.questionId);
-  return parent?.askAt === askAt
-    ? null
-    : `"${prompt}" depends on a question that is not asked before it.`;
+  const conditions = conditionsOf(question);
+  const parents = before.filter((other) => other.askAt === askAt);
+  if (!readsOnly(conditions, parents)) {
+    return `"${prompt}" depends on a question that is not asked before it.`;
+  }
+  if (!isAskedOfScan(question) && SUBJECTS_OF_CODE.some((subject) => reads(conditions, subject))) {
+    return `"${prompt}" is asked for a run, so it cannot depend on a code or its row.`;
+  }
+  const problem = conditions.map((condition) => conditionProblem(condition, parents)).find(Boolean);
+  return problem && `Correct the condition of "${prompt}". ${problem.message}`;
 }
 
 export const questionSchema = questionFields.extend({ id: z.string(), order: z.number() });
@@ -74,7 +85,13 @@ export const answersSchema = z
   .array(
     z.object({
       questionId: questionIdSchema,
+      prompt: text(MAX_NAME_LENGTH)
+        .optional()
+        .describe("What was asked. By default the question's prompt."),
       value: text(MAX_VALUE_LENGTH),
+      warning: text(MAX_VALUE_LENGTH)
+        .optional()
+        .describe('Set when a check warned of this answer.'),
       mediaPath: text(MAX_NAME_LENGTH).nullish().describe('Set when a photo or signature follows.'),
     }),
   )

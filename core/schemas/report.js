@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH } from '../common/limits.js';
 import { daySchema, idSchema, instantSchema, orNull, text, valueSchema } from './common.js';
 import { withDaysInOrder } from './page.js';
+import { RUN_STATES } from './run.js';
 
 export const reportQuerySchema = withDaysInOrder(
   z.object({
@@ -19,8 +20,10 @@ export const reportQuerySchema = withDaysInOrder(
   }),
 );
 
+export const NUMERIC_TYPES = ['number', 'money', 'percent', 'minutes'];
+
 const typeSchema = z
-  .enum(['text', 'number', 'money', 'percent', 'minutes', 'time', 'day', 'link'])
+  .enum(['text', ...NUMERIC_TYPES, 'time', 'day', 'link'])
   .describe('Money is exact text such as "-3.30", a time is ISO 8601, and a link opens a picture.');
 
 const cellSchema = z.union([z.string(), z.number(), z.null()]);
@@ -70,7 +73,14 @@ export const reportSchema = z.object({
   from: z.string().nullable().describe('The first day reported on. Null means from the start.'),
   to: z.string().nullable(),
   runs: z
-    .array(z.object({ id: z.string(), name: z.string(), startedAt: z.string() }))
+    .array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        startedAt: z.string(),
+        state: z.enum(RUN_STATES),
+      }),
+    )
     .describe("The period's latest runs."),
   figures: z.array(figureSchema),
   chart: chartSchema.nullable(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_PATTERN_LENGTH } from '../limits.js';
-import { operatorsOf, RULE_FIELDS, ruleValueProblem, symbologyProblem } from '../rules.js';
-import { SYMBOLOGY_IDS, symbologyIdOf } from '../symbologies.js';
+import { operatorsOf, RULE_FIELDS, ruleValueProblem, symbologyProblem } from '../barcodes/rules.js';
+import { SYMBOLOGY_IDS, symbologyIdOf } from '../barcodes/symbologies.js';
+import { MAX_NAME_LENGTH, MAX_PATTERN_LENGTH } from '../common/limits.js';
 import { text } from './common.js';
 
 const RULE_OPERATORS = ['equals', 'startsWith', 'matches', 'between'];

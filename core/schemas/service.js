@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_RULES } from '../limits.js';
-import { findUse, USES } from '../uses/index.js';
-import { readSettings } from '../useSetup.js';
+import { columnsReadByConditions } from '../checks/columns.js';
+import { MAX_NAME_LENGTH, MAX_RULES } from '../common/limits.js';
+import { hasGroup } from '../common/patterns.js';
+import { findUseCase, USE_CASES } from '../useCases/index.js';
+import { readSettings } from '../useCases/setup.js';
+import { checkProblem, checksSchema } from './check.js';
 import { idSchema, orNull, patternSchema, requiredName, text, webAddressSchema } from './common.js';
 import { questionSchema, scriptSchema } from './question.js';
 import { ruleSchema, symbologySchema } from './rule.js';
@@ -9,12 +12,24 @@ import { ruleSchema, symbologySchema } from './rule.js';
 const VALIDATIONS = ['record', 'database', 'hybrid', 'mask', 'url'];
 export const DUPLICATE_POLICIES = ['reject', 'warn', 'allow'];
 export const MODES = ['single', 'batch', 'framing', 'targeting', 'selecting', 'triggering'];
-const MATCH_PARTS = ['value', 'product', 'parcel', 'contact'];
+const MATCH_PARTS = ['value', 'product', 'parcel', 'contact', 'pattern'];
 const LIMIT_PERIODS = ['ever', 'day', 'run'];
 
+const MAX_CARD_COLUMNS = 6;
+const MAX_SETTING_LENGTH = 2_000;
 const LAST_HOUR = 23;
 const PIN = /^\d{4,8}$/;
 const HASHED_PIN = /^[0-9a-f]{32}:[0-9a-f]{64}$/;
+
+/** A release build of the app calls no other addresses. */
+const HTTPS_OR_LOOPBACK =
+  /^(?:https:|http:\/\/(?:localhost|127(?:\.\d+){3}|\[::1\])(?::\d+)?(?:[/?#]|$))/i;
+
+/** As a `databaseId`, asks for an empty database that is made together with the service. */
+export const NEW_DATABASE = 'new';
+
+/** A save replaces each of these whole, so two admins could overwrite each other's items. */
+export const SERVICE_LISTS = ['questions', 'checks', 'rules'];
 
 export function isHashedPin(kioskPin) {
   return HASHED_PIN.test(kioskPin);
@@ -31,13 +46,32 @@ const kioskPinSchema = z
   .refine((pin) => PIN.test(pin) || isHashedPin(pin), 'Use 4 to 8 digits.')
   .describe('Send 4 to 8 digits. It comes back salted and hashed.');
 
-const useIdSchema = z.enum(USES.map(({ id }) => id));
+const matchPatternSchema = patternSchema
+  .refine(hasGroup, {
+    error: 'Put brackets around the part that is the code, as in id=(\\w+)',
+    when: ({ issues }) => issues.length === 0,
+  })
+  .describe('Its first group is the code.');
+
+const cardColumnsSchema = z
+  .array(text(MAX_NAME_LENGTH).min(1, 'Name the column.'))
+  .max(MAX_CARD_COLUMNS, `A card has room for ${MAX_CARD_COLUMNS} columns.`)
+  .describe("The database's columns that the result card shows.");
+
+const requestIdSchema = text(MAX_NAME_LENGTH)
+  .min(1)
+  .optional()
+  .describe(
+    'Any text of your own. Sent again, it changes the service that it made, and makes no other.',
+  );
+
+const useCaseIdSchema = z.enum(USE_CASES.map(({ id }) => id));
 
 const settingsSchema = z
   .record(
     text(MAX_NAME_LENGTH),
     z.union(
-      [text(MAX_NAME_LENGTH), z.number(), z.boolean(), z.null()],
+      [text(MAX_SETTING_LENGTH), z.number(), z.boolean(), z.null()],
       'Must be a short text, a number or a boolean.',
     ),
   )
@@ -45,21 +79,30 @@ const settingsSchema = z
   .describe("The use's own settings. One that is left out is at its default.");
 
 function checkSettings(service, context) {
-  const use = findUse(service);
-  for (const { name, problem } of use ? readSettings(use, service.settings).problems : []) {
+  const useCase = findUseCase(service);
+  for (const { name, problem } of useCase ? readSettings(useCase, service.settings).problems : []) {
     context.addIssue({ code: 'custom', path: ['settings', name], message: problem });
   }
 }
 
+function checkChecks({ checks, questions }, context) {
+  checks.forEach((check, index) => {
+    const message = checkProblem(check, questions);
+    if (message) context.addIssue({ code: 'custom', path: ['checks', index], message });
+  });
+}
+
 function withReadSettings(service) {
-  const use = findUse(service);
-  return { ...service, settings: use ? readSettings(use, service.settings).settings : {} };
+  const useCase = findUseCase(service);
+  return { ...service, settings: useCase ? readSettings(useCase, service.settings).settings : {} };
 }
 
 export const serviceFields = z.object({
   name: requiredName('Enter a name.'),
   validation: z.enum(VALIDATIONS),
-  databaseId: orNull(idSchema),
+  databaseId: orNull(
+    z.union([z.literal(NEW_DATABASE), idSchema], `Must be a UUID, or "${NEW_DATABASE}".`),
+  ),
   onlineUrl: orNull(webAddressSchema),
   maskPattern: orNull(patternSchema),
   duplicates: z
@@ -70,6 +113,9 @@ export const serviceFields = z.object({
     .prefault({})
     .describe('How often a code may be used before it is a duplicate.'),
   matchOn: z.enum(MATCH_PARTS).default('value'),
+  matchPattern: orNull(matchPatternSchema),
+  checks: checksSchema.default([]),
+  cardColumns: cardColumnsSchema.default([]),
   defaultMode: z.enum(MODES).default('single'),
   symbologies: z.array(symbologySchema).default([]),
   rules: z.array(ruleSchema).max(MAX_RULES, `Use at most ${MAX_RULES} rules.`).default([]),
@@ -78,7 +124,7 @@ export const serviceFields = z.object({
   kioskPin: orNull(kioskPinSchema),
   postbackUrl: orNull(webAddressSchema),
   questions: scriptSchema.default([]),
-  use: orNull(useIdSchema),
+  use: orNull(useCaseIdSchema),
   settings: settingsSchema,
 });
 
@@ -86,7 +132,7 @@ const needs = (field, error) => ({ path: [field], error });
 
 export const serviceInputSchema = serviceFields
   .refine(
-    ({ validation, databaseId }) => databaseId || !['database', 'hybrid'].includes(validation),
+    ({ validation, databaseId }) => databaseId || !needsDatabase(validation),
     needs('databaseId', 'Choose the database to check against.'),
   )
   .refine(
@@ -97,7 +143,24 @@ export const serviceInputSchema = serviceFields
     ({ validation, onlineUrl }) => onlineUrl || validation !== 'url',
     needs('onlineUrl', 'Enter the address that checks each code.'),
   )
+  .refine(
+    ({ validation, onlineUrl }) =>
+      validation !== 'url' || !onlineUrl || HTTPS_OR_LOOPBACK.test(onlineUrl),
+    needs('onlineUrl', 'Phones call this address, so it must start with https://'),
+  )
+  .refine(
+    (service) =>
+      service.databaseId ||
+      needsDatabase(service.validation) ||
+      columnsReadByConditions(service).length === 0,
+    needs('validation', 'A check or question reads a column, so the service needs a database.'),
+  )
+  .refine(
+    ({ matchOn, matchPattern }) => matchPattern || matchOn !== 'pattern',
+    needs('matchPattern', 'Enter the pattern that finds the code.'),
+  )
   .refine(({ kiosk, kioskPin }) => kioskPin || !kiosk, needs('kioskPin', 'A kiosk needs a PIN.'))
+  .superRefine(checkChecks)
   .superRefine(checkSettings)
   .overwrite(withReadSettings)
   .overwrite((service) => ({
@@ -105,15 +168,22 @@ export const serviceInputSchema = serviceFields
     duplicates: service.duplicates ?? defaultDuplicatePolicy(service.validation),
   }));
 
-export const fromUseSchema = z
+export const newServiceSchema = serviceInputSchema.safeExtend({ requestId: requestIdSchema });
+
+export const fromUseCaseSchema = z
   .object({
-    use: useIdSchema,
+    use: useCaseIdSchema,
     name: requiredName('Enter a name.').optional().describe("By default the use's title."),
     settings: settingsSchema,
     limit: limitSchema.optional().describe('For tickets and coupons. Other uses keep their own.'),
+    requestId: requestIdSchema,
   })
   .superRefine(checkSettings)
   .overwrite(withReadSettings);
+
+export function needsDatabase(validation) {
+  return validation === 'database' || validation === 'hybrid';
+}
 
 export function defaultDuplicatePolicy(validation) {
   return validation === 'record' ? 'allow' : 'reject';
@@ -122,6 +192,7 @@ export function defaultDuplicatePolicy(validation) {
 export const serviceSchema = serviceFields.extend({
   id: z.string(),
   orgId: z.string(),
+  databaseId: z.string().nullable(),
   duplicates: z.enum(DUPLICATE_POLICIES),
   questions: z.array(questionSchema),
   questionIds: z.array(z.string()),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH } from '../common/limits.js';
 import { idSchema, requiredName, text } from './common.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -25,6 +25,11 @@ export const newPasswordSchema = text(MAX_PASSWORD_LENGTH).min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
+export const addressCodeSchema = text(MAX_NAME_LENGTH)
+  .trim()
+  .optional()
+  .describe('From `POST /auth/address-code`. It takes the address from the account that has it.');
+
 const fields = {
   username: requiredName('Enter a username or an e-mail address.'),
   password: newPasswordSchema,
@@ -32,6 +37,7 @@ const fields = {
   role: z.enum(ROLES),
   status: z.enum(STATUSES),
   serviceIds: z.array(idSchema),
+  addressCode: addressCodeSchema,
 };
 
 export const newUserSchema = z.object({
@@ -54,3 +60,5 @@ export const userSchema = z.object({
   status: fields.status,
   serviceIds: z.array(z.string()),
 });
+
+export const usersSchema = z.object({ users: z.array(userSchema) });
