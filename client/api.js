@@ -1,4 +1,5 @@
-import { API_TIMEOUT_MS } from '@scanstead/core/limits.js';
+import { API_TIMEOUT_MS } from '@scanstead/core/common/limits.js';
+import { parseJson } from '@scanstead/core/common/parseJson.js';
 import { errorSchema } from '@scanstead/core/schemas/common.js';
 import axios from 'axios';
 import { z } from 'zod';
@@ -15,31 +16,41 @@ const anyObject = z.looseObject({});
  * - `unavailable`: nothing was decided, so try again. Also a reply that is not our API's.
  */
 class ApiError extends Error {
-  constructor(kind, { code, message, field }) {
-    super(message);
+  constructor(kind, { code, message, field }, cause) {
+    super(message, { cause });
     Object.assign(this, { name: 'ApiError', kind, code, field });
   }
 }
 
 /**
  * The API client of phone and console. Each method resolves to the reply's body or throws an
- * ApiError. Options are axios's, and `schema`, which the body must satisfy.
+ * ApiError. Options are axios's, and `schema`, which the body must satisfy. JSON that does not
+ * is a fault in the app or the server, and also goes to `onUnexpectedReply`, for diagnostics.
  */
-export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
+export function createApi({ baseUrl, getToken, onSignedOut, onUnexpectedReply, ...axiosOptions }) {
   const http = axios.create({
     baseURL: baseUrl,
-    adapter,
     timeout: API_TIMEOUT_MS,
     validateStatus: null,
+    ...axiosOptions,
   });
 
   function send(request) {
     const deadline = Date.now() + (request.timeout ?? API_TIMEOUT_MS);
-    return http.request(request).catch(({ code }) => {
+    return http.request(request).catch((error) => {
       // Android reports its timeout as a plain network error.
-      const timedOut = TIMEOUT_CODES.includes(code) || Date.now() >= deadline;
-      throw unavailable(timedOut ? 'timed_out' : 'unreachable');
+      const timedOut = TIMEOUT_CODES.includes(error.code) || Date.now() >= deadline;
+      throw unavailable(timedOut ? 'timed_out' : 'unreachable', error);
     });
+  }
+
+  function bodyOf({ data }, schema, request) {
+    const parsed = (schema ?? defaultSchema(request)).safeParse(data);
+    if (parsed.success) return parsed.data;
+    const error = unavailable('unexpected_reply', parsed.error);
+    // A Wi-Fi portal's page stays text, and is nobody's fault.
+    if (schema && typeof data === 'object') onUnexpectedReply?.(error);
+    throw error;
   }
 
   async function call({ schema, headers, ...request }) {
@@ -47,7 +58,7 @@ export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
     const authorization = token ? `Bearer ${token}` : undefined;
     const reply = await send({ ...request, headers: { authorization, ...headers } });
 
-    if (reply.status === 200) return bodyOf(reply, schema ?? defaultSchema(request));
+    if (reply.status === 200) return bodyOf(reply, schema, request);
     const error = await errorFor(reply);
     // A reply to an earlier session's request must not end the present one.
     if (error.kind === 'signedOut' && token && token === getToken()) onSignedOut?.();
@@ -60,29 +71,26 @@ export function createApi({ baseUrl, getToken, onSignedOut, adapter }) {
     patch: (url, data, options) => call({ ...options, method: 'PATCH', url, data }),
     delete: (url, options) => call({ ...options, method: 'DELETE', url }),
 
-    /** A GET to someone else's server, which never sees our token. No cache may answer for it. */
-    async getElsewhere(url, { schema, ...options }) {
+    /**
+     * The `{ status, body }` of a GET to someone else's server, with the body as text. That server
+     * never sees our token, and no cache may answer for it.
+     */
+    async getElsewhere(url, { timeout }) {
       const headers = { 'cache-control': 'no-cache' };
-      const reply = await send({ ...options, method: 'GET', url, headers });
-      if (reply.status !== 200) throw unavailable('unexpected_reply');
-      return bodyOf(reply, schema);
+      const reply = await send({ method: 'GET', url, headers, timeout, responseType: 'text' });
+      return { status: reply.status, body: reply.data };
     },
   };
 }
 
+/** A call that names no schema asks for a file, or for a reply that holds nothing: `{}`. */
 function defaultSchema({ responseType }) {
   return responseType ? z.unknown() : anyObject;
 }
 
-function bodyOf({ data }, schema) {
-  const parsed = schema.safeParse(data);
-  if (!parsed.success) throw unavailable('unexpected_reply');
-  return parsed.data;
-}
-
 async function errorFor({ status, data }) {
-  const body = errorSchema.safeParse(await asJson(data)).data;
-  if (!body) return unavailable('unexpected_reply');
+  const { data: body, error } = errorSchema.safeParse(await asJson(data));
+  if (error) return unavailable('unexpected_reply', error);
   if (status === 401 && body.code === 'signed_out') return new ApiError('signedOut', body);
   const isRetried = status >= 500 || RETRIED_STATUSES.includes(status);
   return new ApiError(isRetried ? 'unavailable' : 'refused', body);
@@ -91,14 +99,9 @@ async function errorFor({ status, data }) {
 /** A call that asked for a file gets its errors as text or as a Blob too. */
 async function asJson(data) {
   const body = data?.text ? await data.text() : data;
-  if (typeof body !== 'string') return body;
-  try {
-    return JSON.parse(body);
-  } catch {
-    return null;
-  }
+  return typeof body === 'string' ? parseJson(body) : body;
 }
 
-function unavailable(code) {
-  return new ApiError('unavailable', { code, message: UNREACHABLE });
+function unavailable(code, cause) {
+  return new ApiError('unavailable', { code, message: UNREACHABLE }, cause);
 }

@@ -45,9 +45,10 @@ export const ROLE_LABELS = { admin: 'Administrator', operator: 'Operator' };
 
 export const PLAN_LABELS = { free: 'Free plan', paid: 'Paid plan' };
 
-const RESULT_TONES = { valid: 'good', invalid: 'bad', duplicate: 'caution', recorded: 'neutral' };
+const RESULT_TONES = { valid: 'good', invalid: 'bad', duplicate: 'warning', recorded: 'neutral' };
 
-/** Which status colours a scan shows in. An accepted scan with a warning is amber. */
-export function toneOfScan({ result, warning }) {
-  return warning && result !== 'invalid' ? 'caution' : RESULT_TONES[result];
+/** Which status colours a scan shows in. An unchecked one, or an accepted one with a warning, is amber. */
+export function toneOfScan({ result, warning, unchecked }) {
+  if (unchecked) return 'warning';
+  return warning && result !== 'invalid' ? 'warning' : RESULT_TONES[result];
 }

@@ -17,7 +17,7 @@ describe.each(['light', 'dark'])('in %s', (scheme) => {
     expect(weakestContrast(palette[name], grounds)).toBeGreaterThanOrEqual(READABLE);
   });
 
-  test.each(['good', 'caution', 'bad', 'neutral'])('the %s ink is readable', (tone) => {
+  test.each(['good', 'warning', 'bad', 'neutral'])('the %s ink is readable', (tone) => {
     const { ink, tint } = palette[tone];
 
     expect(weakestContrast(ink, [tint, ...grounds])).toBeGreaterThanOrEqual(READABLE);

@@ -1,7 +1,7 @@
 /** A scan in people's words, for phone and console. Times are on the organisation's clock. */
 
-import { dayOf, localTime } from '@scanstead/core/days.js';
-import { REASONS } from '@scanstead/core/results.js';
+import { dayOf, localTime } from '@scanstead/core/common/days.js';
+import { REASONS } from '@scanstead/core/verdict/results.js';
 
 /** Five decimals of a degree are about a metre. */
 const DEGREE_DECIMALS = 5;
@@ -26,7 +26,8 @@ export function momentText(instant, timeZone) {
 }
 
 /** Who gave the verdict. The phone that made the scan passes "this phone". */
-export function checkedText({ result, reason, validatedBy }, phoneName = 'the phone') {
+export function checkedText({ result, reason, validatedBy, unchecked }, phoneName = 'the phone') {
+  if (unchecked) return 'Not checked online';
   if (result === 'recorded') {
     const wasMeantToCheck = [REASONS.validatedOffline, REASONS.listDownloading].includes(reason);
     return wasMeantToCheck ? `Recorded on ${phoneName} only` : 'Recorded without a check';
@@ -51,22 +52,41 @@ export function placeText({ lat, lng, accuracyM }) {
 }
 
 /** "Used 18:00 at North gate by anna", with the date if that was another day. Otherwise ''. */
-export function lastUseText({ lastUse, scannedAt }, timeZone) {
-  if (!lastUse) return '';
-  const isSameDay = dayOf(lastUse.scannedAt, timeZone) === dayOf(scannedAt, timeZone);
+export function earlierScanText(scan, timeZone, options) {
+  return scan.lastUse ? `Used ${otherScanText(scan.lastUse, scan, timeZone, options)}` : '';
+}
+
+/** Names the other of two entries with one code. Otherwise ''. */
+export function otherEntryText(scan, timeZone) {
+  const other = scan.conflictWith;
+  if (!other) return '';
+  return `${scan.conflict ? 'First used' : 'Used again'} ${otherScanText(other, scan, timeZone)}`;
+}
+
+function otherScanText(other, { scannedAt }, timeZone, { withAccount = true } = {}) {
+  const isSameDay = dayOf(other.scannedAt, timeZone) === dayOf(scannedAt, timeZone);
   const format = isSameDay ? 'HH:mm' : 'd MMM yyyy, HH:mm';
-  const when = localTime(lastUse.scannedAt, timeZone).toFormat(format);
-  const where = lastUse.station ? ` at ${lastUse.station}` : '';
-  return `Used ${when}${where} by ${lastUse.username}`;
+  const when = localTime(other.scannedAt, timeZone).toFormat(format);
+  const where = other.station ? ` at ${other.station}` : '';
+  const who = withAccount ? ` by ${other.username}` : '';
+  return when + where + who;
 }
 
 const MARKS = [
+  {
+    id: 'erased',
+    label: 'Erased',
+    tone: 'neutral',
+    icon: 'trash',
+    appliesTo: (scan) => scan.erased,
+    explain: ({ voided }) => `Its contents were erased by ${voided.by}.`,
+  },
   {
     id: 'voided',
     label: 'Voided',
     tone: 'neutral',
     icon: 'arrow-undo',
-    appliesTo: (scan) => Boolean(scan.voided),
+    appliesTo: (scan) => scan.voided && !scan.erased,
     explain: ({ voided }) => withReason(`Voided by ${voided.by}`, voided.reason),
   },
   {
@@ -75,16 +95,36 @@ const MARKS = [
     tone: 'bad',
     icon: 'warning',
     appliesTo: (scan) => scan.conflict,
-    explain: (scan) =>
-      withReason(
-        'Accepted on the phone, but the server would have refused it',
-        scan.conflictReason,
-      ),
+    explain: (scan) => withReason('Accepted, but it should have been refused', scan.conflictReason),
+  },
+  {
+    id: 'usedAgain',
+    label: 'Used again',
+    tone: 'warning',
+    icon: 'copy',
+    appliesTo: (scan) => scan.conflictWith && !scan.conflict,
+    explain: () => 'This entry came first. The code was accepted again later.',
+  },
+  {
+    id: 'unchecked',
+    label: 'Unchecked',
+    tone: 'warning',
+    icon: 'cloud-offline',
+    appliesTo: (scan) => scan.unchecked,
+    explain: (scan) => scan.uncheckedReason || 'The online check gave no usable answer.',
+  },
+  {
+    id: 'timeUncertain',
+    label: 'Time uncertain',
+    tone: 'warning',
+    icon: 'time',
+    appliesTo: (scan) => scan.timeUncertain,
+    explain: () => "The phone's clock was wrong, so this is the nearest possible time.",
   },
   {
     id: 'overLimit',
     label: 'Over limit',
-    tone: 'caution',
+    tone: 'warning',
     icon: 'speedometer',
     appliesTo: (scan) => scan.overLimit,
     explain: () => 'Stored after the monthly scan limit was reached.',
@@ -92,7 +132,7 @@ const MARKS = [
   {
     id: 'recordedAnyway',
     label: 'Recorded anyway',
-    tone: 'caution',
+    tone: 'warning',
     icon: 'checkmark-done',
     appliesTo: (scan) => scan.recordedAnyway,
     explain: () => 'The operator saw that it was a duplicate and accepted it.',
@@ -100,10 +140,18 @@ const MARKS = [
   {
     id: 'unanswered',
     label: 'Unanswered',
-    tone: 'caution',
+    tone: 'warning',
     icon: 'help-circle',
     appliesTo: (scan) => scan.unanswered && !scan.voided,
     explain: () => "This scan's questions have not been answered.",
+  },
+  {
+    id: 'missed',
+    label: 'Added by hand',
+    tone: 'neutral',
+    icon: 'create',
+    appliesTo: (scan) => scan.missed,
+    explain: (scan) => withReason(`Added afterwards by ${scan.username}`, scan.note),
   },
   {
     id: 'noLocation',
@@ -137,6 +185,10 @@ export function describeAnswers(answers, service) {
   return answers.map((answer) => {
     const question = questions.find(({ id }) => id === answer.questionId);
     const type = question?.type ?? (answer.mediaPath ? 'photo' : 'text');
-    return { ...answer, prompt: question?.prompt ?? 'A question since removed', type };
+    return {
+      ...answer,
+      prompt: answer.prompt ?? question?.prompt ?? 'A question since removed',
+      type,
+    };
   });
 }

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 import {
   checkedText,
   describeAnswers,
-  lastUseText,
+  earlierScanText,
   notableMarksOf,
+  otherEntryText,
   placeText,
   responseText,
 } from './scanFacts.js';
@@ -12,16 +13,16 @@ const ZONE = 'Europe/Berlin';
 const lastUse = { scannedAt: '2027-07-10T16:00:00Z', username: 'anna', station: 'North gate' };
 const labelsOf = (scan) => notableMarksOf(scan).map(({ label }) => label);
 
-test("an earlier use is told on the organisation's clock", () => {
+test("an earlier scan is told on the organisation's clock", () => {
   const scan = { lastUse, scannedAt: '2027-07-10T16:02:00Z' };
 
-  expect(lastUseText(scan, ZONE)).toBe('Used 18:00 at North gate by anna');
+  expect(earlierScanText(scan, ZONE)).toBe('Used 18:00 at North gate by anna');
 });
 
-test("after the organisation's midnight an earlier use has its date", () => {
+test("after the organisation's midnight an earlier scan has its date", () => {
   const scan = { lastUse, scannedAt: '2027-07-10T22:30:00Z' };
 
-  expect(lastUseText(scan, ZONE)).toContain('10 Jul 2027, 18:00');
+  expect(earlierScanText(scan, ZONE)).toContain('10 Jul 2027, 18:00');
 });
 
 test('a place on the equator is still a place', () => {
@@ -42,6 +43,29 @@ test('marks come gravest first', () => {
 
 test('a voided scan is not also marked unanswered', () => {
   expect(labelsOf({ unanswered: true, voided: { by: 'maria', reason: '' } })).toEqual(['Voided']);
+});
+
+test('an erased scan is not also marked voided', () => {
+  expect(labelsOf({ erased: true, voided: { by: 'maria', reason: 'Erased' } })).toEqual(['Erased']);
+});
+
+test('the first of two entries is marked, but not as a conflict', () => {
+  expect(labelsOf({ conflict: false, conflictWith: lastUse })).toEqual(['Used again']);
+});
+
+test.each([
+  [true, 'First used 18:00 at North gate by anna'],
+  [false, 'Used again 18:00 at North gate by anna'],
+])('an entry whose conflict is %s names the other', (conflict, text) => {
+  const scan = { conflict, conflictWith: lastUse, scannedAt: lastUse.scannedAt };
+
+  expect(otherEntryText(scan, ZONE)).toBe(text);
+});
+
+test('an unchecked scan never claims to have been checked', () => {
+  const scan = { result: 'invalid', validatedBy: 'server', unchecked: true };
+
+  expect(checkedText(scan)).toBe('Not checked online');
 });
 
 test('a photo whose question is gone is still shown as a photo', () => {

@@ -1,10 +1,10 @@
-import { deletionSchema } from '@scanstead/core/schemas/auth.js';
+import { deletionOutcomeSchema, deletionSchema } from '@scanstead/core/schemas/auth.js';
 import { UNCACHED, useRead } from '../admin/calls.js';
 import { useSubmitForm } from '../useSubmitForm.js';
 
 /** Reads `{ deletesOrganisation }`: whether the user is the last administrator. */
 export function useDeletionOutcome() {
-  return useRead('/account/deletion', UNCACHED);
+  return useRead('/account/deletion', { schema: deletionOutcomeSchema, ...UNCACHED });
 }
 
 /** Only the last administrator has a field to fill in. */

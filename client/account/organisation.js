@@ -1,7 +1,9 @@
 import {
   colorSchema,
   organisationChangesSchema,
+  organisationSchema,
   ssoSettingsSchema,
+  ssoStateSchema,
 } from '@scanstead/core/schemas/organisation.js';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +12,8 @@ import { DEFAULT_ACCENT } from '../palette.js';
 import { useSubmitForm } from '../useSubmitForm.js';
 
 const SSO = '/organisation/sso';
+const ORGANISATION_REPLY = { schema: organisationSchema };
+const SSO_REPLY = { schema: ssoStateSchema };
 
 const organisationFormSchema = z.preprocess(
   ({ isBranded, brand, ...rest }) => ({ ...rest, brand: isBranded ? brand : null }),
@@ -17,13 +21,14 @@ const organisationFormSchema = z.preprocess(
 );
 
 export function useOrganisation() {
-  return useRead('/organisation', UNCACHED);
+  return useRead('/organisation', { ...ORGANISATION_REPLY, ...UNCACHED });
 }
 
 /** Besides the form: whether the brand's fields are in use, and its `color` once that is one. */
 export function useOrganisationForm(organisation, onSaved) {
   const save = useChange(
-    (api, values) => api.patch('/organisation', changedFields(organisation, values)),
+    (api, values) =>
+      api.patch('/organisation', changedFields(organisation, values), ORGANISATION_REPLY),
     onSaved,
   );
   const form = useSubmitForm({
@@ -48,14 +53,14 @@ function formValuesOf({ name, timeZone, brand }) {
 }
 
 export function useSso() {
-  return useRead(SSO, UNCACHED);
+  return useRead(SSO, { ...SSO_REPLY, ...UNCACHED });
 }
 
 /** The form for single sign-on, and the two changes that a saved `connection` allows. */
 export function useSsoSettings(connection) {
-  const save = useChange((api, values) => api.post(SSO, values), showSaved);
-  const prove = useChange((api) => api.post(`${SSO}/prove`));
-  const remove = useChange((api) => api.delete(SSO), showSaved);
+  const save = useChange((api, values) => api.post(SSO, values, SSO_REPLY), showSaved);
+  const prove = useChange((api) => api.post(`${SSO}/prove`, {}, SSO_REPLY));
+  const remove = useChange((api) => api.delete(SSO, SSO_REPLY), showSaved);
   const form = useSubmitForm({
     schema: ssoSettingsSchema,
     defaultValues: ssoValuesOf(connection),
@@ -70,5 +75,9 @@ export function useSsoSettings(connection) {
 }
 
 function ssoValuesOf(connection) {
-  return { domain: connection?.domain ?? '', metadataUrl: connection?.metadataUrl ?? '' };
+  return {
+    domain: connection?.domain ?? '',
+    metadataUrl: connection?.metadataUrl ?? '',
+    metadataXml: connection?.metadataXml ?? '',
+  };
 }

@@ -10,37 +10,32 @@ import { emailSchema } from '@scanstead/core/schemas/user.js';
 import { useWatch } from 'react-hook-form';
 import { useApi } from '../ApiContext.js';
 import { useSubmitForm } from '../useSubmitForm.js';
+import { useUsernameForm } from './takeBackAddress.js';
 
-/** A form that is posted, together with `unseen`, to a `path` that answers with a session. */
-function useSessionForm({ path, unseen, onSession, ...form }) {
+/** Posts a form's values, together with `extraFields`, to a `path` that answers with a session. */
+function usePostForSession(path, onSession, extraFields) {
   const api = useApi();
-  return useSubmitForm({
-    ...form,
-    async onSubmit(values) {
-      await onSession(await api.post(path, { ...values, ...unseen }, { schema: sessionSchema }));
-    },
-  });
+  return async (values) =>
+    onSession(await api.post(path, { ...values, ...extraFields }, { schema: sessionSchema }));
 }
 
 /** The form's `email` is the username while that is an address, which a reset code can go to. */
 export function useSignInForm(onSession) {
-  const form = useSessionForm({
-    path: '/auth/login',
+  const form = useSubmitForm({
     schema: credentialsSchema,
     defaultValues: { username: '', password: '' },
-    onSession,
+    onSubmit: usePostForSession('/auth/login', onSession),
   });
   const username = useWatch({ control: form.control, name: 'username' });
   return { ...form, email: emailSchema.safeParse(username).data };
 }
 
 export function useRegisterForm(onSession) {
-  return useSessionForm({
-    path: '/auth/register',
+  return useUsernameForm({
+    usernameField: 'email',
     schema: registrationSchema.omit({ timeZone: true }),
     defaultValues: { organisationName: '', email: '', password: '' },
-    unseen: { timeZone: deviceTimeZone() },
-    onSession,
+    onSubmit: usePostForSession('/auth/register', onSession, { timeZone: deviceTimeZone() }),
   });
 }
 
@@ -48,24 +43,24 @@ function deviceTimeZone() {
   return timeZoneSchema.safeParse(new Intl.DateTimeFormat().resolvedOptions().timeZone).data;
 }
 
-export function useResetRequestForm(email, onSent) {
+/** `onCode` gets the address once a code has gone to it, or after `skipSending` if one already had. */
+export function useResetRequestForm(email, onCode) {
   const api = useApi();
-  return useSubmitForm({
+  const form = useSubmitForm({
     schema: resetRequestSchema,
     defaultValues: { email },
     async onSubmit(values) {
       await api.post('/auth/reset', values);
-      onSent(values.email);
+      onCode(values.email);
     },
   });
+  return { ...form, skipSending: form.handleSubmit((values) => onCode(values.email)) };
 }
 
 export function useNewPasswordForm(email, onSession) {
-  return useSessionForm({
-    path: '/auth/reset/confirm',
+  return useSubmitForm({
     schema: resetSchema.omit({ email: true }),
     defaultValues: { code: '', password: '' },
-    unseen: { email },
-    onSession,
+    onSubmit: usePostForSession('/auth/reset/confirm', onSession, { email }),
   });
 }

@@ -1,4 +1,4 @@
-import { FREE_SCANS_PER_MONTH } from '@scanstead/core/quota.js';
+import { FREE_SCANS_PER_MONTH } from '@scanstead/core/intake/quota.js';
 import { RESET_CODE_MINUTES } from '@scanstead/core/schemas/auth.js';
 import { MIN_PASSWORD_LENGTH } from '@scanstead/core/schemas/user.js';
 
@@ -20,6 +20,24 @@ export const accountWords = {
     register: 'Create an account',
   },
 
+  googlePassword: {
+    title: 'Is this your account?',
+    password: "This account's password",
+    passwordHint: 'Not your Google password.',
+    submit: 'Continue',
+    notMine: 'This is not my account',
+  },
+
+  takeBack: {
+    title: 'Take the address back',
+    lead: (email) =>
+      `A code sent to ${email} moves the address here. The account that has it now gets another username, and keeps its data.`,
+    send: 'E-mail a code',
+    sent: 'The code is on its way.',
+    code: 'Code from the e-mail',
+    codeHint: 'Any code from the last hour works.',
+  },
+
   register: {
     title: 'Create your organisation',
     lead: `You will be its administrator. The Free plan has ${FREE_SCANS_PER_MONTH} scans a month.`,
@@ -31,9 +49,10 @@ export const accountWords = {
     title: 'Reset your password',
     lead: 'We will e-mail you a code. If your username is not an e-mail address, ask your administrator.',
     send: 'Send code',
+    haveCode: 'I already have a code',
     sentTitle: 'Check your e-mail',
     sentLead: (email) =>
-      `If ${email} has an account, a code is on its way. It works for ${RESET_CODE_MINUTES} minutes.`,
+      `If ${email} has an account, we have sent it a code. It works for ${RESET_CODE_MINUTES} minutes.`,
     code: 'Code',
     newPassword: 'New password',
     submit: 'Set password and sign in',
@@ -77,6 +96,9 @@ export const accountWords = {
     domain: 'Domain',
     domainHint: 'What your users type to sign in, such as example.com.',
     metadataUrl: 'Metadata address',
+    metadataXml: 'Or the metadata file',
+    metadataXmlHint:
+      "If your provider gives a file, as Google Workspace does, paste all its text. Paste it again when the provider's certificate changes.",
     save: 'Save connection',
     proveDomain: '3. Prove that the domain is yours',
     txtRecord: (domain) => `DNS TXT record for ${domain}`,

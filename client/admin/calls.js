@@ -5,7 +5,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useApi } from '../ApiContext.js';
 
 const TYPING_PAUSE_MS = 250;
@@ -16,22 +17,22 @@ export const AfterChangeContext = createContext(null);
 /** An editor starts from what the server holds now, never from an earlier visit's copy. */
 export const UNCACHED = { gcTime: 0 };
 
-/** A TanStack query for one GET. The options are TanStack's, and `params`. */
-export function useRead(path, { params, ...options } = {}) {
+/** A TanStack query for one GET. The options are TanStack's, `params`, and the reply's `schema`. */
+export function useRead(path, { params, schema, ...options } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: [path, params],
-    queryFn: () => api.get(path, { params }),
+    queryFn: () => api.get(path, { params, schema }),
     ...options,
   });
 }
 
 /** A TanStack infinite query whose data is `{ items, total }`, from each page's list `itemsName`. */
-export function usePages(path, itemsName, { params, ...options } = {}) {
+export function usePages(path, itemsName, { params, schema, ...options } = {}) {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: [path, params, 'pages'],
-    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam }, schema }),
     initialPageParam: null,
     getNextPageParam: ({ cursor, more }) => (more ? cursor : null),
     select: ({ pages }) => ({
@@ -45,13 +46,9 @@ export function usePages(path, itemsName, { params, ...options } = {}) {
 }
 
 /** The text as it stood at the last pause in typing. */
-export function useSettledText(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
+export function useDebouncedText(text) {
+  const [debounced] = useDebounce(text, TYPING_PAUSE_MS);
+  return debounced;
 }
 
 /**

@@ -7,13 +7,13 @@ import { useServices } from './services.js';
 
 const OWN_DAYS = 'Choose days';
 
-/** `download({ path, params, fileName })` fetches the file. The form starts from any filters given. */
-export function useExportForm({ today, download, serviceId = '', from = '', to = '' }) {
+/** `download({ path, params, fileName })` fetches the file. */
+export function useExportForm({ today, download }) {
   const services = useServices();
   const periods = [...periodsOf({}, today), { label: OWN_DAYS, from: today, to: today }];
   const form = useSubmitForm({
     schema: exportSchema,
-    defaultValues: { serviceId, from, to, period: from || to ? OWN_DAYS : periods[0].label },
+    defaultValues: { serviceId: '', from: '', to: '', period: periods[0].label },
     onSubmit: (params) => download({ path: '/export', params, fileName: exportFileName(params) }),
   });
   const period = useWatch({ control: form.control, name: 'period' });

@@ -7,6 +7,8 @@
  * - `select` or `several`, with `options`. A select calls its `onChosen` with each choice.
  */
 
+import { columnLabel } from '../columnLabel.js';
+
 /** Leaves out the fields whose condition was false. */
 export function shownFields(...fields) {
   return fields.flat().filter(Boolean);
@@ -18,6 +20,14 @@ export function optionsFrom(labels, descriptions = {}) {
     label,
     description: descriptions[value],
   }));
+}
+
+export function optionsOf(texts) {
+  return texts.map((text) => ({ value: text, label: text }));
+}
+
+export function columnOptions(names) {
+  return names.map((name) => ({ value: name, label: columnLabel(name) }));
 }
 
 export function optionsNaming(records = []) {

@@ -1,6 +1,10 @@
-import { planOrderInputSchema } from '@scanstead/core/schemas/plan.js';
+import {
+  planOrderInputSchema,
+  planOrderSchema,
+  planOrdersSchema,
+} from '@scanstead/core/schemas/plan.js';
 import { useSubmitForm } from '../useSubmitForm.js';
-import { useChange } from './calls.js';
+import { useChange, useRead } from './calls.js';
 
 const FIELDS = [
   { type: 'text', name: 'company', label: 'Name on the invoice' },
@@ -11,8 +15,16 @@ const FIELDS = [
   { type: 'text', name: 'note', label: 'Note (optional)' },
 ];
 
+/** The paid plan's price and terms, and the organisation's orders of it. */
+export function usePlanOffer() {
+  return useRead('/plan-orders', { schema: planOrdersSchema });
+}
+
 export function usePlanOrderForm({ user, organisation }, onOrdered) {
-  const order = useChange((api, values) => api.post('/plan-orders', values), onOrdered);
+  const order = useChange(
+    (api, values) => api.post('/plan-orders', values, { schema: planOrderSchema }),
+    onOrdered,
+  );
   const form = useSubmitForm({
     schema: planOrderInputSchema,
     defaultValues: {

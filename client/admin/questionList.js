@@ -1,9 +1,15 @@
-import { MAX_QUESTIONS } from '@scanstead/core/limits.js';
+import { missingColumnProblem } from '@scanstead/core/checks/columns.js';
+import { MAX_QUESTIONS } from '@scanstead/core/common/limits.js';
+import { conditionsOf } from '@scanstead/core/questions/conditions.js';
+import { isAskedOfScan } from '@scanstead/core/questions/moments.js';
 import { scriptSchema, TYPES_WITH_OPTIONS } from '@scanstead/core/schemas/question.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 import { useWatch } from 'react-hook-form';
 import { useSubmitForm } from '../useSubmitForm.js';
+import { conditionFields, subjectChoices } from './conditionFields.js';
+import { conditionsText } from './conditionText.js';
 import { optionsFrom, shownFields } from './fields.js';
+import { newId } from './newId.js';
 import { asTypedQuestion, typedQuestionSchema, TYPES_WITH_PATTERN } from './typedQuestion.js';
 
 const TYPE_LABELS = {
@@ -22,7 +28,6 @@ const MOMENT_LABELS = {
   runEnd: 'When a run ends',
   request: 'When the operator asks',
 };
-const COMPARABLE_TYPES = ['number', ...TYPES_WITH_PATTERN, ...TYPES_WITH_OPTIONS];
 
 const NEW_QUESTION = {
   type: 'text',
@@ -30,6 +35,7 @@ const NEW_QUESTION = {
   askAt: 'scan',
   options: [],
   required: false,
+  when: [],
   validateRegex: '',
   min: '',
   max: '',
@@ -39,7 +45,6 @@ export const QUESTION_LIST = {
   name: 'questions',
   most: MAX_QUESTIONS,
   words: {
-    title: 'Questions',
     about: 'Asked in this order, and stored with the scan.',
     add: 'Add a question',
     edit: 'Edit question',
@@ -48,36 +53,35 @@ export const QUESTION_LIST = {
   useItemForm: useQuestionForm,
 };
 
-function describeQuestions(questions) {
+function describeQuestions(questions, { database } = {}) {
   const issues = scriptSchema.safeParse(questions).error?.issues ?? [];
-  return questions.map(({ prompt, type, required, askAt, showIf }, index) => {
+  return questions.map((question, index) => {
+    const { prompt, type, required, askAt } = question;
+    const conditions = conditionsOf(question);
     const facts = [
       TYPE_LABELS[type],
       required && 'Required',
       askAt !== 'scan' && MOMENT_LABELS[askAt],
-      showIf && `Only after "${showIf.equals}"`,
+      conditions.length > 0 && `Only when ${conditionsText(conditions, questions)}`,
     ];
+    const issue = issues.find(({ path }) => path[0] === index);
     return {
       label: prompt,
       description: facts.filter(Boolean).join(' · '),
-      problem: issues.find(({ path }) => path[0] === index)?.message,
+      problem: issue?.message ?? (database && missingColumnProblem(question, database)),
     };
   });
 }
 
-/** A later question may depend on this one before either is saved. A removed one's id never returns. */
-function newQuestionId() {
-  return `q${Date.now()}-${String(Math.random()).slice('0.'.length)}`;
-}
-
-function useQuestionForm({ item, before, keep }, service) {
+function useQuestionForm({ item, before, keep }, editor) {
   const form = useSubmitForm({
-    schema: typedQuestionSchema,
+    schema: typedQuestionSchema(before),
     defaultValues: asTypedQuestion(item ?? NEW_QUESTION),
-    onSubmit: (question) => keep({ ...question, id: question.id ?? newQuestionId() }),
+    // A later question may depend on this one before either is saved.
+    onSubmit: (question) => keep({ ...question, id: question.id ?? newId() }),
   });
   const typed = useWatch({ control: form.control });
-  const moments = momentsOf(findUse(service), typed);
+  const moments = momentsOf(findUseCase(editor.typed), typed);
 
   const fields = shownFields(
     { type: 'text', name: 'prompt', label: 'Question' },
@@ -104,36 +108,27 @@ function useQuestionForm({ item, before, keep }, service) {
       name: 'askAt',
       label: 'When to ask',
       options: moments,
-      onChosen: () => form.setValue('dependsOn', null),
+      onChosen: () => form.setValue('when.0.subject', null),
     },
-    conditionFields(typed, before, () => form.setValue('showIf', '')),
+    dependenceFields(typed, before, editor),
   );
   return { ...form, fields };
 }
 
 /** Only the moments that this service's phones will reach. */
-function momentsOf(use, { askAt }) {
-  const happens = { scan: true, runStart: use?.run, runEnd: use?.run, request: use?.requestLabel };
+function momentsOf(useCase, { askAt }) {
+  const happens = {
+    scan: true,
+    runStart: useCase?.run,
+    runEnd: useCase?.run,
+    request: useCase?.requestLabel,
+  };
   return optionsFrom(MOMENT_LABELS).filter(({ value }) => happens[value] || value === askAt);
 }
 
-function conditionFields({ askAt, dependsOn }, before, onChosen) {
-  const parents = before.filter(
-    (other) => other.askAt === askAt && COMPARABLE_TYPES.includes(other.type),
-  );
-  if (parents.length === 0 && !dependsOn) return [];
-
-  const options = [
-    { value: null, label: 'Nothing: always ask' },
-    ...parents.map(({ id, prompt }) => ({ value: id, label: prompt })),
-  ];
-  const answers = parents.find(({ id }) => id === dependsOn)?.options ?? [];
-  const answerInput =
-    answers.length > 0
-      ? { type: 'select', options: answers.map((value) => ({ value, label: value })) }
-      : { type: 'text' };
-  return shownFields(
-    { type: 'select', name: 'dependsOn', label: 'Depends on', options, onChosen },
-    dependsOn && { ...answerInput, name: 'showIf', label: 'Ask only when that answer is' },
-  );
+function dependenceFields(typed, before, { columns }) {
+  const questions = before.filter(({ askAt }) => askAt === typed.askAt);
+  const choices = subjectChoices({ questions, columns, hasCode: isAskedOfScan(typed) });
+  const first = { label: 'Depends on', none: 'Nothing: always ask' };
+  return conditionFields(typed.when, { choices, questions, first });
 }

@@ -1,5 +1,5 @@
-import { MAX_RULES } from '@scanstead/core/limits.js';
-import { operatorsOf, ruleExample } from '@scanstead/core/rules.js';
+import { operatorsOf, ruleExample } from '@scanstead/core/barcodes/rules.js';
+import { MAX_RULES } from '@scanstead/core/common/limits.js';
 import { ruleSchema } from '@scanstead/core/schemas/rule.js';
 import { useWatch } from 'react-hook-form';
 import { useSubmitForm } from '../useSubmitForm.js';
@@ -22,7 +22,6 @@ export const RULE_LIST = {
   name: 'rules',
   most: MAX_RULES,
   words: {
-    title: 'Rules',
     about: 'A code in view is ignored unless it passes every rule.',
     add: 'Add a rule',
     edit: 'Edit rule',

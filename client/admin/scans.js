@@ -1,49 +1,69 @@
-import { instantOn, sinceMidnight } from '@scanstead/core/days.js';
+import { instantOn, sinceMidnight } from '@scanstead/core/common/days.js';
 import { daySchema } from '@scanstead/core/schemas/common.js';
-import { missedScanSchema, voidSchema } from '@scanstead/core/schemas/review.js';
-import { findUse } from '@scanstead/core/uses/index.js';
-import { missedScanFields } from '@scanstead/core/useSetup.js';
+import {
+  missedScanSchema,
+  scanDetailSchema,
+  scansPageSchema,
+} from '@scanstead/core/schemas/review.js';
+import { runsPageSchema } from '@scanstead/core/schemas/run.js';
+import { scanSchema } from '@scanstead/core/schemas/scan.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
+import { missedScanFields } from '@scanstead/core/useCases/setup.js';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { momentText } from '../scanFacts.js';
 import { useSubmitForm } from '../useSubmitForm.js';
-import { useChange, usePages, useRead, useSettledText } from './calls.js';
-import { optionsFrom, optionsNaming, shownFields } from './fields.js';
+import { UNCACHED, useChange, usePages, useRead, useDebouncedText } from './calls.js';
+import { hasUsableDays } from './days.js';
+import { optionsFrom, optionsNaming, optionsOf, shownFields } from './fields.js';
+import { useReasonForm } from './useReasonForm.js';
 
 const REFRESH_MS = 1_500;
-/** Each reading signs the links to its pictures anew, and the browser then loads them again. */
-const DETAIL_STALE_MS = 60_000;
+const PAGE_SIZE = 50;
 
 export const FLAG_OPTIONS = optionsFrom({
   conflict: 'Conflicts',
+  unchecked: 'Unchecked',
+  timeUncertain: 'Time uncertain',
   overLimit: 'Over limit',
   voided: 'Voided',
   unanswered: 'Unanswered',
+  missed: 'Added by hand',
 });
 
 /** Keeps itself fresh, but not during a search, which reads every scan. */
 export function useScans({ q, ...filters }) {
-  const search = useSettledText(q.trim());
-  return usePages('/scans', 'scans', {
-    params: { ...filters, q: search },
+  const search = useDebouncedText(q.trim());
+  const query = usePages('/scans', 'scans', {
+    params: { ...filters, q: search, limit: PAGE_SIZE },
+    schema: scansPageSchema,
+    enabled: hasUsableDays(filters),
     // Every page on screen is read again, so more pages are read less often.
     refetchInterval: ({ state }) => !search && REFRESH_MS * (state.data?.pages.length ?? 1),
   });
+
+  // A search's exact matches come on a short page of their own, and the others follow unasked.
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const wantsRest = hasNextPage && data.items.length < PAGE_SIZE && !isFetching && !isError;
+  useEffect(() => {
+    if (wantsRest) fetchNextPage();
+  }, [wantsRest, fetchNextPage]);
+  return query;
 }
 
+/** Keeps itself fresh, since answers and pictures follow their scan. */
 export function useScan(id) {
-  return useRead(`/scans/${encodeURIComponent(id)}`, { staleTime: DETAIL_STALE_MS, gcTime: 0 });
+  return useRead(`/scans/${encodeURIComponent(id)}`, {
+    schema: scanDetailSchema,
+    refetchInterval: ({ state }) => Boolean(state.data) && REFRESH_MS,
+    ...UNCACHED,
+  });
 }
 
 export function useVoidForm({ id }, onVoided) {
-  const send = useChange((api, values) => api.post(`/scans/${id}/void`, values), onVoided);
-  const form = useSubmitForm({
-    schema: voidSchema,
-    defaultValues: { reason: '' },
-    onSubmit: send.mutateAsync,
-  });
   const hint = 'The scan stays in the log, and no longer uses up its code. This cannot be undone.';
-  return { ...form, fields: [{ type: 'text', name: 'reason', label: 'Reason', hint }] };
+  return useReasonForm({ path: `/scans/${id}/void`, schema: scanSchema, hint }, onVoided);
 }
 
 /** A scan that joins a run takes the answers that the run began with. */
@@ -77,11 +97,22 @@ export function typedMissedScanSchema(services, timeZone) {
 
 /** `initial` holds the scan's `id`, which makes a retry safe, and its `serviceId`, `day` and `time`. */
 export function useMissedScanForm({ services, timeZone, initial }, onAdded) {
-  const send = useChange((api, values) => api.post('/scans/missed', values), onAdded);
+  const send = useChange(
+    (api, values) => api.post('/scans/missed', values, { schema: scanSchema }),
+    onAdded,
+  );
+
+  /** The server knows of one `scannedAt` where the form has a day and a time. */
+  function blameDayOrTime(error) {
+    if (error.field !== 'scannedAt') throw error;
+    const field = form.getValues('day') > initial.day ? 'day' : 'time';
+    form.setError(field, { message: error.message.replace('scannedAt: ', '') });
+  }
+
   const form = useSubmitForm({
     schema: typedMissedScanSchema(services, timeZone),
     defaultValues: { ...initial, value: '', note: '', runId: null, input: {} },
-    onSubmit: send.mutateAsync,
+    onSubmit: (values) => send.mutateAsync(values).catch(blameDayOrTime),
   });
   const [serviceId, runId] = useWatch({ control: form.control, name: ['serviceId', 'runId'] });
   const runs = useRunOptions(
@@ -113,8 +144,13 @@ export function useMissedScanForm({ services, timeZone, initial }, onAdded) {
 }
 
 function useRunOptions(service, timeZone) {
-  const enabled = Boolean(service && findUse(service)?.run);
-  const runs = useRead(`/services/${service?.id}/report`, { enabled }).data?.runs ?? [];
+  const enabled = Boolean(service && findUseCase(service)?.run);
+  const { data } = useRead('/runs', {
+    params: { serviceId: service?.id },
+    schema: runsPageSchema,
+    enabled,
+  });
+  const runs = (data?.runs ?? []).filter(({ cancelled }) => !cancelled);
   return runs.map(({ id, name, startedAt }) => ({
     value: id,
     label: name,
@@ -125,5 +161,5 @@ function useRunOptions(service, timeZone) {
 function inputField({ name, label, type, options }) {
   const field = { type: 'text', name: `input.${name}`, label };
   if (type !== 'choice') return field;
-  return { ...field, type: 'select', options: options.map((value) => ({ value, label: value })) };
+  return { ...field, type: 'select', options: optionsOf(options) };
 }

@@ -1,14 +1,15 @@
-import { SYMBOLOGIES } from '@scanstead/core/symbologies.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { SYMBOLOGIES } from '@scanstead/core/barcodes/symbologies.js';
+import { NEW_DATABASE } from '@scanstead/core/schemas/service.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 import { MODE_DESCRIPTIONS, MODE_LABELS, VALIDATION_LABELS } from '../labels.js';
-import { optionsFrom, optionsNaming, shownFields } from './fields.js';
-import { asksOnline, NEW_DATABASE, takesDatabase } from './typedService.js';
+import { columnOptions, optionsFrom, optionsNaming, shownFields } from './fields.js';
+import { asksOnline } from './typedService.js';
 
 const HOURS_IN_DAY = 24;
 
 const VALIDATIONS = optionsFrom(VALIDATION_LABELS, {
   record: 'Every code is stored without a check',
-  database: 'Valid when it is on your list. Works offline',
+  database: 'Valid when it is in your database. Works offline',
   hybrid: 'A code that the phone does not find is asked about online',
   mask: 'Valid when it has the right form. Works offline',
   url: 'The phone sends each code to your address',
@@ -21,19 +22,19 @@ const DUPLICATES = optionsFrom(
     allow: 'A code can be scanned any number of times',
   },
 );
-const MATCH_PARTS = optionsFrom(
-  {
-    value: 'The whole value',
-    product: 'The product',
-    parcel: 'The parcel',
-    contact: 'The contact',
-  },
-  {
-    product: 'UPC, EAN and GS1 codes of one product are the same',
-    parcel: 'The shipping number in a GS1 code',
-    contact: 'The e-mail address in a vCard or MeCard',
-  },
-);
+export const MATCH_LABELS = {
+  value: 'The whole value',
+  product: 'The product',
+  parcel: 'The parcel',
+  contact: 'The contact',
+  pattern: 'A part of the value',
+};
+const MATCH_PARTS = optionsFrom(MATCH_LABELS, {
+  product: 'UPC, EAN and GS1 codes of one product are the same',
+  parcel: 'The shipping number in a GS1 code',
+  contact: 'The e-mail address in a vCard or MeCard',
+  pattern: 'Such as the ticket number inside a link',
+});
 const PERIODS = optionsFrom({ ever: 'In total', day: 'Each day', run: 'Each run' });
 const HOURS = Array.from({ length: HOURS_IN_DAY }, (_, hour) => ({
   value: hour,
@@ -41,7 +42,7 @@ const HOURS = Array.from({ length: HOURS_IN_DAY }, (_, hour) => ({
 }));
 const MODES = optionsFrom(MODE_LABELS, MODE_DESCRIPTIONS);
 const BARCODE_TYPES = SYMBOLOGIES.map(({ id, label }) => ({ value: id, label }));
-const SETTING_TYPES = { switch: 'switch', wholeNumber: 'digits' };
+const SETTING_TYPES = { switch: 'switch', wholeNumber: 'digits', choice: 'select', lines: 'lines' };
 
 const NAME = { type: 'text', name: 'name', label: 'Service name' };
 const MASK = {
@@ -56,22 +57,27 @@ const ONLINE_URL = {
   label: 'Direct URL',
   hint: 'It is called with ?value= and answers {"valid": true, "response": "…"}.',
 };
-const POSTBACK_URL = {
+export const POSTBACK_URL = {
   type: 'url',
   name: 'postbackUrl',
   label: 'Postback URL (optional)',
   hint: 'Each scan is sent there as signed JSON.',
 };
 
-/** The few fields that setting up a use asks for. */
-export function setupFields(use, typed) {
-  return shownFields(NAME, use.showsLimit && limitFields(typed.limit, use), settingFields(use));
+/** The few fields that setting up a use case asks for. */
+export function setupFields(useCase, typed) {
+  return shownFields(
+    NAME,
+    useCase.showsLimit && limitFields(typed.limit, useCase),
+    settingFields(useCase),
+  );
 }
 
-/** The editor's fields for what has been typed so far, as `{ title, fields }`. */
-export function serviceSections(typed, { databases, hasPin, onValidationChosen }) {
-  const use = findUse(typed);
-  const checking = shownFields(
+/** All that a plain service needs: a name, and how its codes are checked. */
+export function mainFields(typed, onValidationChosen) {
+  const useCase = findUseCase(typed);
+  return shownFields(
+    NAME,
     {
       type: 'select',
       name: 'validation',
@@ -80,34 +86,46 @@ export function serviceSections(typed, { databases, hasPin, onValidationChosen }
       onChosen: onValidationChosen,
     },
     typed.validation === 'mask' && MASK,
-    takesDatabase(typed) && databaseField(typed, databases),
     asksOnline(typed) && onlineUrlField(typed),
+    useCase && settingFields(useCase),
   );
-  const repeats = shownFields(
-    { type: 'select', name: 'matchOn', label: 'Match on', options: MATCH_PARTS },
-    { type: 'select', name: 'duplicates', label: 'Duplicates', options: DUPLICATES },
-    typed.duplicates !== 'allow' && limitFields(typed.limit, use),
-  );
-  return [
-    { title: use?.title ?? 'Service', fields: shownFields(NAME, use && settingFields(use)) },
-    { title: 'Checking', fields: checking },
-    { title: 'Matching and limits', fields: repeats },
-    { title: 'Scanning', fields: scanningFields(typed, hasPin) },
-    { title: 'Postback', fields: [POSTBACK_URL] },
-  ];
 }
 
-function settingFields(use) {
-  return use.settings.map(({ name, type, label, help }) => ({
+export function matchingFields(typed, { patternFields }) {
+  return shownFields(
+    { type: 'select', name: 'matchOn', label: 'Match on', options: MATCH_PARTS },
+    typed.matchOn === 'pattern' && patternFields,
+    { type: 'select', name: 'duplicates', label: 'Duplicates', options: DUPLICATES },
+    typed.duplicates !== 'allow' && limitFields(typed.limit, findUseCase(typed)),
+  );
+}
+
+export function databaseFields(typed, { databases, columns }) {
+  const names = [...new Set([...(columns ?? []), ...typed.cardColumns])];
+  return shownFields(
+    databaseField(typed, databases),
+    names.length > 0 && {
+      type: 'several',
+      name: 'cardColumns',
+      label: 'Columns on the result card',
+      placeholder: 'No further columns',
+      options: columnOptions(names),
+    },
+  );
+}
+
+function settingFields(useCase) {
+  return useCase.settings.map(({ name, type, label, help, options }) => ({
     type: SETTING_TYPES[type] ?? 'text',
     name: `settings.${name}`,
     label,
     hint: help,
+    ...(options && { options }),
   }));
 }
 
-function limitFields({ per }, use) {
-  const hasRuns = use?.run || per === 'run';
+function limitFields({ per }, useCase) {
+  const hasRuns = useCase?.run || per === 'run';
   return shownFields(
     { type: 'digits', name: 'limit.times', label: 'Times a code may be used' },
     {
@@ -143,7 +161,7 @@ function onlineUrlField({ validation }) {
   return validation === 'url' ? ONLINE_URL : { ...ONLINE_URL, label: 'Direct URL (optional)' };
 }
 
-function scanningFields({ kiosk }, hasPin) {
+export function scanningFields({ kiosk }, { hasPin }) {
   return shownFields(
     { type: 'select', name: 'defaultMode', label: 'Default mode', options: MODES },
     {

@@ -1,11 +1,25 @@
-import { defaultDuplicatePolicy, serviceInputSchema } from '@scanstead/core/schemas/service.js';
-import { initialSettings } from '@scanstead/core/useSetup.js';
+import {
+  defaultDuplicatePolicy,
+  needsDatabase,
+  NEW_DATABASE,
+  serviceInputSchema,
+} from '@scanstead/core/schemas/service.js';
+import { initialSettings } from '@scanstead/core/useCases/setup.js';
 import { useWatch } from 'react-hook-form';
 import { useSubmitForm } from '../useSubmitForm.js';
-import { changedFields, useChange } from './calls.js';
 import { useDatabases } from './databases.js';
-import { serviceSections, setupFields } from './serviceFields.js';
-import { NEW_DATABASE, typedServiceSchema, typedSetupSchema } from './typedService.js';
+import { mainFields, setupFields } from './serviceFields.js';
+import { foldedParts } from './serviceParts.js';
+import { useServices } from './services.js';
+import { sharedDatabaseWarning } from './sharedDatabase.js';
+import {
+  asTypedService,
+  takesDatabase,
+  typedServiceSchema,
+  typedSetupSchema,
+} from './typedService.js';
+import { useMatchPattern } from './useMatchPattern.js';
+import { useServiceChange, useServiceCreation } from './useServiceSave.js';
 
 const BLANK = serviceInputSchema.parse({
   name: 'Blank',
@@ -13,66 +27,78 @@ const BLANK = serviceInputSchema.parse({
   databaseId: NEW_DATABASE,
 });
 
-/** Makes a use's service with its database and questions. */
-export function useSetupForm(use, onCreated) {
-  const create = useChange((api, values) => api.post('/services/from-use', values), onCreated);
+/** Makes a use case's service with its database and questions. */
+export function useSetupForm(useCase, onCreated) {
+  const create = useServiceCreation('/services/from-use', onCreated);
   const form = useSubmitForm({
     schema: typedSetupSchema,
     defaultValues: {
-      use: use.id,
-      name: use.title,
-      settings: initialSettings(use),
-      limit: { ...BLANK.limit, ...use.service.limit },
+      use: useCase.id,
+      name: useCase.title,
+      settings: initialSettings(useCase),
+      limit: { ...BLANK.limit, ...useCase.service.limit },
     },
     onSubmit: create.mutateAsync,
   });
-  return { ...form, fields: setupFields(use, useWatch({ control: form.control })) };
+  return { ...form, fields: setupFields(useCase, useWatch({ control: form.control })) };
 }
 
-/** Edits `service`, or without one creates a blank service. */
+/**
+ * Edits `service`, or without one creates a blank service. The form also holds what is `typed`, the
+ * main `fields`, the folded `parts`, a `warning` and the result of `chosenDatabase`. Its `restore`
+ * saves an archived service as active.
+ */
 export function useServiceForm(service, onSaved) {
   const databases = useDatabases().data;
-  const saved = service ?? BLANK;
-  const makeDatabase = useChange((api, name) => api.post('/databases', { name }));
-  const save = useChange(send, onSaved);
+  const services = useServices().data;
+  const saved = service ?? { ...BLANK, name: '' };
+  const create = useServiceCreation('/services', onSaved);
+  const change = useServiceChange(service, onSaved);
   const form = useSubmitForm({
     schema: typedServiceSchema(saved),
-    defaultValues: { ...saved, name: service?.name ?? '', kioskPin: '' },
-    onSubmit: async (values) =>
-      save.mutateAsync({ ...values, databaseId: await databaseIdFor(values) }),
+    defaultValues: asTypedService(saved),
+    onSubmit(values) {
+      if (!service) return create.mutateAsync(values);
+      const archived = service.archived && !form.getValues('restores');
+      return change.mutateAsync({ values: { ...values, archived }, form });
+    },
   });
-  const { defaultValues, dirtyFields } = form.formState;
+  const { dirtyFields, errors } = form.formState;
   const typed = useWatch({ control: form.control });
-
-  function send(api, values) {
-    if (!service) return api.post('/services', values);
-    const asOpened = typedServiceSchema(saved).parse(defaultValues);
-    return api.patch(`/services/${service.id}`, changedFields(asOpened, values));
-  }
-
-  async function databaseIdFor({ databaseId, name }) {
-    if (databaseId !== NEW_DATABASE) return databaseId;
-    const { id } = await makeDatabase.mutateAsync(name);
-    // If the service is then refused, the next try makes no second database.
-    form.setValue('databaseId', id);
-    return id;
-  }
+  const patternFields = useMatchPattern(form, typed);
+  const chosen = chosenDatabase(typed, databases);
 
   function onValidationChosen(validation) {
     if (validation === 'url' && typed.databaseId === NEW_DATABASE) {
       form.setValue('databaseId', null);
     }
+    if (needsDatabase(validation) && !typed.databaseId) {
+      form.setValue('databaseId', NEW_DATABASE);
+    }
     if (service || dirtyFields.duplicates) return;
-    form.resetField('duplicates', { defaultValue: defaultDuplicatePolicy(validation) });
+    form.setValue('duplicates', defaultDuplicatePolicy(validation));
   }
 
+  function restore() {
+    form.setValue('restores', true);
+    return form.submit();
+  }
+
+  const hasPin = Boolean(saved.kioskPin);
   return {
     ...form,
+    ...chosen,
     typed,
-    sections: serviceSections(typed, {
-      databases,
-      hasPin: Boolean(saved.kioskPin),
-      onValidationChosen,
-    }),
+    restore,
+    warning: sharedDatabaseWarning(typed, services),
+    fields: mainFields(typed, onValidationChosen),
+    parts: foldedParts(typed, { ...chosen, databases, hasPin, patternFields, errors }),
   };
+}
+
+/** `columns` is null when the service has no database. `database` is undefined while it is still to be made. */
+function chosenDatabase(typed, databases = []) {
+  if (!takesDatabase(typed) || !typed.databaseId) return { columns: null };
+  const database = databases.find(({ id }) => id === typed.databaseId);
+  return { database, columns: database?.columnNames ?? [], isDatabaseEmpty: !database?.rowCount };
 }

@@ -1,48 +1,58 @@
-import { readAnswer } from '@scanstead/core/answers.js';
+import { readCell } from '@scanstead/core/cells/readCell.js';
+import { MAX_NAME_LENGTH } from '@scanstead/core/common/limits.js';
+import { conditionsOf } from '@scanstead/core/questions/conditions.js';
 import { questionInputSchema, TYPES_WITH_OPTIONS } from '@scanstead/core/schemas/question.js';
 import { z } from 'zod';
-
-const ANY_NUMBER = { type: 'number', options: [], min: null, max: null };
+import { asTypedConditions, typedConditionsSchema } from './typedConditions.js';
 
 export const TYPES_WITH_PATTERN = ['text', 'secondaryScan'];
 
-/** A question as its form holds it: options one a line, and the condition in two fields. */
-export function asTypedQuestion({ options, showIf, ...question }) {
+/** A question as its form holds it: options one a line, and `showIf` among the other conditions. */
+export function asTypedQuestion(question) {
   return {
     ...question,
-    options: options.join('\n'),
-    dependsOn: showIf?.questionId ?? null,
-    showIf: showIf?.equals ?? '',
+    options: question.options.join('\n'),
+    when: asTypedConditions(conditionsOf(question)),
   };
 }
 
-/** The way back. What the question's type has no use for is dropped. */
-export const typedQuestionSchema = z.any().transform((typed, context) => {
+/** The way back, for a question that follows those `before`. What its type has no use for is dropped. */
+export function typedQuestionSchema(before) {
+  return z.looseObject({ when: typedConditionsSchema(before) }).transform(readQuestion);
+}
+
+function readQuestion(typed, context) {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
 
   function bound(field) {
     const text = String(typed[field] ?? '').trim();
     if (typed.type !== 'number' || text === '') return null;
     if (typeof typed[field] === 'number') return typed[field];
-    const { value, problem } = readAnswer(ANY_NUMBER, { value: text });
+    const { value, problem } = readCell('signedNumber', text);
     if (problem) refuse(field, problem);
     return problem ? null : Number(value);
   }
 
-  const equals = typed.showIf.trim();
-  if (typed.dependsOn && !equals) refuse('showIf', 'Give the answer that leads to this question.');
-
   const { data, error } = questionInputSchema.safeParse({
     ...typed,
+    ...withShowIf(typed.when),
     options: TYPES_WITH_OPTIONS.includes(typed.type) ? distinctLines(typed.options) : [],
     validateRegex: TYPES_WITH_PATTERN.includes(typed.type) ? typed.validateRegex : null,
-    showIf: typed.dependsOn ? { questionId: typed.dependsOn, equals } : null,
     min: bound('min'),
     max: bound('max'),
   });
   error?.issues.forEach(({ path, message }) => refuse(path[0], message));
   return data;
-});
+}
+
+/** A first condition that `showIf` can hold goes there, where customers' scripts look for it. */
+function withShowIf(when) {
+  const [{ subject, name, op, value } = {}, ...others] = when;
+  const fits = subject === 'answer' && op === 'is' && value?.length <= MAX_NAME_LENGTH;
+  return fits
+    ? { showIf: { questionId: name, equals: value }, when: others }
+    : { showIf: null, when };
+}
 
 function distinctLines(text) {
   const lines = text.split('\n').map((line) => line.trim());

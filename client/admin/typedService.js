@@ -1,8 +1,10 @@
-import { fromUseSchema, serviceInputSchema } from '@scanstead/core/schemas/service.js';
+import { fromUseCaseSchema, serviceInputSchema } from '@scanstead/core/schemas/service.js';
 import { z } from 'zod';
 
-/** Stands for a database that is made when the service is saved. No real one has this id. */
-export const NEW_DATABASE = '00000000-0000-0000-0000-000000000000';
+/** A service as its editor holds it, with the fields that are never sent. */
+export function asTypedService(service) {
+  return { ...service, kioskPin: '', patternSample: '', patternCode: '', restores: false };
+}
 
 export function takesDatabase({ validation, use }) {
   return Boolean(use) || ['database', 'hybrid', 'url'].includes(validation);
@@ -16,7 +18,7 @@ function withNumericLimit(typed) {
   return { ...typed, limit: { ...typed.limit, times: Number(typed.limit.times) } };
 }
 
-export const typedSetupSchema = z.preprocess(withNumericLimit, fromUseSchema);
+export const typedSetupSchema = z.preprocess(withNumericLimit, fromUseCaseSchema);
 
 /** Checks the editor of the service `saved`. What is left in a field now hidden is not sent. */
 export function typedServiceSchema(saved) {
@@ -27,6 +29,8 @@ export function typedServiceSchema(saved) {
         databaseId: takesDatabase(typed) ? typed.databaseId : null,
         onlineUrl: asksOnline(typed) ? typed.onlineUrl : null,
         maskPattern: typed.validation === 'mask' ? typed.maskPattern : null,
+        matchPattern: typed.matchOn === 'pattern' ? typed.matchPattern : null,
+        cardColumns: takesDatabase(typed) ? typed.cardColumns : [],
         limit: typed.duplicates === 'allow' ? saved.limit : typed.limit,
         kioskPin: typed.kiosk && typed.kioskPin ? typed.kioskPin : saved.kioskPin,
       }),

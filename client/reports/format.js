@@ -1,13 +1,11 @@
-import { localTime } from '@scanstead/core/days.js';
-import { countOf } from '@scanstead/core/text.js';
+import { localTime } from '@scanstead/core/common/days.js';
+import { countOf } from '@scanstead/core/common/text.js';
+import { NUMERIC_TYPES } from '@scanstead/core/schemas/report.js';
 import { valueText } from '../valueText.js';
 
 export const MINUTES_IN_HOUR = 60;
 const NO_VALUE = '–';
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
-
-const PALETTE_TONES = { good: 'good', warning: 'caution', bad: 'bad' };
-const NUMERIC_TYPES = ['number', 'money', 'percent', 'minutes'];
 
 const FORMATS = {
   text: (text) => valueText(String(text)),
@@ -44,11 +42,6 @@ export function formatTime(instant, timeZone) {
 
 export function isNumeric({ type }) {
   return NUMERIC_TYPES.includes(type);
-}
-
-/** The palette's name for the tone of a figure or a line. */
-export function toneOf({ tone }) {
-  return PALETTE_TONES[tone];
 }
 
 /** The warning that these phones may hold more of the period's scans, or '' when there are none. */

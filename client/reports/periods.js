@@ -1,5 +1,5 @@
-import { addDays } from '@scanstead/core/days.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { addDays } from '@scanstead/core/common/days.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 import { useState } from 'react';
 
 const WEEK_DAYS = 7;
@@ -10,7 +10,7 @@ const MONTH_DAYS = 30;
  * and is all that can be offered until a report has said what the service's `today` is.
  */
 export function periodsOf(service, today) {
-  const isDaily = findUse(service)?.report.isDaily?.(service);
+  const isDaily = findUseCase(service)?.reportsOneDay?.(service);
   const usual = { label: isDaily ? 'Today' : 'All time' };
   if (!today) return [usual];
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeUnsynced, formatValue } from './format.js';
 import { periodsOf } from './periods.js';
-import { csvDownload } from './useReport.js';
+import { tableDownload } from './useReport.js';
 
 const ZONE = 'Europe/Berlin';
 
@@ -50,7 +50,7 @@ test('a daily report starts on today and is not offered for all time', () => {
 test("a service's name cannot put a path into the file's name", () => {
   const report = { view: 'log', from: null, to: null, today: '2027-03-04' };
 
-  expect(csvDownload({ name: 'Gate A/../B' }, report, {}).fileName).toBe(
+  expect(tableDownload({ name: 'Gate A/../B' }, report, {}, 'csv').fileName).toBe(
     'Gate-A-B-log-2027-03-04.csv',
   );
 });

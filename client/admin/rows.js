@@ -1,36 +1,39 @@
-import { MAX_NAME_LENGTH, MAX_RESPONSE_LENGTH } from '@scanstead/core/limits.js';
-import { columnNameFor } from '@scanstead/core/cells.js';
+import { cellOf, columnNameFor, FIELDS_OF_A_ROW } from '@scanstead/core/cells/readCell.js';
+import { MAX_NAME_LENGTH, MAX_RESPONSE_LENGTH } from '@scanstead/core/common/limits.js';
 import { text, valueSchema } from '@scanstead/core/schemas/common.js';
-import { valueInputSchema } from '@scanstead/core/schemas/database.js';
+import {
+  deletedRowsSchema,
+  foundRowsSchema,
+  rowInputSchema,
+  savedRowsSchema,
+} from '@scanstead/core/schemas/database.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { columnLabel } from '../columnLabel.js';
 import { useSubmitForm } from '../useSubmitForm.js';
-import { changedFields, useChange, usePages, useSettledText } from './calls.js';
-import { useDatabaseGuide } from './databases.js';
+import { changedFields, useChange, usePages, useDebouncedText } from './calls.js';
+import { SLOW_CALL, useDatabaseGuide } from './databases.js';
 import { optionsFrom, shownFields } from './fields.js';
+import { databaseWords } from './words/databases.js';
 
-const STATUSES = optionsFrom({ valid: 'Valid', invalid: 'Invalid' });
-export const STATUS_FILTERS = [{ value: '', label: 'All' }, ...STATUSES];
+export const STATUS_OPTIONS = optionsFrom({ valid: 'Valid', invalid: 'Invalid' });
+export const STATUS_FILTERS = [{ value: '', label: 'All' }, ...STATUS_OPTIONS];
 
 export function useValueSearch(databaseId) {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('');
-  const params = { q: useSettledText(search.trim()), status };
-  const query = usePages(`/databases/${databaseId}/search`, 'values', { params });
+  const params = { q: useDebouncedText(search.trim()), status };
+  const query = usePages(`/databases/${databaseId}/search`, 'values', {
+    params,
+    schema: foundRowsSchema,
+  });
   return { query, search, setSearch, status, setStatus };
 }
 
-/** "validFrom" as "Valid from". A name in any other form is the user's own, and stays. */
-export function columnLabel(name) {
-  if (!/^[a-z]+([A-Z][a-z]+)*$/.test(name)) return name;
-  const words = name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return words[0].toUpperCase() + words.slice(1);
-}
-
-/** A column may be called "constructor". */
-export function cellOf({ columns }, name) {
-  return typeof columns[name] === 'string' ? columns[name] : '';
+/** A row's response, reason and main row, in one line. */
+export function describeRow({ response, reason, columns: { sameAs } }) {
+  return [response, reason, sameAs && databaseWords.sameAs(sameAs)].filter(Boolean).join(' · ');
 }
 
 /**
@@ -51,8 +54,9 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
     const values = [
       { ...changedFields(row ?? {}, typed), value, columns: Object.fromEntries(changed) },
     ];
+    const params = row ? { onlyStored: true } : { onlyNew: true };
     return api
-      .post(`/databases/${id}/values`, { values }, { params: { onlyNew: !row } })
+      .post(`/databases/${id}/values`, { values }, { params, schema: savedRowsSchema })
       .catch((error) => {
         throw atFormField(error, allNames);
       });
@@ -64,12 +68,14 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
       value: row?.value ?? '',
       response: row?.response ?? '',
       status: row?.status ?? 'valid',
+      reason: row?.reason ?? '',
       cells: [...names.map((name) => (row ? cellOf(row, name) : '')), ''],
       newColumn: '',
     },
     onSubmit: useChange(send, onSaved).mutateAsync,
   });
   const newColumn = useWatch({ control: form.control, name: 'newColumn' }).trim();
+  const status = useWatch({ control: form.control, name: 'status' });
 
   const fields = shownFields(
     {
@@ -80,7 +86,13 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
       hint: row ? 'To change the code, add a new value and delete this one.' : helpFor('value'),
     },
     { type: 'text', name: 'response', label: 'Response', hint: helpFor('response') },
-    { type: 'select', name: 'status', label: 'Status', options: STATUSES },
+    { type: 'select', name: 'status', label: 'Status', options: STATUS_OPTIONS },
+    status === 'invalid' && {
+      type: 'text',
+      name: 'reason',
+      label: 'Reason (optional)',
+      hint: 'What the red card says, such as Refunded.',
+    },
     names.map((name, index) => ({
       type: 'text',
       name: `cells.${index}`,
@@ -99,10 +111,10 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
 }
 
 function typedValueSchema(names, row) {
-  const taken = ['value', 'response', 'status', ...names, ...names.map(columnLabel)].map((name) =>
+  const taken = [...FIELDS_OF_A_ROW, ...names, ...names.map(columnLabel)].map((name) =>
     name.toLowerCase(),
   );
-  return valueInputSchema.pick({ response: true, status: true }).extend({
+  return rowInputSchema.pick({ response: true, status: true, reason: true }).extend({
     value: row ? valueSchema : z.string().trim().pipe(valueSchema),
     cells: z.array(text(MAX_RESPONSE_LENGTH)),
     newColumn: text(MAX_NAME_LENGTH)
@@ -122,7 +134,17 @@ function atFormField(error, names) {
 
 export function useValueDeletion({ id }, row, onDeleted) {
   return useChange(
-    (api) => api.post(`/databases/${id}/values/delete`, { values: [row.value] }),
+    (api) =>
+      api.post(
+        `/databases/${id}/values/delete`,
+        { values: [row.value] },
+        { schema: deletedRowsSchema },
+      ),
     onDeleted,
   );
+}
+
+export function useAllValuesDeletion({ id }, onDeleted) {
+  const options = { ...SLOW_CALL, schema: deletedRowsSchema };
+  return useChange((api) => api.post(`/databases/${id}/values/delete-all`, {}, options), onDeleted);
 }
