@@ -6,8 +6,3 @@ export function pageOf(rows, limit, positionOf) {
   const more = rows.length > limit;
   return { items, cursor: more ? writeCursor(positionOf(items.at(-1))) : null, more };
 }
-
-/** An ILIKE pattern for text that holds `part`, in which % and _ mean only themselves. */
-export function containing(part) {
-  return `%${part.replace(/[\\%_]/g, '\\$&')}%`;
-}

@@ -10,18 +10,14 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(INT8, Number);
 
-/**
- * With `pipeline`, statements that are sent together on one client run in order and share one round
- * trip. Cursors and COPY need a pool without it.
- */
-export function createPool(connectionString, options) {
+/** The options are pg's, and a `firstStatement` that each new connection runs. */
+export function createPool(connectionString, { firstStatement = '', ...options } = {}) {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    pipeline: true,
     types,
     // Among many scans PostgreSQL overrates a look-up, and would spend 300 ms compiling it each time.
-    onConnect: (client) => client.query('set jit = off'),
+    onConnect: (client) => client.query(`set jit = off; ${firstStatement}`),
     ...options,
   });
   // A lost connection fails the query that was using it, and the pool opens a new one. Node would
@@ -35,7 +31,8 @@ export function createPool(connectionString, options) {
 export async function inTransaction(pool, work) {
   const client = await pool.connect();
   try {
-    const [, result] = await Promise.all([client.query('begin'), work(client)]);
+    await client.query('begin');
+    const result = await work(client);
     await client.query('commit');
     client.release();
     return result;
