@@ -1,10 +1,9 @@
-import { inTransaction } from '../db/pool.js';
-import { found, Refusal } from '../errors.js';
-import { listServicesUsing, lockDatabase, removeDatabase } from './queries.js';
+import { Refusal } from '../errors.js';
+import { changeDatabase } from './changeDatabase.js';
+import { listServicesUsing, removeDatabase } from './queries.js';
 
 export function deleteDatabase(pool, orgId, id) {
-  return inTransaction(pool, async (db) => {
-    const database = found(await lockDatabase(db, orgId, id), 'database');
+  return changeDatabase(pool, { orgId, id }, async (db, database) => {
     const names = (await listServicesUsing(db, database)).map(({ name }) => name);
     if (names.length > 0) {
       const message = `First change or archive the services that check it: ${names.join(', ')}.`;

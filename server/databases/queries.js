@@ -1,6 +1,10 @@
 import { selectList } from '../db/columns.js';
+import { listServices } from '../services/queries.js';
 
 const DATABASE_COLUMNS = selectList('d', ['id', 'orgId', 'name', 'rowCount', 'columnNames']);
+const WITH_VERSION_SQL = `select ${DATABASE_COLUMNS}, version from databases d
+  where org_id = $1 and id = $2`;
+const LOCK_SQL = `${WITH_VERSION_SQL} for no key update`;
 
 export async function insertDatabase(db, orgId, { name, columnNames = [] }) {
   const { rows } = await db.query(
@@ -27,6 +31,11 @@ export async function findDatabase(db, orgId, id) {
   return rows[0];
 }
 
+export async function findDatabaseWithVersion(db, orgId, id) {
+  const { rows } = await db.query(WITH_VERSION_SQL, [orgId, id]);
+  return rows[0];
+}
+
 export async function renameDatabase(db, orgId, id, name) {
   const { rows } = await db.query(
     `update databases d set name = $3 where org_id = $1 and id = $2 returning ${DATABASE_COLUMNS}`,
@@ -35,13 +44,14 @@ export async function renameDatabase(db, orgId, id, name) {
   return rows[0];
 }
 
-/** Everything that writes values takes this lock first. */
+/** Everything that writes values holds this lock. See `changeDatabase`. */
 export async function lockDatabase(db, orgId, id) {
-  const { rows } = await db.query(
-    `select ${DATABASE_COLUMNS}, version from databases d
-     where org_id = $1 and id = $2 for no key update`,
-    [orgId, id],
-  );
+  const { rows } = await db.query(LOCK_SQL, [orgId, id]);
+  return rows[0];
+}
+
+export async function lockDatabaseIfFree(db, orgId, id) {
+  const { rows } = await db.query(`${LOCK_SQL} skip locked`, [orgId, id]);
   return rows[0];
 }
 
@@ -52,17 +62,10 @@ export async function updateTotals(db, id, { version, rowCount, columnNames }) {
   );
 }
 
-export async function updateColumnNames(db, id, columnNames) {
-  await db.query('update databases set column_names = $2 where id = $1', [id, columnNames]);
-}
-
-export async function listServicesUsing(db, { orgId, id }) {
-  const { rows } = await db.query(
-    `select name, use from services
-     where org_id = $1 and database_id = $2 and not archived order by name`,
-    [orgId, id],
+export async function listServicesUsing(db, { orgId, id }, { withArchived = false } = {}) {
+  return (await listServices(db, orgId)).filter(
+    ({ databaseId, archived }) => databaseId === id && (withArchived || !archived),
   );
-  return rows;
 }
 
 /** Archived services lose their link to it. */

@@ -1,38 +1,48 @@
-import { columnsOfServices } from '@scanstead/core/useSetup.js';
-import { countChanges, mergeValues } from '../databases/mergeValues.js';
-import { listServicesUsing, lockDatabase } from '../databases/queries.js';
-import { inTransaction } from '../db/pool.js';
-import { found } from '../errors.js';
-import { readHeader } from './readHeader.js';
-import { readTable } from './readTable.js';
-import { readValues } from './readValues.js';
+import { isDeepStrictEqual } from 'node:util';
+import { columnsOfServices } from '@scanstead/core/useCases/setup.js';
+import { changeDatabase } from '../databases/changeDatabase.js';
+import { rememberMapping } from '../databases/importMappings.js';
+import { mergeRows } from '../databases/mergeRows.js';
+import { listServicesUsing } from '../databases/queries.js';
+import { Refusal } from '../errors.js';
+import { badFile } from './files/refusals.js';
+import { listHeadings } from './mapping/headings.js';
+import { settleMissingRows } from './missingRows.js';
+import { rowsToStore } from './rowsToStore.js';
+import { surveyRows } from './surveyRows.js';
 
-const SAMPLE_SIZE = 20;
+/** Merges a file from `openFile` into its database, in one transaction. */
+export async function importFile(pool, file, missingChoice) {
+  const { table, mapping } = file;
+  refuseIfUnclear(file);
+  const survey = await surveyRows(file);
+  if (survey.lines.size === 0 && missingChoice !== 'keep') {
+    throw badFile('No row of this file can be stored, so the stored ones were left as they are.');
+  }
 
-/** Merges a CSV file into a database in one transaction. A preview does all but the writing. */
-export function importFile(pool, { orgId, databaseId, isPreview }, bytes) {
-  const { header, rows } = readTable(bytes);
-  return inTransaction(pool, async (db) => {
-    const database = found(await lockDatabase(db, orgId, databaseId), 'database');
-    const definitions = columnsOfServices(await listServicesUsing(db, database));
-    const layout = readHeader(header, [
-      ...definitions.map(({ name }) => name),
-      ...database.columnNames,
-    ]);
-
-    const skipped = [];
-    const values = readValues(rows, { layout, definitions }, (skip) => skipped.push(skip));
-    const merged = await mergeValues(db, database, values, { isPreview });
-    const reply = { ...countChanges(merged), skipped };
-    return isPreview ? asPreview(reply, merged, layout) : reply;
+  return changeDatabase(pool, file.database, async (db, database) => {
+    await refuseIfUseCasesChanged(db, file);
+    const { added, updated } = await mergeRows(db, database, rowsToStore(file, survey));
+    const missing = await settleMissingRows(db, database, survey, missingChoice);
+    if (survey.lines.size > 0 && !table.isDownload) {
+      const headings = table.columns.map(({ heading }) => heading);
+      await rememberMapping(db, database.id, { ...mapping, headings });
+    }
+    return { added, updated, missing, skipped: survey.skipped };
   });
 }
 
-function asPreview(reply, merged, layout) {
-  return {
-    ...reply,
-    unchanged: merged.length - reply.added - reply.updated,
-    columnNames: layout.further.map(({ name }) => name),
-    sample: merged.slice(0, SAMPLE_SIZE).map(({ key, version, ...row }) => row),
-  };
+function refuseIfUnclear({ table, problem, question }) {
+  if (problem) throw badFile(problem);
+  if (!question) return;
+  const advice = 'Nothing was stored. Say so with valueColumn, statusColumn or mapping.';
+  throw badFile(`${question} ${advice} ${listHeadings(table.columns)}`);
+}
+
+/** The cells were checked before the database was locked. */
+async function refuseIfUseCasesChanged(db, { database, definitions }) {
+  const current = columnsOfServices(await listServicesUsing(db, database));
+  if (isDeepStrictEqual(current, definitions)) return;
+  const message = "This database's services changed just now. Import the file again.";
+  throw new Refusal(409, 'services_changed', message);
 }

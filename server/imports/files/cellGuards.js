@@ -1,0 +1,18 @@
+/** Shops write ="00123" or '00123, so that a spreadsheet leaves the digits alone. */
+const AS_FORMULA = /^="([^"]*)"$/;
+const APOSTROPHE_BEFORE_NUMBER = /^'(?=[+-]?\d[\d .,-]*$)/;
+const APOSTROPHE_BEFORE_CODE = /^'(?=\d[^']*$)/;
+/** What people and programs write where they have no code. */
+const NO_CODE = /^(?:[-–—_.?`]+|n\/a|null)$/i;
+
+/** A cell without the spaces around it, and without a guard against spreadsheets. */
+export function asTyped(cell) {
+  const text = cell.trim();
+  if (text.startsWith('=')) return text.replace(AS_FORMULA, '$1').trim();
+  return text.startsWith("'") ? text.replace(APOSTROPHE_BEFORE_NUMBER, '') : text;
+}
+
+/** A code such as '12E5 is guarded too, whereas in other cells '90s is a word. */
+export function asTypedCode(cell) {
+  return NO_CODE.test(cell) ? '' : cell.replace(APOSTROPHE_BEFORE_CODE, '');
+}
