@@ -1,8 +1,21 @@
 import { hash as hashOf } from 'node:crypto';
 
-/** Stores a picture as each owner's answer, and returns the owners for which that is a change. */
+/** Whoever adds or deletes pictures holds this lock, because answers share a file. */
+export function picturesLock(orgId) {
+  return `pictures ${orgId}`;
+}
+
+/**
+ * Stores a picture as each owner's answer, and returns the owners for which that is a change. A file
+ * that it replaces is deleted, unless another answer has it too.
+ */
 export async function saveMedia(db, { orgId, owners, questionId }, { bytes, contentType }) {
   const hash = hashOf('sha256', bytes, 'buffer');
+  const ownerIds = owners.map(({ id }) => id);
+  const replaced = await db.query(
+    'select hash from media where org_id = $1 and owner_id = any($2) and question_id = $3',
+    [orgId, ownerIds, questionId],
+  );
   await db.query(
     `insert into media_files (org_id, hash, content_type, bytes) values ($1, $2, $3, $4)
      on conflict do nothing`,
@@ -14,7 +27,12 @@ export async function saveMedia(db, { orgId, owners, questionId }, { bytes, cont
      order by id
      on conflict (org_id, owner_id, question_id) do update set hash = $3 where media.hash <> $3
      returning owner_id as id`,
-    [orgId, questionId, hash, owners.map(({ id }) => id), owners.map(({ userId }) => userId)],
+    [orgId, questionId, hash, ownerIds, owners.map(({ userId }) => userId)],
+  );
+  await db.query(
+    `delete from media_files f where org_id = $1 and hash = any($2)
+       and not exists (select from media where org_id = f.org_id and hash = f.hash)`,
+    [orgId, replaced.rows.map((file) => file.hash)],
   );
   return owners.filter((owner) => rows.some(({ id }) => id === owner.id));
 }

@@ -1,4 +1,4 @@
-import { MAX_MEDIA_BYTES } from '@scanstead/core/limits.js';
+import { MAX_MEDIA_BYTES } from '@scanstead/core/common/limits.js';
 import { mediaFieldsSchema } from '@scanstead/core/schemas/media.js';
 import { invalidField, parseOrRefuse, Refusal, tooLarge } from '../errors.js';
 

@@ -1,23 +1,30 @@
-import { mayActFor } from '@scanstead/core/roles.js';
+import { mayActFor } from '@scanstead/core/common/roles.js';
 import { inTransaction } from '../db/pool.js';
-import { notFound } from '../errors.js';
+import { withoutErased } from '../erasures/lateUploads.js';
+import { invalidField, notFound } from '../errors.js';
 import { queuePostbacks } from '../postbacks/queueQueries.js';
 import { findRuns, runLock } from '../runs/queries.js';
 import { findScans, takeLocks } from '../scans/queries.js';
 import { findServices } from '../services/queries.js';
-import { saveMedia } from './queries.js';
+import { picturesLock, saveMedia } from './queries.js';
 
 /** Stores a picture for its scans or its run. Sending it again changes nothing and tells nobody. */
 export function receiveMedia(pool, user, { scanId, runId, questionId, picture }) {
   const { orgId } = user;
   return inTransaction(pool, async (db) => {
     const owners = runId ? await loadRun(db, user, runId) : await loadScans(db, user, scanId);
-    const changed = await saveMedia(db, { orgId, owners, questionId }, picture);
+    const serviceIds = owners.map(({ serviceId }) => serviceId);
+    const services = await findServices(db, orgId, serviceIds);
+    if (!services.every((service) => hasOrHadQuestion(service, questionId))) {
+      throw invalidField('questionId', 'The service has no such question.');
+    }
+    await takeLocks(db, [picturesLock(orgId)]);
+    const remaining = await withoutErased(db, orgId, owners);
+    if (remaining.length === 0) return;
+    const changed = await saveMedia(db, { orgId, owners: remaining, questionId }, picture);
 
     // A run that is not yet complete will carry the picture in its first postback.
     const announced = changed.filter((owner) => !runId || owner.completedAt);
-    const serviceIds = announced.map(({ serviceId }) => serviceId);
-    const services = await findServices(db, orgId, serviceIds);
     const followUps = announced.map((owner) => {
       const service = services.find(({ id }) => id === owner.serviceId);
       if (runId) return { service, runId, event: 'run.updated' };
@@ -25,6 +32,10 @@ export function receiveMedia(pool, user, { scanId, runId, questionId, picture })
     });
     await queuePostbacks(db, followUps);
   });
+}
+
+function hasOrHadQuestion({ questions, archivedQuestions }, questionId) {
+  return [...questions, ...archivedQuestions].some(({ id }) => id === questionId);
 }
 
 async function loadRun(db, user, id) {

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '@scanstead/core/days.js';
-import { describeByteLimit } from '@scanstead/core/text.js';
+import { SECOND_MS } from '@scanstead/core/common/days.js';
+import { describeByteLimit } from '@scanstead/core/common/text.js';
 import axios from 'axios';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
@@ -8,6 +8,7 @@ import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-f
  * and loopback targets are refused unless `allowedAddresses` (IPs or CIDR ranges) lists them.
  *
  * The function resolves to `{ status, body }`, or to `{ problem }` when there was no usable reply.
+ * Without `maxBytes`, the body is not read.
  */
 export function createCustomerCaller(allowedAddresses) {
   const agentOptions = { allowIPAddressList: allowedAddresses };
@@ -16,7 +17,6 @@ export function createCustomerCaller(allowedAddresses) {
     httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
     proxy: false,
     maxRedirects: 0,
-    responseType: 'text',
     validateStatus: null,
     headers: { 'user-agent': 'Scanstead' },
   });
@@ -30,9 +30,12 @@ export function createCustomerCaller(allowedAddresses) {
         headers,
         data: body,
         signal,
+        responseType: maxBytes ? 'text' : 'stream',
         maxContentLength: maxBytes,
       });
-      return { status: reply.status, body: reply.data };
+      if (maxBytes) return { status: reply.status, body: reply.data };
+      reply.data.destroy();
+      return { status: reply.status };
     } catch (error) {
       return { problem: describeFailure(error, { signal, timeoutMs, maxBytes }) };
     }

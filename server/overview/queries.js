@@ -1,3 +1,5 @@
+import sql from 'sql-template-tag';
+
 const MOST_PHONES = 100;
 
 /** Counts of scans by day, service and result. Each of `days` is `{ day, from, to }`. */
@@ -9,6 +11,7 @@ export async function countScans(db, serviceIds, days) {
           lateral (
             select result, count(*) as scans,
                    count(*) filter (where conflict) as conflicts,
+                   count(*) filter (where unchecked) as unchecked,
                    count(*) filter (where over_limit) as "overLimit"
             from scans
             where service_id = service.id and scanned_at >= span.starts and scanned_at < span.ends
@@ -24,12 +27,20 @@ export async function countScans(db, serviceIds, days) {
   return rows;
 }
 
+/** The phones that still have scans to send come first, so that the limit never hides one. */
 export async function listPhones(db, orgId) {
-  const { rows } = await db.query(
-    `select d.id as "deviceId", u.username, d.station, d.unsent, d.synced_at as "syncedAt"
-     from devices d join users u on u.id = d.user_id
-     where d.org_id = $1 order by d.synced_at desc limit ${MOST_PHONES}`,
-    [orgId],
-  );
+  const { rows } = await db.query(sql`
+    select d.id as "deviceId", u.username, d.station, d.app_version as "appVersion",
+           d.unsent + others.unsent as unsent, others.waiting, d.synced_at as "syncedAt"
+    from devices d join users u on u.id = d.user_id,
+      lateral (
+        select coalesce(sum(given.unsent), 0) as unsent,
+               coalesce(jsonb_agg(jsonb_build_object('username', username, 'unsent', given.unsent)),
+                        '[]') as waiting
+        from jsonb_to_recordset(d.waiting) as given("userId" uuid, unsent integer)
+        join users author on author.id = given."userId" and author.org_id = d.org_id
+      ) as others
+    where d.org_id = ${orgId}
+    order by d.unsent + others.unsent > 0 desc, d.synced_at desc limit ${MOST_PHONES}`);
   return rows;
 }

@@ -1,4 +1,4 @@
-import { addDays, dayOf, spanOfDay } from '@scanstead/core/days.js';
+import { addDays, dayOf, spanOfDay } from '@scanstead/core/common/days.js';
 import { RESULTS } from '@scanstead/core/schemas/scan.js';
 import { findOrganisation } from '../organisations/queries.js';
 import { countFailedPostbacks } from '../postbacks/queries.js';
@@ -17,6 +17,7 @@ export async function readOverview(db, { id: orgId, timeZone }, dayCount, now) {
     days: days.map(({ day }) => ({ day, ...resultsOn(day, counts) })),
     services: busiestFirst(services, counts),
     conflicts: sum(counts, 'conflicts'),
+    unchecked: sum(counts, 'unchecked'),
     overLimit: sum(counts, 'overLimit'),
     failedPostbacks: await countFailedPostbacks(db, orgId, days[0].from),
     phones: await listPhones(db, orgId),

@@ -1,3 +1,5 @@
+import { spanOfDay } from '@scanstead/core/common/days.js';
+import sql, { join, raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { selectList } from '../db/columns.js';
 import { readCursor } from '../db/cursors.js';
@@ -66,15 +68,39 @@ export async function markFailed(db, id, problem) {
   );
 }
 
-export async function listPostbacks(db, orgId, { serviceId, scanId, state, cursor, limit }) {
-  const { rows } = await db.query(
-    `select ${ENTRY_COLUMNS}, place from postbacks p
-     where org_id = $1 and ($2::uuid is null or service_id = $2)
-       and ($3::uuid is null or scan_id = $3) and ($4::text is null or state = $4)
-       and ($5::bigint is null or place < $5)
-     order by place desc limit $6`,
-    [orgId, serviceId, scanId, state, readCursor(cursor, z.int()), limit + 1],
+/** It was resent because the customer lacks it, so an earlier delivery no longer counts. */
+export async function markUndelivered(db, id) {
+  await db.query(
+    sql`update postbacks set state = 'failed' where id = ${id} and state = 'delivered'`,
   );
+}
+
+function passesFilters({ id: orgId, timeZone }, { serviceId, scanId, state, from, tests }) {
+  const conditions = [
+    sql`org_id = ${orgId}`,
+    serviceId && sql`service_id = ${serviceId}`,
+    scanId && sql`scan_id = ${scanId}`,
+    state && sql`state = ${state}`,
+    from && sql`created_at >= ${spanOfDay(from, timeZone).from}`,
+    !tests && sql`event <> 'test'`,
+  ];
+  return join(conditions.filter(Boolean), ' and ');
+}
+
+/** Gives failed postbacks their whole schedule of tries again, and returns how many there were. */
+export async function requeueFailed(db, organisation, filters) {
+  const { rowCount } = await db.query(sql`
+    update postbacks set state = 'pending', next_at = now(), scheduled_tries = 0, claimed_until = default
+    where ${passesFilters(organisation, { ...filters, state: 'failed', tests: false })}`);
+  return rowCount;
+}
+
+export async function listPostbacks(db, organisation, { cursor, limit, ...filters }) {
+  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const { rows } = await db.query(sql`
+    select ${raw(ENTRY_COLUMNS)}, place from postbacks p
+    where ${passesFilters(organisation, filters)} and place < ${before}
+    order by place desc limit ${limit + 1}`);
   const { items, ...page } = pageOf(rows, limit, ({ place }) => place);
   return { postbacks: items.map(({ place, ...entry }) => entry), ...page };
 }

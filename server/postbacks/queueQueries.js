@@ -1,11 +1,10 @@
-export const DELIVERY_TASK = 'deliverPostback';
+import { API_TIMEOUT_MS } from '@scanstead/core/common/limits.js';
+import sql from 'sql-template-tag';
 
-/** Gives each row of `due` its one job. The flag lets a server pass over a busy organisation. */
-const SCHEDULE_DUE = `graphile_worker.add_jobs(array(
-  select json_populate_record(null::graphile_worker.job_spec, json_build_object(
-    'identifier', '${DELIVERY_TASK}', 'job_key', id, 'run_at', next_at, 'flags', array[org_id],
-    'payload', json_build_object('id', id, 'orgId', org_id)))
-  from due))`;
+const MAX_CALLS_PER_ORGANISATION = 8;
+const CLAIM_MS = 3 * API_TIMEOUT_MS;
+const LOG_DAYS = 30;
+const DELETED_AT_ONCE = 10_000;
 
 /** Each is `{ service, event }` with a `scanId` or a `runId`, and perhaps a `waitMs`. */
 export async function queuePostbacks(db, postbacks) {
@@ -21,14 +20,11 @@ export async function queuePostbacks(db, postbacks) {
   if (rows.length === 0) return;
   await db.query({
     name: 'queue-postbacks',
-    text: `with due as (
-             insert into postbacks (org_id, service_id, scan_id, run_id, event, url, next_at)
-             select "orgId", "serviceId", "scanId", "runId", event, url,
-                    now() + "waitMs" * interval '1 millisecond'
-             from json_to_recordset($1) as given("orgId" uuid, "serviceId" uuid, "scanId" uuid,
-                                                 "runId" uuid, event text, url text, "waitMs" int)
-             returning id, org_id, next_at
-           ) select count(*) from ${SCHEDULE_DUE}`,
+    text: `insert into postbacks (org_id, service_id, scan_id, run_id, event, url, next_at)
+           select "orgId", "serviceId", "scanId", "runId", event, url,
+                  now() + "waitMs" * interval '1 millisecond'
+           from json_to_recordset($1) as given("orgId" uuid, "serviceId" uuid, "scanId" uuid,
+                                               "runId" uuid, event text, url text, "waitMs" int)`,
     values: [JSON.stringify(rows)],
   });
 }
@@ -36,22 +32,55 @@ export async function queuePostbacks(db, postbacks) {
 /** Sends off the postbacks that are waiting for these scans' answers, and returns their scans' ids. */
 export async function releasePostbacks(db, orgId, scanIds) {
   if (scanIds.length === 0) return [];
-  const { rows } = await db.query(
-    `update postbacks set next_at = now()
-     where org_id = $1 and scan_id = any($2) and tries = 0 and next_at > clock_timestamp()
-     returning id, scan_id as "scanId"`,
-    [orgId, scanIds],
-  );
-  await schedulePostbacks(db, rows);
+  const { rows } = await db.query(sql`
+    update postbacks set next_at = now()
+    where org_id = ${orgId} and scan_id = any(${scanIds})
+      and tries = 0 and next_at > clock_timestamp()
+    returning scan_id as "scanId"`);
   return rows.map(({ scanId }) => scanId);
 }
 
-/** Sets the jobs of these postbacks to their `nextAt`. */
-export async function schedulePostbacks(db, postbacks) {
-  if (postbacks.length === 0) return;
-  await db.query(
-    `with due as (select id, org_id, next_at from postbacks where id = any($1))
-     select count(*) from ${SCHEDULE_DUE}`,
-    [postbacks.map(({ id }) => id)],
-  );
+/**
+ * Claims up to `limit` postbacks for this server to send. Only each organisation's first few are
+ * looked at, those under way included. So a receiver that hangs ties up few calls, and its waiting
+ * postbacks cost nothing, however many they are.
+ */
+export async function claimDuePostbacks(db, limit) {
+  const { rows } = await db.query(sql`
+    with recursive waiting (org_id) as (
+      -- Steps through the index from one organisation to the next.
+      (select org_id from postbacks where state = 'pending' order by org_id, next_at limit 1)
+      union all
+      select (select org_id from postbacks where state = 'pending' and org_id > waiting.org_id
+              order by org_id, next_at limit 1)
+      from waiting where org_id is not null
+    )
+    update postbacks set claimed_until = now() + ${CLAIM_MS} * interval '1 millisecond'
+    where id = any(array(
+      select free.id from waiting,
+        lateral (
+          select id from postbacks
+          where state = 'pending' and org_id = waiting.org_id and next_at <= now()
+          order by next_at, place limit ${MAX_CALLS_PER_ORGANISATION}
+        ) as due,
+        lateral (
+          select id from postbacks where id = due.id and next_at <= now() and claimed_until < now()
+          for update skip locked
+        ) as free
+      limit ${limit}))
+    returning id, org_id as "orgId"`);
+  return rows;
+}
+
+export async function releaseClaim(db, id) {
+  await db.query(sql`update postbacks set claimed_until = default where id = ${id}`);
+}
+
+export async function deleteOldPostbacks(db) {
+  const { rowCount } = await db.query(sql`
+    delete from postbacks where id = any(array(
+      select id from postbacks
+      where state <> 'pending' and created_at < now() - ${LOG_DAYS} * interval '1 day'
+      limit ${DELETED_AT_ONCE} for update skip locked))`);
+  if (rowCount === DELETED_AT_ONCE) await deleteOldPostbacks(db);
 }

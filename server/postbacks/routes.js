@@ -3,9 +3,11 @@ import {
   postbackQuerySchema,
   postbackSchema,
   postbacksPageSchema,
+  resendAllReplySchema,
+  resendAllSchema,
 } from '@scanstead/core/schemas/developer.js';
 import { z } from 'zod';
-import { listPostbacks } from './queries.js';
+import { listPostbacks, requeueFailed } from './queries.js';
 import { resend, sendTest } from './sendNow.js';
 
 const tags = ['Postbacks'];
@@ -19,7 +21,19 @@ export async function postbackRoutes(app, parts) {
       querystring: postbackQuerySchema,
       response: { 200: postbacksPageSchema },
     },
-    handler: ({ user, query }) => listPostbacks(parts.pool, user.orgId, query),
+    handler: ({ organisation, query }) => listPostbacks(parts.pool, organisation, query),
+  });
+
+  app.post('/postbacks/resend', {
+    schema: {
+      tags,
+      summary: 'Queue every failed postback again',
+      body: resendAllSchema,
+      response: { 200: resendAllReplySchema },
+    },
+    handler: async ({ organisation, body }) => ({
+      queued: await requeueFailed(parts.pool, organisation, body),
+    }),
   });
 
   app.post('/postbacks/:id/resend', {

@@ -1,13 +1,15 @@
 import { found, Refusal } from '../errors.js';
 import { findService } from '../services/queries.js';
-import { findDelivery, insertTest, recordTry } from './queries.js';
+import { findDelivery, insertTest, markUndelivered, recordTry } from './queries.js';
 import { sendPostback } from './send.js';
 
 /** Makes one try outside the schedule, and returns the log entry. */
 export async function resend(parts, orgId, id) {
   const delivery = found(await findDelivery(parts.pool, orgId, id), 'postback');
   if (!delivery.url) throw noAddress();
-  return recordTry(parts.pool, id, await sendPostback(parts, delivery));
+  const outcome = await sendPostback(parts, delivery);
+  if (outcome.problem) await markUndelivered(parts.pool, id);
+  return recordTry(parts.pool, id, outcome);
 }
 
 export async function sendTest(parts, orgId, serviceId) {

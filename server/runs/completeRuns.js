@@ -1,25 +1,35 @@
 import { queuePostbacks } from '../postbacks/queueQueries.js';
 import { findServices } from '../services/queries.js';
+import { voidCancelledScans } from './cancelRun.js';
 import { findRuns, markCompleted } from './queries.js';
 
 /** Completes those of the runs that now have everything. The caller holds their locks. */
 export async function completeRuns(db, orgId, runs, now) {
   const closedIds = runs.filter(({ closedAt }) => closedAt).map(({ id }) => id);
   if (closedIds.length === 0) return;
-  await announce(db, orgId, await markCompleted(db, orgId, closedIds, now), 'run.completed');
+  await queueRunPostbacks(
+    db,
+    orgId,
+    await markCompleted(db, orgId, closedIds, now),
+    'run.completed',
+  );
 }
 
-/** A new or changed scan either corrects a run that was complete, or may be the last it lacked. */
+/**
+ * A new or changed scan corrects a run that was complete, or may be the last that it lacked. One that
+ * arrives for a cancelled run is voided like the rest.
+ */
 export async function updateRunsOfScans(db, orgId, scans, now) {
   const ids = scans.map(({ runId }) => runId).filter(Boolean);
   if (ids.length === 0) return;
   const runs = await findRuns(db, orgId, ids);
-  const corrected = runs.filter(({ completedAt }) => completedAt);
-  await announce(db, orgId, corrected, 'run.updated');
+  for (const run of runs.filter(({ cancelled }) => cancelled)) await voidCancelledScans(db, run);
+  const corrected = runs.filter(({ completedAt, cancelled }) => completedAt && !cancelled);
+  await queueRunPostbacks(db, orgId, corrected, 'run.updated');
   await completeRuns(db, orgId, runs, now);
 }
 
-async function announce(db, orgId, runs, event) {
+async function queueRunPostbacks(db, orgId, runs, event) {
   if (runs.length === 0) return;
   const serviceIds = runs.map(({ serviceId }) => serviceId);
   const services = await findServices(db, orgId, serviceIds);

@@ -1,10 +1,14 @@
-import { mayActFor } from '@scanstead/core/roles.js';
+import { mayActFor } from '@scanstead/core/common/roles.js';
+import { withPrompts } from '@scanstead/core/questions/prompts.js';
 import { runUploadSchema } from '@scanstead/core/schemas/run.js';
+import { idOfItem } from '@scanstead/core/schemas/scan.js';
 import { inTransaction } from '../db/pool.js';
-import { found, parseOrRefuse, Refusal } from '../errors.js';
-import { loadAuthors } from '../scans/arrivals.js';
+import { found, notFound, parseOrRefuse, Refusal } from '../errors.js';
+import { hasHadService } from '../scans/formerAssignments.js';
+import { loadAuthors } from '../scans/incomingScans.js';
 import { takeLocks } from '../scans/queries.js';
 import { findService } from '../services/queries.js';
+import { afterCancelling } from './cancelRun.js';
 import { completeRuns } from './completeRuns.js';
 import { findRuns, runLock, saveRun } from './queries.js';
 
@@ -21,7 +25,8 @@ export async function receiveRuns(pool, user, items, now) {
 async function receiveRun(pool, user, item, now) {
   const { orgId } = user;
   const upload = parseOrRefuse(runUploadSchema, item);
-  found(await findService(pool, orgId, upload.serviceId), 'service');
+  const service = found(await findService(pool, orgId, upload.serviceId), 'service');
+  if (!(await hasHadService(pool, user, service))) throw notFound('service');
   const [author] = await loadAuthors(pool, orgId, [{ user, upload }]);
   found(author, 'author');
 
@@ -31,9 +36,10 @@ async function receiveRun(pool, user, item, now) {
     if (before && !isSameRun(before, upload, user)) {
       throw new Refusal(409, 'id_taken', 'Another run already has this id.');
     }
-    await saveRun(db, author, upload);
+    await saveRun(db, author, { ...upload, answers: withPrompts(service, upload.answers) });
     await completeRuns(db, orgId, [upload], now);
     const [run] = await findRuns(db, orgId, [upload.id]);
+    if (run.cancelled && !before?.cancelled) await afterCancelling(db, run);
     return run;
   });
 }
@@ -45,5 +51,5 @@ function isSameRun(stored, upload, user) {
 function asRefused(item, error) {
   if (!(error instanceof Refusal)) throw error;
   const { code, message, field } = error;
-  return { id: item?.id ?? null, error: { code, message, field } };
+  return { id: idOfItem(item), error: { code, message, field } };
 }

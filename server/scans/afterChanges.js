@@ -1,4 +1,4 @@
-import { announceScans } from '../postbacks/announceScans.js';
+import { queueScanPostbacks } from '../postbacks/queueScanPostbacks.js';
 import { updateRunsOfScans } from '../runs/completeRuns.js';
 import { runLock } from '../runs/queries.js';
 
@@ -15,7 +15,7 @@ export function locksFor({ serviceId, code, runId }) {
  * @param {Array<{ service, scan, before }>} changes `before` is missing for a new scan
  */
 export async function afterChanges(db, orgId, changes, now) {
-  await announceScans(db, orgId, changes);
+  await queueScanPostbacks(db, orgId, changes);
   const scans = changes.map(({ scan }) => scan);
   await updateRunsOfScans(db, orgId, scans, now);
 }

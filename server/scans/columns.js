@@ -1,25 +1,5 @@
+import { CHANGING_FIELDS } from '@scanstead/core/intake/scanFields.js';
 import { selectList } from '../db/columns.js';
-
-/** What a later upload of the same scan can change. */
-export const CHANGING_FIELDS = [
-  'offline',
-  'result',
-  'reason',
-  'response',
-  'warning',
-  'details',
-  'lastUse',
-  'validatedBy',
-  'answers',
-  'answeredAt',
-  'unanswered',
-  'recordedAnyway',
-  'voided',
-  'counted',
-  'overLimit',
-  'conflict',
-  'conflictReason',
-];
 
 /** Every field of a Scan as the API gives it. */
 export const SCAN_FIELDS = [
@@ -35,6 +15,7 @@ export const SCAN_FIELDS = [
   'gs1',
   'mode',
   'scannedAt',
+  'timeUncertain',
   'receivedAt',
   'deviceId',
   'station',
@@ -44,13 +25,15 @@ export const SCAN_FIELDS = [
   'runId',
   'input',
   'note',
+  'missed',
+  'erased',
   ...CHANGING_FIELDS,
 ];
 
 export const SCAN_COLUMNS = selectList('s', SCAN_FIELDS);
 
-/** As much of an earlier scan as a verdict needs. */
-export const USE_COLUMNS = selectList('s', [
+/** As much of another phone's scan as a phone's verdict needs. */
+export const EARLIER_SCAN_COLUMNS = selectList('s', [
   'id',
   'serviceId',
   'code',
@@ -59,4 +42,5 @@ export const USE_COLUMNS = selectList('s', [
   'station',
   'runId',
   'details',
+  'unchecked',
 ]);

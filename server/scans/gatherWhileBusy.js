@@ -1,11 +1,11 @@
-/** A group that takes longer, as on a dead connection, no longer holds up the next. */
-const LONGEST_WAIT_MS = 500;
+const USUAL_LONGEST_WAIT_MS = 500;
 
 /**
  * Returns `(key, item) => result`. An item goes to `work` at once, unless `work` is busy with its key.
  * Items that wait go together next, `largest` at most. `work(items)` resolves to a result for each.
+ * A group that takes over `longestWaitMs`, as on a dead connection, no longer holds up the next.
  */
-export function gatherWhileBusy(work, largest) {
+export function gatherWhileBusy(work, largest, longestWaitMs = USUAL_LONGEST_WAIT_MS) {
   const queues = new Map();
 
   async function drain(key, queue) {
@@ -14,7 +14,7 @@ export function gatherWhileBusy(work, largest) {
       const group = queue.splice(0, largest);
       const working = work(group.map(({ item }) => item));
       group.forEach(({ resolve }, index) => resolve(working.then((results) => results[index])));
-      await settledOrLate(working);
+      await settledOrLate(working, longestWaitMs);
     }
     queues.delete(key);
   }
@@ -26,9 +26,9 @@ export function gatherWhileBusy(work, largest) {
     });
 }
 
-function settledOrLate(promise) {
+function settledOrLate(promise, longestWaitMs) {
   return new Promise((resolve) => {
-    setTimeout(resolve, LONGEST_WAIT_MS).unref();
+    setTimeout(resolve, longestWaitMs).unref();
     promise.then(resolve, resolve);
   });
 }

@@ -1,75 +1,73 @@
-import { rowKey } from '@scanstead/core/matching.js';
 import { idSchema, instantSchema } from '@scanstead/core/schemas/common.js';
+import sql, { empty, raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { indexKey } from '../db/columns.js';
-import { readCursor } from '../db/cursors.js';
-import { containing, pageOf } from '../db/pages.js';
-import { createParameters } from '../db/parameters.js';
+import { readCursor, writeCursor } from '../db/cursors.js';
+import { pageOf } from '../db/pages.js';
 import { SCAN_COLUMNS } from './columns.js';
+import { hasCode, holdsText, passesFilters } from './scanFilters.js';
 
-const FLAG_CONDITIONS = {
-  conflict: 'conflict',
-  overLimit: 'over_limit',
-  voided: 'voided is not null',
-  unanswered: 'unanswered',
-};
+/** The scan that a page starts after, and whether it was among a search's exact matches. */
+const positionSchema = z.union([
+  z.object({ scannedAt: instantSchema, id: idSchema, isExact: z.boolean().default(false) }),
+  z.strictObject({ isExact: z.literal(false) }),
+]);
+const START_OF_EXACT = { isExact: true };
+const START_OF_OTHERS = { isExact: false };
 
-const SEARCHED_COLUMNS = ['value', 'response', 'username'];
+/**
+ * One page of the scans in a scope, newest first. A search gives its exact matches first, on pages
+ * of their own: an index finds those at once, and the others take reading every scan.
+ */
+export async function listScans(db, scope, { cursor, limit, ...filters }) {
+  const after = readCursor(cursor, positionSchema) ?? START_OF_EXACT;
+  const count = limit + 1;
 
-const positionSchema = z.object({ scannedAt: instantSchema, id: idSchema });
+  const exact =
+    filters.q && after.isExact ? await listExact(db, scope, filters, { after, count }) : [];
+  if (exact.length > limit) return pageOfScans(exact, limit, { isExact: true });
+  if (exact.length > 0) return { scans: exact, cursor: writeCursor(START_OF_OTHERS), more: true };
 
-/** Both halves are spelled out, because each has an index of its own. */
-const hasCode = (key) => `(
-  (service_id::text || code_key = service.id::text || ${key} and counts_as_use) or
-  (service_id::text || code_key = service.id::text || ${key} and not counts_as_use))`;
+  const others = await listOthers(db, scope, filters, {
+    after: after.isExact ? START_OF_OTHERS : after,
+    count,
+  });
+  return pageOfScans(others, limit, { isExact: false });
+}
 
-/** One page of the scans in a scope, newest first. Each service's index gives its share in order. */
-export async function listScans(db, { serviceIds, from, to }, query) {
-  const { limit } = query;
-  const search = await readSearch(db, serviceIds, query.q);
-  const { values, bind } = createParameters();
-  const conditions = [
-    'service_id = service.id',
-    `scanned_at >= ${bind(from, 'timestamptz')}`,
-    `scanned_at < ${bind(to, 'timestamptz')}`,
-    ...filtersOf({ ...query, ...search }, bind),
-  ];
-  const newestFirst = `order by s.scanned_at desc, s.id desc limit ${bind(limit + 1, 'int')}`;
-
-  const { rows } = await db.query(
-    `select ${SCAN_COLUMNS} from unnest(${bind(serviceIds, 'uuid[]')}) as service(id),
-       lateral (select * from scans s where ${conditions.join(' and ')} ${newestFirst}) as s
-     ${newestFirst}`,
-    values,
-  );
-  const { items, ...page } = pageOf(rows, limit, ({ scannedAt, id }) => ({ scannedAt, id }));
+function pageOfScans(scans, limit, { isExact }) {
+  const { items, ...page } = pageOf(scans, limit, ({ scannedAt, id }) => ({
+    scannedAt,
+    id,
+    isExact,
+  }));
   return { scans: items, ...page };
 }
 
-function filtersOf({ cursor, userId, runId, result, flag, key, pattern }, bind) {
-  const after = readCursor(cursor, positionSchema);
-  const holdsPattern = (column) => `${column} ilike ${bind(pattern)}`;
-  const filters = [
-    after &&
-      `(scanned_at, id) < (${bind(after.scannedAt, 'timestamptz')}, ${bind(after.id, 'uuid')})`,
-    userId && `user_id = ${bind(userId, 'uuid')}`,
-    runId && `run_id = ${bind(runId, 'uuid')}`,
-    result && `result = ${bind(result)}`,
-    flag && FLAG_CONDITIONS[flag],
-    key && hasCode(bind(key)),
-    pattern && `(${SEARCHED_COLUMNS.map(holdsPattern).join(' or ')})`,
-  ];
-  return filters.filter(Boolean);
+async function listExact(db, scope, filters, { after, count }) {
+  const { rows } = await db.query(sql`
+    select ${raw(SCAN_COLUMNS)} from scans s
+    where ${hasCode(scope.services, filters.q)} and ${passesFilters(scope, filters)}
+      ${andOlderThan(after)}
+    order by s.scanned_at desc, s.id desc limit ${count}`);
+  return rows;
 }
 
-/** A code that has been scanned is looked up by its `key`. Other text has to be looked for. */
-async function readSearch(db, serviceIds, text) {
-  if (!text) return {};
-  const key = indexKey(rowKey(text));
-  const { rows } = await db.query(
-    `select bool_or(exists(select from scans where ${hasCode('$2')})) as "isCode"
-     from unnest($1::uuid[]) as service(id)`,
-    [serviceIds, key],
-  );
-  return rows[0].isCode ? { key } : { pattern: containing(text) };
+/** Each service's index gives its share in order. */
+async function listOthers(db, scope, filters, { after, count }) {
+  const { q } = filters;
+  const andFound = q ? sql`and ${holdsText(q)} and not ${hasCode(scope.services, q)}` : empty;
+  const { rows } = await db.query(sql`
+    select ${raw(SCAN_COLUMNS)} from unnest(${scope.serviceIds}::uuid[]) as service(id), lateral (
+      select * from scans
+      where service_id = service.id and ${passesFilters(scope, filters)}
+        ${andFound} ${andOlderThan(after)}
+      order by scanned_at desc, id desc limit ${count}
+    ) as s
+    order by s.scanned_at desc, s.id desc limit ${count}`);
+  return rows;
+}
+
+function andOlderThan(position) {
+  if (!position.id) return empty;
+  return sql`and (scanned_at, id) < (${position.scannedAt}::timestamptz, ${position.id}::uuid)`;
 }

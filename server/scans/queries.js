@@ -1,8 +1,7 @@
 import { indexKey, ONE_BY_ONE } from '../db/columns.js';
-import { SCAN_COLUMNS, USE_COLUMNS } from './columns.js';
+import { SCAN_COLUMNS } from './columns.js';
 
-const WITH_IDS = `json_array_elements_text($2) as given(id),
-  lateral (select * from scans where org_id = $1 and id = given.id::uuid ${ONE_BY_ONE}) as s`;
+// Every scan runs these statements, so each has a `name`, under which PostgreSQL keeps its plan.
 
 /** Holds the named locks until the transaction ends. One fixed order keeps batches from deadlocking. */
 export async function takeLocks(db, names) {
@@ -15,30 +14,32 @@ export async function takeLocks(db, names) {
   });
 }
 
-/** Most scans are new, and asking for ids alone is far cheaper than asking for every column. */
-export async function findStoredIds(db, orgId, ids) {
-  const text = `select s.id from ${WITH_IDS}`;
+export class LockIsHeld extends Error {}
+
+/** As `takeLocks`, but throws `LockIsHeld` where that would wait. */
+export async function takeLocksIfFree(db, names) {
   const { rows } = await db.query({
-    name: 'find-stored-ids',
-    text,
-    values: [orgId, JSON.stringify(ids)],
+    name: 'take-locks-if-free',
+    text: `select name from json_array_elements_text($1) as name
+           where not pg_try_advisory_xact_lock(hashtextextended(name, 0))`,
+    values: [JSON.stringify(names)],
   });
-  return rows.map(({ id }) => id);
+  if (rows.length > 0) throw new LockIsHeld();
 }
 
 export async function findScans(db, orgId, ids) {
   if (ids.length === 0) return [];
-  const text = `select ${SCAN_COLUMNS} from ${WITH_IDS}`;
   const { rows } = await db.query({
     name: 'find-scans',
-    text,
+    text: `select ${SCAN_COLUMNS} from json_array_elements_text($2) as given(id),
+             lateral (select * from scans where org_id = $1 and id = given.id::uuid ${ONE_BY_ONE}) as s`,
     values: [orgId, JSON.stringify(ids)],
   });
   return rows;
 }
 
-/** The accepted, unvoided scans that core's `historyWanted` asks for. */
-export async function findEarlierUses(db, wanted) {
+/** The accepted, unvoided scans that core's `earlierScansWanted` asks for. */
+export async function findEarlierScans(db, wanted) {
   if (wanted.length === 0) return [];
   const given = wanted.map(({ serviceId, code, runId, since }) => ({
     key: serviceId + indexKey(code),
@@ -46,8 +47,8 @@ export async function findEarlierUses(db, wanted) {
     since,
   }));
   const { rows } = await db.query({
-    name: 'find-earlier-uses',
-    text: `select ${USE_COLUMNS}
+    name: 'find-earlier-scans',
+    text: `select ${SCAN_COLUMNS}
            from (select key, run_id, min(since) as since
                  from json_to_recordset($1) as given(key text, run_id uuid, since timestamptz)
                  group by 1, 2) as wanted,

@@ -1,68 +1,79 @@
-import { historyWanted } from '@scanstead/core/history.js';
-import { takeInScans } from '@scanstead/core/intake.js';
-import { monthlyLimit, monthStartOf } from '@scanstead/core/quota.js';
+import { monthlyLimit, monthStartOf } from '@scanstead/core/intake/quota.js';
+import { earlierScansWanted } from '@scanstead/core/verdict/earlierScans.js';
 import { inTransaction } from '../db/pool.js';
+import { findErasuresOf } from '../erasures/lateUploads.js';
 import { addUsage, countUsage } from '../organisations/queries.js';
+import { queueScanPostbacks } from '../postbacks/queueScanPostbacks.js';
 import { afterChanges, locksFor } from './afterChanges.js';
-import { readArrivals } from './arrivals.js';
-import { findEarlierUses, findScans, findStoredIds, takeLocks } from './queries.js';
-import { insertScans, updateScans } from './writeQueries.js';
-
-/** Decides and stores each posted `{ user, item }` in one transaction, and answers in that order. */
-export async function receiveScans(pool, organisation, posts, now) {
-  const all = await readArrivals(pool, organisation.id, posts, now);
-  const arrivals = all.filter(({ error }) => !error);
-  const monthStart = monthStartOf(now);
-
-  const { outcomes, usage } = await inTransaction(pool, async (db) => {
-    const known = await lockAndLoad(db, organisation, arrivals, monthStart);
-    const outcomes = takeInScans(arrivals, known, organisation);
-    const counted = outcomes.filter(({ newlyCounted }) => newlyCounted).length;
-    const changes = outcomes
-      .map((outcome, index) => ({ service: arrivals[index].service, ...outcome }))
-      .filter(({ changed }) => changed);
-    await Promise.all([store(db, changes), addUsage(db, organisation.id, monthStart, counted)]);
-    await afterChanges(db, organisation.id, changes, now);
-    const isLimited = known.scansThisMonth !== null;
-    const usage = isLimited ? { scansThisMonth: known.scansThisMonth + counted, monthStart } : null;
-    return { outcomes, usage };
-  });
-
-  const answers = new Map(
-    arrivals.map((arrival, index) => [arrival, answerFor(arrival, outcomes[index])]),
-  );
-  return { scans: all.map((arrival) => answers.get(arrival) ?? arrival), usage };
-}
+import { loadIncomingScans } from './incomingScans.js';
+import { findEarlierScans, findScans, takeLocks } from './queries.js';
+import { takeInWithoutStalling } from './slowPatterns.js';
+import { insertScans, updateConflicts, updateScans } from './writeQueries.js';
 
 /**
- * The statements run in the order sent, so the facts are read once the locks are held, and nobody
- * can change them before the commit. Only a plan with a limit makes its scans take turns.
+ * Decides and stores each posted `{ user, item }` in one transaction, and replies in that order.
+ * `lock` is `takeLocks` or `takeLocksIfFree`.
  */
-async function lockAndLoad(db, organisation, arrivals, monthStart) {
-  const isLimited = monthlyLimit(organisation.plan) !== null;
-  const locks = arrivals.flatMap(({ upload }) => locksFor(upload));
-  if (isLimited) locks.push(`quota ${organisation.id}`);
-  const ids = arrivals.map(({ upload }) => upload.id);
-  const wanted = arrivals.map(({ service, upload }) => historyWanted(service, upload));
-
-  const [, storedIds, earlier, scansThisMonth] = await Promise.all([
-    takeLocks(db, locks),
-    findStoredIds(db, organisation.id, ids),
-    findEarlierUses(db, wanted.filter(Boolean)),
-    isLimited ? countUsage(db, organisation.id, monthStart) : null,
-  ]);
-  return { stored: await findScans(db, organisation.id, storedIds), earlier, scansThisMonth };
+export async function receiveScans(pool, organisation, posts, now, lock = takeLocks) {
+  const incomingOrRefused = await loadIncomingScans(pool, organisation.id, posts, now);
+  const incomingScans = incomingOrRefused.filter(({ error }) => !error);
+  const { replies, usage } = await inTransaction(pool, async (db) => {
+    // The facts are read once the locks are held, so nobody can change them before the commit.
+    await lock(db, locksNeeded(organisation, incomingScans));
+    return decideAndStore(db, organisation, incomingScans, now);
+  });
+  return { scans: incomingOrRefused.map((one) => (one.error ? one : replies.shift())), usage };
 }
 
-/** One request may hold an id twice: it is inserted once, and its last change is what stays. */
-function store(db, changes) {
-  const added = changes.filter(({ before }) => !before).map(({ scan }) => scan);
-  const updated = new Map(
-    changes.filter(({ before }) => before).map(({ scan }) => [scan.id, scan]),
+function locksNeeded({ id, plan }, incomingScans) {
+  const locks = incomingScans.flatMap(({ upload }) => locksFor(upload));
+  return monthlyLimit(plan) === null ? locks : [...locks, `quota ${id}`];
+}
+
+async function decideAndStore(db, organisation, incomingScans, now) {
+  const monthStart = monthStartOf(now);
+  const hasLimit = monthlyLimit(organisation.plan) !== null;
+  const known = await loadKnownScans(db, organisation.id, incomingScans);
+  const used = hasLimit ? await countUsage(db, organisation.id, monthStart) : 0;
+
+  const { replies, changes, addedToQuota } = await takeInWithoutStalling(
+    incomingScans,
+    { ...known, scansThisMonth: used },
+    organisation,
   );
-  return Promise.all([insertScans(db, added), updateScans(db, [...updated.values()])]);
+
+  await storeChanges(db, organisation.id, { incomingScans, changes }, now);
+  await addUsage(db, organisation.id, monthStart, addedToQuota);
+  return { replies, usage: hasLimit ? { scansThisMonth: used + addedToQuota, monthStart } : null };
 }
 
-function answerFor({ upload }, { scan, error }) {
-  return error ? { id: upload.id, error } : scan;
+async function loadKnownScans(db, orgId, incomingScans) {
+  const uploads = incomingScans.map(({ upload }) => upload);
+  const ids = uploads.map(({ id }) => id);
+  const wanted = incomingScans.map(({ service, upload }) => earlierScansWanted(service, upload));
+  return {
+    stored: await findScans(db, orgId, ids),
+    earlierScans: await findEarlierScans(db, wanted.filter(Boolean)),
+    erasures: await findErasuresOf(db, uploads),
+  };
+}
+
+async function storeChanges(db, orgId, { incomingScans, changes }, now) {
+  const services = new Map(incomingScans.map(({ service }) => [service.id, service]));
+  const postedIds = new Set(incomingScans.map(({ upload }) => upload.id));
+  const all = changes.map(({ scan, before }) => ({
+    scan,
+    before,
+    service: services.get(scan.serviceId),
+  }));
+  const posted = all.filter(({ scan }) => postedIds.has(scan.id));
+  const reflagged = all.filter(({ scan }) => !postedIds.has(scan.id));
+  const scansOf = (some) => some.map(({ scan }) => scan);
+
+  await insertScans(db, scansOf(posted.filter(({ before }) => !before)));
+  await updateScans(db, scansOf(posted.filter(({ before }) => before)));
+  await afterChanges(db, orgId, posted, now);
+
+  await updateConflicts(db, scansOf(reflagged));
+  await queueScanPostbacks(db, orgId, reflagged);
 }

@@ -5,23 +5,23 @@ import {
   scansReplySchema,
   scansRequestSchema,
   scanUploadSchema,
+  validationReplySchema,
+  validationRequestSchema,
 } from '@scanstead/core/schemas/scan.js';
-import { onlineAnswerSchema, validationRequestSchema } from '@scanstead/core/schemas/validation.js';
 import { z } from 'zod';
 import { MEMBERS } from '../auth/authenticate.js';
+import { checkMayReadAcceptedScans, readAcceptedScans } from '../changes/acceptedScans.js';
 import { parseOrRefuse } from '../errors.js';
 import { loadVisibleService } from '../services/access.js';
-import { USE_COLUMNS } from './columns.js';
-import { createReception } from './reception.js';
-import { readScanFeed } from './scanFeed.js';
-import { validateOnline } from './validateOnline.js';
+import { handlePostedScans } from './handlePostedScans.js';
+import { createScanQueue } from './scanQueue.js';
+import { validateValue } from './validateValue.js';
 
 const envelopeSchema = scansRequestSchema(z.unknown());
-const ACCEPTED_SCAN_COLUMNS = `${USE_COLUMNS}, s.voided, s.counts_as_use as counts`;
 
 export async function scanRoutes(app, parts) {
   const { pool } = parts;
-  const receive = createReception(parts);
+  const receive = createScanQueue(parts);
 
   app.post('/scans', {
     config: MEMBERS,
@@ -33,20 +33,23 @@ export async function scanRoutes(app, parts) {
     },
     // Only the envelope can fail the request. Each scan is checked alone and gets its own answer.
     validatorCompiler: () => (body) => ({ value: parseOrRefuse(envelopeSchema, body) }),
-    handler: ({ user, organisation, body }) => receive({ user, organisation }, body.scans),
+    async handler({ user, organisation, body }) {
+      const reply = await handlePostedScans(parts, receive, { user, organisation }, body.scans);
+      return { ...reply, serverTime: parts.now().toISOString() };
+    },
   });
 
   app.post('/validate', {
     config: MEMBERS,
     schema: {
       tags: ['Scans'],
-      summary: "Look a value up in a service's online database, storing nothing",
+      summary: 'Give the verdict that a scan of a value would get now, storing nothing',
       body: validationRequestSchema,
-      response: { 200: onlineAnswerSchema },
+      response: { 200: validationReplySchema },
     },
-    async handler({ user, body }) {
+    async handler({ user, organisation, body }) {
       const service = await loadVisibleService(pool, user, body.serviceId);
-      return validateOnline(parts, service, body.value);
+      return validateValue(parts, { user, organisation }, service, body);
     },
   });
 
@@ -61,11 +64,8 @@ export async function scanRoutes(app, parts) {
     },
     async handler({ user, params, query }) {
       const service = await loadVisibleService(pool, user, params.id);
-      return readScanFeed(
-        pool,
-        { serviceIds: [service.id], columns: ACCEPTED_SCAN_COLUMNS },
-        query,
-      );
+      checkMayReadAcceptedScans(user, service);
+      return readAcceptedScans(pool, service, query, parts.now());
     },
   });
 }

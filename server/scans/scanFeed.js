@@ -1,69 +1,57 @@
+import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { DATA_COPY_SQL, FIRST_ID, readCursor, writeCursor } from '../db/cursors.js';
+import { FIRST_ID } from '../db/cursors.js';
+import { openFeed } from '../db/feedCursors.js';
+import {
+  BEFORE_EVERYTHING,
+  oldestOpenIn,
+  snapshotSchema,
+  transactionSchema,
+} from '../db/snapshots.js';
 
-const BEFORE_EVERYTHING = '1:1:';
-
-const snapshotSchema = z.string().regex(/^\d{1,18}:\d{1,18}:[\d,]*$/);
+/** A pass sends, page by page, every scan that shows in the snapshot `upTo` but did not in `seen`. */
 const positionSchema = z.object({
-  copy: z.string(),
   seen: snapshotSchema,
-  pass: z
-    .object({ upTo: snapshotSchema, changedIn: z.string().regex(/^\d{1,18}$/), id: z.guid() })
-    .optional(),
+  pass: z.object({ upTo: snapshotSchema, changedIn: transactionSchema, id: z.guid() }).optional(),
 });
 
 /**
- * One page of the scans that were stored or changed since the cursor.
- *
- * Transactions commit out of order, so a cursor that counted rows or told the time would skip some.
- * This one holds a PostgreSQL snapshot, `seen`. A pass sends every row whose transaction is visible
- * in a newer snapshot, `upTo`, but was not in `seen`.
- *
- * A feed of several services needs an `id` that stays the same when a service is added.
+ * One page of these services' scans that were stored or changed since the cursor. A feed of several
+ * services needs an `id` that stays the same when one is added. The first pass leaves out the scans
+ * that were made before `startsAt`.
  */
-export async function readScanFeed(db, feed, { cursor, limit }) {
-  const { serviceIds, columns, id = serviceIds[0] } = feed;
-  const given = readCursor(cursor, positionSchema);
-  const { copy, snapshot } = await findHead(db, id);
-  const fromStart = given?.copy !== copy;
-  const position = fromStart ? { seen: BEFORE_EVERYTHING } : given;
-  const { seen } = position;
-  const pass = position.pass ?? { upTo: snapshot, changedIn: oldestOpenIn(seen), id: FIRST_ID };
+export function readScanFeed(db, feed, query) {
+  const { serviceIds, columns, id = serviceIds[0], startsAt = '-infinity' } = feed;
+  return readScanPage(db, id, query, ({ isInPass, isFirstPass, limit }) => {
+    const earliest = isFirstPass ? startsAt : '-infinity';
+    return sql`
+      select changed.* from unnest(${serviceIds}::uuid[]) as service(id), lateral (
+        select ${raw(columns)}, s.changed_in as "changedIn" from scans s
+        where s.service_id = service.id and s.scanned_at >= ${earliest} and ${isInPass}
+        order by s.changed_in, s.id limit ${limit}
+      ) as changed
+      order by "changedIn", changed.id limit ${limit}`;
+  });
+}
 
-  const rows = await listChanged(db, { serviceIds, columns, seen, pass, limit: limit + 1 });
+/** One page of any feed of scans. `statementFor` selects them from `scans s`, by `changedIn` and id. */
+export async function readScanPage(db, feedId, { cursor, limit }, statementFor) {
+  const { position, cursorAt, snapshot } = await openFeed(db, feedId, cursor, positionSchema);
+  const seen = position?.seen ?? BEFORE_EVERYTHING;
+  const pass = position?.pass ?? { upTo: snapshot, changedIn: oldestOpenIn(seen), id: FIRST_ID };
+
+  const isInPass = sql`(s.changed_in, s.id) > (${pass.changedIn}::xid8, ${pass.id}::uuid)
+    and not pg_visible_in_snapshot(s.changed_in, ${seen})
+    and pg_visible_in_snapshot(s.changed_in, ${pass.upTo})`;
+  const isFirstPass = seen === BEFORE_EVERYTHING;
+  const { rows } = await db.query(statementFor({ isInPass, isFirstPass, limit: limit + 1 }));
+
   const more = rows.length > limit;
   const page = rows.slice(0, limit);
   const last = page.at(-1);
   const next = more
-    ? { copy, seen, pass: { upTo: pass.upTo, changedIn: last.changedIn, id: last.id } }
-    : { copy, seen: pass.upTo };
+    ? { seen, pass: { upTo: pass.upTo, changedIn: last.changedIn, id: last.id } }
+    : { seen: pass.upTo };
   const scans = page.map(({ changedIn, ...scan }) => scan);
-  return { scans, cursor: writeCursor(next), more, fromStart };
-}
-
-function oldestOpenIn(snapshot) {
-  return snapshot.split(':')[0];
-}
-
-async function findHead(db, feedId) {
-  const { rows } = await db.query({
-    name: 'scan-feed-head',
-    text: `select ${DATA_COPY_SQL} || $1 as copy, pg_current_snapshot()::text as snapshot`,
-    values: [feedId],
-  });
-  return rows[0];
-}
-
-async function listChanged(db, { serviceIds, columns, seen, pass, limit }) {
-  const { rows } = await db.query(
-    `select changed.* from unnest($1::uuid[]) as service(id), lateral (
-       select ${columns}, s.changed_in as "changedIn" from scans s
-       where s.service_id = service.id and (s.changed_in, s.id) > ($2::xid8, $3::uuid)
-         and not pg_visible_in_snapshot(s.changed_in, $4) and pg_visible_in_snapshot(s.changed_in, $5)
-       order by s.changed_in, s.id limit $6
-     ) as changed
-     order by "changedIn", changed.id limit $6`,
-    [serviceIds, pass.changedIn, pass.id, seen, pass.upTo, limit],
-  );
-  return rows;
+  return { scans, cursor: cursorAt(next), more, fromStart: !position };
 }

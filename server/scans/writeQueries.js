@@ -1,45 +1,45 @@
-import { countsAsUse } from '@scanstead/core/results.js';
+import { CHANGING_FIELDS, CONFLICT_FIELDS } from '@scanstead/core/intake/scanFields.js';
+import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 import { columnOf, indexKey } from '../db/columns.js';
-import { CHANGING_FIELDS, SCAN_FIELDS } from './columns.js';
+import { SCAN_FIELDS } from './columns.js';
 
-const COLUMN_OF_FIELD = new Map(SCAN_FIELDS.map((field) => [field, columnOf(field)]));
-const INSERTED = [...COLUMN_OF_FIELD.values(), 'code_key', 'counts_as_use'];
-const UPDATED = [...CHANGING_FIELDS.map(columnOf), 'counts_as_use'];
+const FIELDS_AND_COLUMNS = SCAN_FIELDS.map((field) => [field, columnOf(field)]);
+const ALL_COLUMNS = [...SCAN_FIELDS.map(columnOf), 'code_key', 'counts_as_use'];
 
-/** The rows of `$2`, each with the columns that it leaves out taken from `$1`. */
-const GIVEN_ROWS = 'json_populate_recordset(json_populate_record(null::scans, $1), $2) as given';
+const INSERT = `insert into scans (${ALL_COLUMNS})
+  select ${ALL_COLUMNS} from json_populate_recordset(null::scans, $1)`;
+const UPDATE = updateOf([...CHANGING_FIELDS.map(columnOf), 'counts_as_use']);
+const UPDATE_CONFLICTS = updateOf(CONFLICT_FIELDS.map(columnOf));
 
-const INSERT_SQL = `insert into scans (${INSERTED}) select ${INSERTED} from ${GIVEN_ROWS}`;
+export function insertScans(db, scans) {
+  return write(db, 'insert-scans', INSERT, scans);
+}
 
-const UPDATE_SQL = `update scans s
-  set (${UPDATED}) = (${UPDATED.map((column) => `given.${column}`)}), changed_in = pg_current_xact_id()
-  from ${GIVEN_ROWS}
-  where s.org_id = given.org_id and s.id = given.id`;
+export function updateScans(db, scans) {
+  return write(db, 'update-scans', UPDATE, scans);
+}
 
-export async function insertScans(db, scans) {
+/** Writes nothing else, because these scans' runs are not locked and may be voiding them. */
+export function updateConflicts(db, scans) {
+  return write(db, 'update-conflicts', UPDATE_CONFLICTS, scans);
+}
+
+/**
+ * `on conflict` finds each stored scan by its key. A plain `update` is planned from statistics, which
+ * know nothing yet of a new event, and then reads all the organisation's scans.
+ */
+function updateOf(columns) {
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  return `${INSERT} on conflict (org_id, id) do update set ${assignments}`;
+}
+
+async function write(db, name, text, scans) {
   if (scans.length === 0) return;
-  await db.query({ name: 'insert-scans', text: INSERT_SQL, values: asGivenRows(scans) });
+  await db.query({ name, text, values: [JSON.stringify(scans.map(asRow))] });
 }
 
-export async function updateScans(db, scans) {
-  if (scans.length === 0) return;
-  await db.query(UPDATE_SQL, asGivenRows(scans));
-}
-
-/** A batch's scans are mostly alike, so each is sent as what differs from the first. */
-function asGivenRows(scans) {
-  const [first] = scans;
-  const differences = scans.map((scan) => columnsThatDiffer(scan, first));
-  return [JSON.stringify(columnsThatDiffer(first, {})), JSON.stringify(differences)];
-}
-
-function columnsThatDiffer(scan, other) {
-  const row = { code_key: indexKey(scan.code), counts_as_use: countsAsUse(scan) };
-  for (const field in scan) {
-    const value = scan[field];
-    if (value !== other[field] && COLUMN_OF_FIELD.has(field)) {
-      row[COLUMN_OF_FIELD.get(field)] = value ?? null;
-    }
-  }
+function asRow(scan) {
+  const row = { code_key: indexKey(scan.code), counts_as_use: isStillAccepted(scan) };
+  for (const [field, column] of FIELDS_AND_COLUMNS) row[column] = scan[field];
   return row;
 }

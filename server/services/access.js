@@ -1,4 +1,4 @@
-import { isAdmin, mayUseService } from '@scanstead/core/roles.js';
+import { isAdmin, mayUseService } from '@scanstead/core/common/roles.js';
 import { notFound } from '../errors.js';
 import { findService } from './queries.js';
 

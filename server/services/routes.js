@@ -1,8 +1,9 @@
-import { isAdmin, mayUseService } from '@scanstead/core/roles.js';
+import { isAdmin, mayUseService } from '@scanstead/core/common/roles.js';
 import { idParamsSchema } from '@scanstead/core/schemas/common.js';
 import {
-  fromUseSchema,
-  serviceInputSchema,
+  fromUseCaseSchema,
+  newServiceSchema,
+  SERVICE_LISTS,
   serviceSchema,
   servicesReplySchema,
 } from '@scanstead/core/schemas/service.js';
@@ -10,14 +11,25 @@ import { z } from 'zod';
 import { MEMBERS } from '../auth/authenticate.js';
 import { asSeenBy, loadVisibleService } from './access.js';
 import { listServices } from './queries.js';
-import { changeService, createFromUse, createService } from './saveService.js';
+import { archiveService, changeService, createFromUseCase, createService } from './saveService.js';
 
 const tags = ['Services'];
 const params = idParamsSchema;
 const response = { 200: serviceSchema };
 
+const expectedSchema = z
+  .partialRecord(z.enum(SERVICE_LISTS), z.array(z.unknown()))
+  .describe(
+    'These lists as you read them. If one that you send has changed since, the reply is 409.',
+  );
+
 const changesSchema = z
-  .looseObject({ archived: z.boolean(), settings: z.looseObject({}), limit: z.looseObject({}) })
+  .looseObject({
+    archived: z.boolean(),
+    settings: z.looseObject({}),
+    limit: z.looseObject({}),
+    expected: expectedSchema,
+  })
   .partial()
   .describe('Any of the fields that a new service takes. The others stay as they are.');
 
@@ -40,7 +52,7 @@ export async function serviceRoutes(app, { pool, now }) {
   });
 
   app.post('/services', {
-    schema: { tags, summary: 'Create a service', body: serviceInputSchema, response },
+    schema: { tags, summary: 'Create a service', body: newServiceSchema, response },
     handler: ({ user, body }) => createService(pool, user.orgId, body, now()),
   });
 
@@ -48,10 +60,10 @@ export async function serviceRoutes(app, { pool, now }) {
     schema: {
       tags,
       summary: 'Create a service for a suggested use, with its database and questions',
-      body: fromUseSchema,
+      body: fromUseCaseSchema,
       response,
     },
-    handler: ({ user, body }) => createFromUse(pool, user.orgId, body, now()),
+    handler: ({ user, body }) => createFromUseCase(pool, user.orgId, body, now()),
   });
 
   app.get('/services/:id', {
@@ -63,11 +75,16 @@ export async function serviceRoutes(app, { pool, now }) {
 
   app.patch('/services/:id', {
     schema: { tags, summary: 'Change a service', params, body: changesSchema, response },
-    handler: ({ user, params: { id }, body }) => changeService(pool, user.orgId, id, body),
+    handler({ user, params: { id }, body }) {
+      const onlyArchives = body.archived && Object.keys(body).length === 1;
+      return onlyArchives
+        ? archiveService(pool, user.orgId, id)
+        : changeService(pool, user.orgId, id, body, now());
+    },
   });
 
   app.delete('/services/:id', {
     schema: { tags, summary: 'Archive a service. Its scans stay', params, response },
-    handler: ({ user, params: { id } }) => changeService(pool, user.orgId, id, { archived: true }),
+    handler: ({ user, params: { id } }) => archiveService(pool, user.orgId, id),
   });
 }

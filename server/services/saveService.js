@@ -1,63 +1,89 @@
-import { serviceInputSchema } from '@scanstead/core/schemas/service.js';
-import { findUse } from '@scanstead/core/uses/index.js';
-import { furtherColumns } from '@scanstead/core/useSetup.js';
-import { insertDatabase } from '../databases/queries.js';
+import { NEW_DATABASE, serviceInputSchema } from '@scanstead/core/schemas/service.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
+import { archivedAfter } from '@scanstead/core/questions/prompts.js';
+import { checkStoredCells } from '../databases/checkStoredCells.js';
 import { inTransaction } from '../db/pool.js';
-import { found, invalidField, parseOrRefuse } from '../errors.js';
-import { adoptCells } from './adoptCells.js';
+import { found, parseOrRefuse } from '../errors.js';
+import { keepPastRounds } from '../reports/pastRounds.js';
+import { recodeScansOfService } from '../scans/recodeScans.js';
 import { forStorage } from './forStorage.js';
-import { insertService, lockService, updateService } from './queries.js';
+import { checkColumnsExist, databaseIdFor, explainMissingDatabase } from './linkDatabase.js';
+import { refuseLostUpdate } from './lostUpdates.js';
+import { insertService, lockService, lockServiceOfRequest, updateService } from './queries.js';
 
-export function createService(pool, orgId, input, now) {
+/** Sets up a service, and its database if it asks for a new one, all or nothing. */
+export function createService(pool, orgId, { requestId, ...input }, now) {
   return inTransaction(pool, async (db) => {
-    const service = await addService(db, orgId, input, now);
-    await adoptCells(db, service);
-    return service;
+    const made = requestId && (await lockServiceOfRequest(db, orgId, requestId));
+    if (!made) return addService(db, orgId, { ...input, requestId }, now);
+    const keepsDatabase = input.databaseId === NEW_DATABASE && made.databaseId;
+    const databaseId = keepsDatabase ? made.databaseId : input.databaseId;
+    return replaceService(db, made, { ...input, databaseId, archived: made.archived }, now);
   });
 }
 
-/** Sets up a use's service, its empty database and its questions, all or nothing. */
-export function createFromUse(pool, orgId, choice, now) {
-  const use = findUse(choice);
-  const { name = use.title, settings } = choice;
-  const limit = use.showsLimit ? choice.limit : use.service.limit;
-  return inTransaction(pool, async (db) => {
-    const database = await insertDatabase(db, orgId, {
-      name: name === use.title ? use.databaseName : name,
-      columnNames: furtherColumns(use).map((column) => column.name),
-    });
-    const service = { ...use.service, use: use.id, name, settings, limit, databaseId: database.id };
-    return addService(db, orgId, serviceInputSchema.parse(service), now);
+/** Sets up a use case's service, its empty database and its questions. */
+export function createFromUseCase(pool, orgId, choice, now) {
+  const useCase = findUseCase(choice);
+  const { name = useCase.title, settings, requestId } = choice;
+  const input = serviceInputSchema.parse({
+    ...useCase.service,
+    use: useCase.id,
+    name,
+    settings,
+    limit: useCase.showsLimit ? choice.limit : useCase.service.limit,
+    databaseId: NEW_DATABASE,
   });
+  return createService(pool, orgId, { ...input, requestId }, now);
 }
 
 /** The changes are checked together with the fields and settings that they leave alone. */
-export function changeService(pool, orgId, id, changes) {
+export function changeService(pool, orgId, id, { expected = {}, ...changes }, now) {
   return inTransaction(pool, async (db) => {
     const current = found(await lockService(db, orgId, id), 'service');
-    const keepsUse = changes.use === undefined || changes.use === current.use;
-    const settings = { ...(keepsUse && current.settings), ...changes.settings };
+    refuseLostUpdate(current, expected, changes);
+    const keepsUseCase = changes.use === undefined || changes.use === current.use;
+    const settings = { ...(keepsUseCase && current.settings), ...changes.settings };
     const limit = { ...current.limit, ...changes.limit };
-    const merged = { ...current, ...changes, settings, limit };
-    const next = forStorage(parseOrRefuse(serviceInputSchema, merged));
-    const archivedQuestions = [...current.archivedQuestions, ...current.questions].filter(
-      (old) => !next.questions.some((question) => question.id === old.id),
+    const input = parseOrRefuse(serviceInputSchema, { ...current, ...changes, settings, limit });
+    return replaceService(
+      db,
+      current,
+      { ...input, archived: changes.archived ?? current.archived },
+      now,
     );
-    const archived = changes.archived ?? current.archived;
-    const service = await updateService(db, id, { ...next, archivedQuestions, archived }).catch(
-      explainMissingDatabase,
-    );
-    if (!keepsUse || service.databaseId !== current.databaseId) await adoptCells(db, service);
-    return service;
   });
 }
 
-function addService(db, orgId, input, now) {
-  const service = { ...forStorage(input), archivedQuestions: [], archived: false };
-  return insertService(db, orgId, service, now).catch(explainMissingDatabase);
+/** Works on any service, also one that could not be saved as it stands. */
+export function archiveService(pool, orgId, id) {
+  return inTransaction(pool, async (db) => {
+    const current = found(await lockService(db, orgId, id), 'service');
+    return updateService(db, id, { ...current, archived: true });
+  });
 }
 
-function explainMissingDatabase(error) {
-  if (error.constraint !== 'database_is_own') throw error;
-  throw invalidField('databaseId', 'That database does not exist.');
+async function addService(db, orgId, input, now) {
+  const databaseId = await databaseIdFor(db, orgId, input);
+  const fresh = { ...forStorage(input), databaseId, archivedQuestions: [], archived: false };
+  const service = await insertService(db, orgId, fresh, now).catch(explainMissingDatabase);
+  await checkStoredCells(db, service);
+  await checkColumnsExist(db, service);
+  return service;
+}
+
+async function replaceService(db, current, input, now) {
+  const next = forStorage(input);
+  const service = await updateService(db, current.id, {
+    ...next,
+    databaseId: await databaseIdFor(db, current.orgId, input, current),
+    archivedQuestions: archivedAfter(current, next.questions),
+  }).catch(explainMissingDatabase);
+  if (service.use !== current.use || service.databaseId !== current.databaseId) {
+    await checkStoredCells(db, service);
+  }
+  await checkColumnsExist(db, service, current);
+  await recodeScansOfService(db, service, current, now);
+  await keepPastRounds(db, current, service, now);
+  return service;
 }

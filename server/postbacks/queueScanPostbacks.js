@@ -1,15 +1,15 @@
-import { HOUR_MS } from '@scanstead/core/days.js';
+import { HOUR_MS } from '@scanstead/core/common/days.js';
+import { isWorthAPostback } from '@scanstead/core/intake/scanFields.js';
 import { queuePostbacks, releasePostbacks } from './queueQueries.js';
 
 const WAIT_FOR_ANSWERS_MS = HOUR_MS;
-const NEWSWORTHY_FIELDS = ['result', 'conflict', 'recordedAnyway', 'answeredAt'];
 
 /**
  * Queues the postbacks for changes to scans, in the transaction that stores them.
  *
  * @param {Array<{ service, scan, before }>} allChanges `before` is missing for a new scan
  */
-export async function announceScans(db, orgId, allChanges) {
+export async function queueScanPostbacks(db, orgId, allChanges) {
   const changes = allChanges.filter(({ service }) => service.postbackUrl);
   const added = changes.filter(({ before }) => !before);
   await queuePostbacks(db, added.map(firstPostback));
@@ -30,7 +30,6 @@ function firstPostback({ service, scan }) {
 
 function followUp({ service, scan, before }, released) {
   if (scan.voided && !before.voided) return { service, scanId: scan.id, event: 'scan.voided' };
-  const isNews = NEWSWORTHY_FIELDS.some((field) => scan[field] !== before[field]);
-  if (!isNews || released.includes(scan.id)) return null;
+  if (!isWorthAPostback(before, scan) || released.includes(scan.id)) return null;
   return { service, scanId: scan.id, event: 'scan.updated' };
 }

@@ -1,0 +1,57 @@
+import { serviceAt } from '@scanstead/core/intake/factsAtTheTime.js';
+import { identifyScans } from '@scanstead/core/verdict/matching.js';
+import { REASONS } from '@scanstead/core/verdict/results.js';
+import { findRows, findRowsWithHistory } from '../databases/rowQueries.js';
+import { listFormerServices } from './formerServices.js';
+
+/**
+ * The `{ code, row, rowInOtherCase, formerServices }` of each of a service's uploads, in order. A scan
+ * that was already shown gets the row that it had then, even if that is no longer the service's.
+ */
+export async function identifyUploads(db, service, uploads) {
+  const identities = await identifyScans(uploads, service, (codes) =>
+    findRows(db, service.databaseId, codes),
+  );
+
+  const shown = uploads.filter((upload) => upload.shown);
+  const [earliest] = shown.map(({ scannedAt }) => scannedAt).sort();
+  const formerServices = earliest ? await listFormerServices(db, service, earliest) : [];
+  const versionOf = ({ scannedAt }) => serviceAt(scannedAt, { service, formerServices });
+  const outdated = uploads.filter(
+    (upload, index) => upload.shown && (!identities[index].row || versionOf(upload) !== service),
+  );
+
+  const formerRows = new Map();
+  for (const version of new Set(outdated.map(versionOf))) {
+    const scans = outdated.filter((upload) => versionOf(upload) === version);
+    const rows = await findFormerRows(db, version, scans);
+    const wasSwapped = version.databaseId && version.databaseId !== service.databaseId;
+    scans.forEach((scan, index) => {
+      formerRows.set(scan, rows[index] ?? (wasSwapped ? unknownRow(scan, version) : null));
+    });
+  }
+
+  return identities.map(({ code, row, rowInOtherCase }, index) => ({
+    code,
+    row: formerRows.has(uploads[index]) ? formerRows.get(uploads[index]) : row,
+    rowInOtherCase,
+    formerServices,
+  }));
+}
+
+async function findFormerRows(db, service, scans) {
+  const identities = await identifyScans(scans, service, async (codes) => {
+    const rows = await findRowsWithHistory(db, service.databaseId, codes);
+    return rows.map((row) => (row.deleted ? asRefused(row) : row));
+  });
+  return identities.map(({ row }) => row);
+}
+
+function asRefused(deletedRow) {
+  return { ...deletedRow, status: 'invalid', reason: REASONS.notInDatabase };
+}
+
+/** The service's former database may have been deleted, so a row that it lacks proves nothing. */
+function unknownRow({ value }, { replacedAt }) {
+  return { value, status: 'valid', response: '', columns: {}, cellsChangedAt: replacedAt };
+}

@@ -1,0 +1,46 @@
+import sql, { raw } from 'sql-template-tag';
+import { indexKey, ONE_BY_ONE, selectList } from '../db/columns.js';
+import { FIRST_ID } from '../db/cursors.js';
+
+const PAGE_SIZE = 5_000;
+const COLUMNS = raw(
+  selectList('s', ['id', 'value', 'captureType', 'code', 'recoded', 'scannedAt']),
+);
+
+/** The services that use this database and have any scan. */
+export async function listScannedServiceIds(db, databaseId) {
+  const { rows } = await db.query(sql`
+    select id from services
+    where database_id = ${databaseId} and exists (select from scans where service_id = services.id)`);
+  return rows.map(({ id }) => id);
+}
+
+/** Accepted and other scans are asked for apart, because each kind has an index of its own. */
+export async function listScansOfCodes(db, serviceId, codes) {
+  const keys = codes.map((code) => serviceId + indexKey(code));
+  const { rows } = await db.query(sql`
+    select ${COLUMNS} from unnest(${keys}::text[]) as given(key), lateral (
+      select * from scans where service_id::text || code_key = given.key and counts_as_use
+      union all
+      select * from scans where service_id::text || code_key = given.key and not counts_as_use
+      ${raw(ONE_BY_ONE)}
+    ) as s`);
+  return rows;
+}
+
+export async function listAcceptedScansAfter(db, serviceId, { scannedAt, id = FIRST_ID }) {
+  const { rows } = await db.query(sql`
+    select ${COLUMNS} from scans s
+    where service_id = ${serviceId} and (scanned_at, id) > (${scannedAt}, ${id}) and counts_as_use
+    order by scanned_at, id limit ${PAGE_SIZE}`);
+  return rows;
+}
+
+export async function updateCodes(db, orgId, scans) {
+  if (scans.length === 0) return;
+  const given = scans.map(({ id, code }) => ({ id, code, key: indexKey(code) }));
+  await db.query(sql`
+    update scans s set code = given.code, code_key = given.key, recoded = true
+    from json_to_recordset(${JSON.stringify(given)}) as given(id uuid, code text, key text)
+    where s.org_id = ${orgId} and s.id = given.id`);
+}

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { locksFor } from '../../../server/scans/afterChanges.js';
+import { takeLocks } from '../../../server/scans/queries.js';
+import { newAdmin, scanOf, serviceWithRows } from '../../support/callers.js';
+import { eventually } from '../../support/customerServer.js';
+import { serverForTests } from '../../support/server.js';
+
+const server = serverForTests();
+
+/** Ticket T1 is locked, as by a frozen server, and 12 scans of it are `waiting` until `letGo`. */
+async function withLockedTicket() {
+  const admin = await newAdmin(server);
+  const service = await serviceWithRows(admin, ['T1', 'T2']);
+  const client = await server.db.connect();
+  await client.query('begin');
+  await takeLocks(client, locksFor({ serviceId: service.id, code: 'T1' }));
+
+  const waiting = Promise.all(Array.from({ length: 12 }, () => admin.scan(service, 'T1')));
+  await eventually(isSomeoneWaiting);
+  const letGo = () => client.query('rollback').finally(() => client.release());
+  return { admin, service, waiting, letGo };
+}
+
+async function isSomeoneWaiting() {
+  const { rowCount } = await server.db.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
+  );
+  return rowCount > 0;
+}
+
+test('a ticket that arrives with a locked one gets its verdict while the lock is held', async () => {
+  const { admin, service, waiting, letGo } = await withLockedTicket();
+
+  const [locked, other] = ['T1', 'T2'].map((ticket) => admin.scan(service, ticket));
+
+  const { result } = await other.finally(letGo);
+  await Promise.all([waiting, locked]);
+  expect(result).toBe('valid');
+});
+
+test('of the scans that waited for a locked ticket, one gets in', async () => {
+  const { waiting, letGo } = await withLockedTicket();
+
+  await letGo();
+
+  const results = (await waiting).map(({ result }) => result).sort();
+  expect(results).toEqual([...Array(11).fill('duplicate'), 'valid']);
+});
+
+test('a repeat is found across the parts of a request with long values', async () => {
+  const admin = await newAdmin(server);
+  const ticket = 'T'.repeat(5_000);
+  const service = await serviceWithRows(admin, [ticket]);
+
+  const scans = await admin.postScans([scanOf(service, ticket), scanOf(service, ticket)]);
+
+  expect(scans.map(({ result }) => result)).toEqual(['valid', 'duplicate']);
+});
