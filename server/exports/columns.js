@@ -1,33 +1,25 @@
 import { columnOf } from '../db/columns.js';
 
-/*
- * A column has a `heading` and the `sql` that reads it as text. Where that text is not the cell
- * itself, `cellOf(text, { service, writeTime })` makes the cell.
- */
+/* A column has a `heading`, a `type`, and the `sql` that reads it from `scans`. */
 
 function textColumn(heading, sql = columnOf(heading)) {
-  return { heading, sql, cellOf: null };
+  return { heading, type: 'text', sql };
 }
 
-/** As a number, a value below zero is not taken for a formula. */
 function numberColumn(heading) {
-  return { heading, sql: columnOf(heading), cellOf: Number };
+  return { heading, type: 'number', sql: columnOf(heading) };
 }
 
 /** Milliseconds are cheaper than a formatted time, which would be parsed only to be written again. */
 function timeColumn(heading, instant = columnOf(heading)) {
-  return {
-    heading,
-    sql: `round(date_part('epoch', ${instant}) * 1000)`,
-    cellOf: (milliseconds, { writeTime }) => writeTime(Number(milliseconds)),
-  };
+  return { heading, type: 'time', sql: `round(date_part('epoch', ${instant}) * 1000)` };
 }
 
-/** What every export starts with. `readPages` pages by the first two. */
+/** What every export starts with. */
 export const FIXED_COLUMNS = [
   textColumn('id'),
   timeColumn('scannedAt'),
-  { heading: 'service', sql: 'service_id', cellOf: (_, { service }) => service.name },
+  textColumn('service', 'service.name'),
   textColumn('value'),
   textColumn('result'),
   textColumn('reason'),
@@ -49,7 +41,7 @@ export const FIXED_COLUMNS = [
   textColumn('conflictReason'),
   textColumn('recordedAnyway'),
   textColumn('unanswered'),
-  textColumn('details', "nullif(details, '{}')"),
+  textColumn('details', "nullif(details, '{}')::text"),
   numberColumn('lat'),
   numberColumn('lng'),
   numberColumn('accuracyM'),
@@ -57,12 +49,11 @@ export const FIXED_COLUMNS = [
   textColumn('voidedBy', "voided ->> 'by'"),
   textColumn('voidReason', "voided ->> 'reason'"),
   timeColumn('receivedAt'),
+  textColumn('code'),
+  textColumn('conflictWith', "conflict_with ->> 'id'"),
+  textColumn('unchecked'),
+  textColumn('uncheckedReason'),
+  textColumn('timeUncertain'),
+  textColumn('missed'),
+  textColumn('erased'),
 ];
-
-export function fixedCells(texts, context) {
-  return FIXED_COLUMNS.map(({ cellOf }, index) => {
-    const text = texts[index];
-    if (!text) return null;
-    return cellOf ? cellOf(text, context) : text;
-  });
-}

@@ -1,38 +1,51 @@
-import { exportFileName } from '@scanstead/core/schemas/export.js';
+import { exportName } from '@scanstead/core/schemas/export.js';
+import { lastingLinks } from '../media/lastingLinks.js';
 import { loadScope } from '../scans/scope.js';
-import { FIXED_COLUMNS, fixedCells } from './columns.js';
-import { sendCsv } from './csv.js';
-import { layOutFields, withoutRepeats } from './layout.js';
-import { listFieldsInUse, readPages } from './queries.js';
-import { createTimeWriter } from './times.js';
+import { FIXED_COLUMNS } from './columns.js';
+import { connectForDownload } from './downloads.js';
+import { fieldColumns } from './fieldColumns.js';
+import { countScans, listFieldsInUse, streamScans } from './queries.js';
+import { refuseOverSheetLimit, sendTable } from './sendTable.js';
 
-const HEADINGS = FIXED_COLUMNS.map(({ heading }) => heading);
-const EXPRESSIONS = [...FIXED_COLUMNS.map(({ sql }) => sql), 'gs1', "nullif(answers, '[]')"];
+/** Streams the scans that pass the filters: service by service, oldest first. */
+export async function exportScans({ pool, downloadPool, config }, request, reply, wanted) {
+  const { organisation } = request;
+  const { format, ...filters } = wanted;
+  const scope = await loadScope(pool, organisation, filters);
+  const db = await connectForDownload(downloadPool, reply);
+  if (format === 'xlsx') refuseOverSheetLimit(await countScans(db, scope, filters));
 
-const parsed = (json) => json && JSON.parse(json);
+  const fieldsInUse = await listFieldsInUse(db, scope, filters);
+  const fields = fieldColumns(scope.services, fieldsInUse, lastingLinks(config, request, format));
 
-/** Streams the scans of some days as CSV: service by service, oldest first. */
-export async function exportScans({ pool, config }, reply, organisation, wanted) {
-  const scope = await loadScope(pool, organisation, wanted);
-  const mediaBase = config.PUBLIC_URL ? new URL('/media', config.PUBLIC_URL).href : '/media';
-  const fields = layOutFields(scope.services, await listFieldsInUse(pool, scope), mediaBase);
-  const writeTime = createTimeWriter(organisation.timeZone);
+  return sendTable(reply, {
+    name: exportName(filters),
+    format,
+    timeZone: organisation.timeZone,
+    columns: withUniqueHeadings([...FIXED_COLUMNS, ...fields]),
+    rows: readScans(db, scope, filters),
+    cellsOf: (scan) => scan.fixedCells.concat(fields.map((field) => field.cellOf(scan))),
+  });
+}
 
-  function cellsOf(service, row) {
-    const [id] = row;
-    const [gs1, answers] = row.slice(FIXED_COLUMNS.length).map(parsed);
-    const further = fields.cellsOf(service, { id, gs1, answers });
-    return fixedCells(row, { service, writeTime }).concat(further);
-  }
-
-  async function* batches() {
-    for (const service of scope.services) {
-      for await (const rows of readPages(pool, EXPRESSIONS, { ...scope, serviceId: service.id })) {
-        yield rows.map((row) => cellsOf(service, row));
-      }
+async function* readScans(db, scope, filters) {
+  for (const service of scope.services) {
+    for await (const row of streamScans(db, service, scope, filters)) {
+      const fixedCells = row.slice(0, FIXED_COLUMNS.length);
+      const [id] = fixedCells;
+      const [details, gs1, answers] = row.slice(FIXED_COLUMNS.length);
+      yield { id, serviceId: service.id, fixedCells, details, gs1, answers };
     }
   }
+}
 
-  const header = withoutRepeats([...HEADINGS, ...fields.headings]);
-  return sendCsv(reply, exportFileName(wanted), header, batches());
+/** A question called "value" or two called "Notes" must not hide a column from a reader by name. */
+function withUniqueHeadings(columns) {
+  const taken = new Set();
+  return columns.map((column) => {
+    let { heading } = column;
+    for (let count = 2; taken.has(heading); count += 1) heading = `${column.heading} (${count})`;
+    taken.add(heading);
+    return { ...column, heading };
+  });
 }

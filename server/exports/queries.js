@@ -1,45 +1,46 @@
-import { setImmediate as letQueryGoOut } from 'node:timers/promises';
-import { FIRST_ID } from '../db/cursors.js';
+import sql, { empty, raw } from 'sql-template-tag';
+import { hasCode, holdsText, passesFilters } from '../scans/scanFilters.js';
+import { FIXED_COLUMNS } from './columns.js';
+import { streamRows } from './downloads.js';
 
-const PAGE_SIZE = 400;
+const FIXED_CELLS = raw(FIXED_COLUMNS.map((column) => column.sql).join(', '));
 
-/** The GS1 identifiers and the questions that occur among the scans in a scope. */
-export async function listFieldsInUse(db, { serviceIds, from, to }) {
-  const { rows } = await db.query(
-    `select distinct service_id as "serviceId", field.*
-     from scans, lateral (
-       select 'gs1' as kind, jsonb_object_keys(gs1) as id
-       union all select 'question', jsonb_array_elements(answers) ->> 'questionId'
-     ) as field
-     where service_id = any($1) and scanned_at >= $2 and scanned_at < $3
-       and (gs1 is not null or answers <> '[]')`,
-    [serviceIds, from, to],
-  );
+function isExported(scope, filters) {
+  const { q } = filters;
+  const andFound = q ? sql`and (${hasCode(scope.services, q)} or ${holdsText(q)})` : empty;
+  return sql`${passesFilters(scope, filters)} ${andFound}`;
+}
+
+export async function countScans(db, scope, filters) {
+  const { rows } = await db.query(sql`
+    select count(*) from scans
+    where service_id = any(${scope.serviceIds}) and ${isExported(scope, filters)}`);
+  return rows[0].count;
+}
+
+/** The details, GS1 identifiers and questions that occur among the exported scans, commonest first. */
+export async function listFieldsInUse(db, scope, filters) {
+  const { rows } = await db.query(sql`
+    select service_id as "serviceId", kind, name, prompt, bool_or(is_number) as "isNumber"
+    from scans, lateral (
+      select 'detail', key, null, jsonb_typeof(detail) = 'number'
+      from jsonb_each(details) as given(key, detail) where details <> '{}'
+      union all select 'gs1', jsonb_object_keys(gs1), null, false
+      union all select 'question', answer ->> 'questionId', answer ->> 'prompt', false
+      from jsonb_array_elements(answers) as answer
+    ) as field(kind, name, prompt, is_number)
+    where service_id = any(${scope.serviceIds}) and ${isExported(scope, filters)}
+      and (details <> '{}' or gs1 is not null or answers <> '[]')
+    group by 1, 2, 3, 4 order by count(*) desc`);
   return rows;
 }
 
-/**
- * A service's scans in pages, oldest first. Each row holds the texts of `expressions`, first
- * the id and the time in milliseconds. Every page is a query of its own, so a stalled download holds
- * no connection and no transaction.
- */
-export async function* readPages(db, expressions, { serviceId, from, to }) {
-  // As one JSON value a page is quicker to read than as rows, and leaves the heap smaller.
-  const text = `select array_to_json(array(
-    select array[${expressions}]::text[] from scans
-    where service_id = $1 and scanned_at < $2 and (scanned_at, id) >= ($3, $4)
-    order by scanned_at, id limit ${PAGE_SIZE + 1})) as page`;
-  const readFrom = (time, id) => db.query(text, [serviceId, to, time, id]);
-
-  let reading = readFrom(from, FIRST_ID);
-  while (reading) {
-    const rows = (await reading).rows[0].page;
-    const [nextId, nextTime] = rows[PAGE_SIZE] ?? [];
-    // PostgreSQL reads the next page while this one is written. A failure surfaces at its turn.
-    reading = nextId && readFrom(new Date(Number(nextTime)), nextId);
-    reading?.catch(() => {});
-    await letQueryGoOut();
-    // Moved, not copied: a query's result can outlive its page by a long time.
-    yield rows.splice(0, PAGE_SIZE);
-  }
+/** A service's scans, oldest first. A row is an array: the fixed cells, then details, GS1 and answers. */
+export function streamScans(db, service, scope, filters) {
+  const query = sql`
+    select ${FIXED_CELLS}, nullif(details, '{}'), gs1, nullif(answers, '[]')
+    from scans, (values (${service.name})) as service(name)
+    where service_id = ${service.id} and ${isExported(scope, filters)}
+    order by scanned_at, id`;
+  return streamRows(db, query, { rowMode: 'array' });
 }

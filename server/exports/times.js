@@ -1,11 +1,12 @@
-import { DAY_MS, MINUTE_MS } from '@scanstead/core/days.js';
+import { DAY_MS, MINUTE_MS } from '@scanstead/core/common/days.js';
 import { FixedOffsetZone, IANAZone } from 'luxon';
 
 /**
- * Makes a function that writes milliseconds since 1970 as ISO 8601 in the zone, with its offset.
- * Asking a zone for an offset is slow, so it is asked once for a day on which the clocks stay put.
+ * Makes a function that reads an instant on the zone's wall clock. It gives the `offset` in minutes,
+ * and `local`, a Date whose UTC fields show what that clock does. Asking a zone for an offset is
+ * slow, so it is asked once for a day on which the clocks stay put.
  */
-export function createTimeWriter(timeZone) {
+export function createWallClock(timeZone) {
   const zone = IANAZone.create(timeZone);
   const steadyOffsets = new Map();
 
@@ -18,9 +19,20 @@ export function createTimeWriter(timeZone) {
     return steadyOffsets.get(dayStart) ?? zone.offset(time);
   }
 
-  return function writeTime(time) {
+  return function readWallClock(instant) {
+    const time = new Date(instant).getTime();
     const offset = offsetAt(time);
-    const wallClock = new Date(time + offset * MINUTE_MS).toISOString().slice(0, -'Z'.length);
-    return wallClock + FixedOffsetZone.instance(offset).formatOffset(time, 'short');
+    return { offset, local: new Date(time + offset * MINUTE_MS) };
+  };
+}
+
+/** Makes a function that writes an instant as ISO 8601 in the zone, with its offset. */
+export function createTimeWriter(timeZone) {
+  const readWallClock = createWallClock(timeZone);
+
+  return function writeTime(instant) {
+    const { offset, local } = readWallClock(instant);
+    const offsetText = FixedOffsetZone.instance(offset).formatOffset(0, 'short');
+    return local.toISOString().replace('Z', offsetText);
   };
 }

@@ -1,13 +1,15 @@
-import { addDays, dayOf, HOUR_MS, instantOn } from '@scanstead/core/days.js';
+import { addDays, dayOf, HOUR_MS, instantOn } from '@scanstead/core/common/days.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 
-const EARLIEST = '1900-01-01T00:00:00.000Z';
-const LATEST = '9000-01-01T00:00:00.000Z';
+export const EARLIEST = '1900-01-01T00:00:00.000Z';
+export const LATEST = '9000-01-01T00:00:00.000Z';
 
 /**
  * The time that a report covers.
  *
  * @returns the days `firstDay` and `lastDay`, null where open; the instants `from` and `to`; `cutOff`,
- *   past which no scan is looked at; and `asOf` and `asOfDay`, by which things are late or missed
+ *   past which no scan is looked at; `asOf`, by which things are late or missed; and the period's
+ *   `lastInstant` so far, with its day `asOfDay`
  */
 export function periodOf({ service, report, timeZone }, query, now) {
   const dayStartsAt = report.dayStartsAt?.(service) ?? service.limit.dayStartsAt * HOUR_MS;
@@ -17,11 +19,12 @@ export function periodOf({ service, report, timeZone }, query, now) {
     return instant < startOf(date) ? addDays(date, -1) : date;
   }
 
-  const isOneDay = !query.from && !query.runId && report.isDaily?.(service);
+  const isOneDay = !query.from && !query.runId && findUseCase(service)?.reportsOneDay?.(service);
   const lastDay = isOneDay ? (query.to ?? dayAt(query.at ?? now)) : query.to;
   const firstDay = isOneDay ? lastDay : query.from;
   const cutOff = query.at ? shifted(query.at, 1) : LATEST;
   const to = earlierOf(lastDay ? startOf(addDays(lastDay, 1)) : LATEST, cutOff);
+  const lastInstant = earlierOf(shifted(to, -1), now);
   return {
     today: dayAt(now),
     firstDay,
@@ -30,13 +33,9 @@ export function periodOf({ service, report, timeZone }, query, now) {
     to,
     cutOff,
     asOf: earlierOf(cutOff, now),
-    asOfDay: dayAt(earlierOf(shifted(to, -1), now)),
+    lastInstant,
+    asOfDay: dayAt(lastInstant),
   };
-}
-
-/** Everything up to an instant, as a span for `scansIn`. */
-export function allBefore(to) {
-  return { from: EARLIEST, to };
 }
 
 export function shifted(instant, milliseconds) {

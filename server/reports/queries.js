@@ -1,23 +1,27 @@
-import { MINUTE_MS } from '@scanstead/core/days.js';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
+import { RUN_STATE } from '../runs/listRuns.js';
 import { shifted } from './period.js';
 
 const MOST_RUNS_LISTED = 200;
 /** A phone in use checks in every minute. */
 const RECENT_SYNC_MS = 5 * MINUTE_MS;
 
-export async function findBeginnings(db, service) {
-  const { rows } = await db.query(
-    `select created_at as "createdAt",
-            (select min(scanned_at) from scans where service_id = $1) as "firstScanAt"
-     from services where id = $1`,
-    [service.id],
+/**
+ * Sets up a transaction for a report. Right after an import PostgreSQL still takes a database for
+ * empty, and would join it to the scans in nested loops, which take hours. Hash joins are right at
+ * every size.
+ */
+export function prepareForReport(db, timeZone) {
+  return db.query(
+    `select set_config('timezone', $1, true), set_config('enable_nestloop', 'off', true),
+            set_config('enable_mergejoin', 'off', true), set_config('work_mem', '64MB', true)`,
+    [timeZone],
   );
-  return rows[0];
 }
 
 export async function listRuns(db, { service, period }) {
   const { rows } = await db.query(
-    `select id, name, started_at as "startedAt" from runs
+    `select id, name, started_at as "startedAt", ${RUN_STATE} as state from runs
      where service_id = $1 and started_at < $3 and (closed_at is null or closed_at >= $2)
      order by started_at desc limit ${MOST_RUNS_LISTED}`,
     [service.id, period.from, period.to],

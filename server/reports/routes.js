@@ -1,25 +1,17 @@
 import { idParamsSchema } from '@scanstead/core/schemas/common.js';
+import { TABLE_MEDIA_TYPES } from '@scanstead/core/schemas/export.js';
 import { reportQuerySchema, reportSchema } from '@scanstead/core/schemas/report.js';
+import { TABLE_REPLY } from '../exports/sendTable.js';
+import { lastingLinks } from '../media/lastingLinks.js';
 import { loadVisibleService } from '../services/access.js';
-import { createDownloadPool } from './downloads.js';
 import { readReport } from './readReport.js';
-import { sendReportCsv } from './reportCsv.js';
+import { sendReportTable } from './sendReportTable.js';
 import { loadSubject } from './subject.js';
 
 const schema = { tags: ['Reports'], params: idParamsSchema, querystring: reportQuerySchema };
 
-export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
-  const downloadPool = createDownloadPool(config.DATABASE_URL);
-  app.addHook('onClose', () => downloadPool.end());
-
-  async function subjectOf({ user, organisation: { timeZone }, params, query }) {
-    const service = await loadVisibleService(pool, user, params.id);
-    return loadSubject(pool, { service, timeZone, query, now: now() });
-  }
-
-  function linksFor({ user }) {
-    return (ownerId, questionId) => mediaLinks.sign(user.orgId, ownerId, questionId);
-  }
+export async function reportRoutes(app, parts) {
+  const { config, pool, now, mediaLinks } = parts;
 
   app.get('/services/:id/report', {
     schema: {
@@ -27,16 +19,28 @@ export async function reportRoutes(app, { config, pool, now, mediaLinks }) {
       summary: "Read a service's figures, chart and one page of a table",
       response: { 200: reportSchema },
     },
-    async handler(request) {
-      const options = { page: request.query.page, now: now(), linkTo: linksFor(request) };
-      return readReport(pool, await subjectOf(request), options);
+    async handler({ user, organisation: { timeZone }, params, query }) {
+      const service = await loadVisibleService(pool, user, params.id);
+      const subject = await loadSubject(pool, { service, timeZone, query, now: now() });
+      const linkTo = (ownerId, questionId) => mediaLinks.sign(user.orgId, ownerId, questionId);
+      return readReport(pool, subject, { page: query.page, now: now(), linkTo });
     },
   });
 
-  app.get('/services/:id/report.csv', {
-    schema: { ...schema, summary: "Download the whole of one of a service's report tables" },
-    async handler(request, reply) {
-      return sendReportCsv(downloadPool, reply, await subjectOf(request), linksFor(request));
-    },
-  });
+  for (const [format, mediaType] of Object.entries(TABLE_MEDIA_TYPES)) {
+    app.get(`/services/:id/report.${format}`, {
+      schema: {
+        ...schema,
+        ...TABLE_REPLY,
+        produces: [mediaType],
+        summary: `Download the whole of one report table as ${format.toUpperCase()}`,
+      },
+      async handler(request, reply) {
+        const { user, organisation, params, query } = request;
+        const service = await loadVisibleService(pool, user, params.id);
+        const linkTo = lastingLinks(config, request, format);
+        return sendReportTable(parts, reply, { organisation, service, query, format, linkTo });
+      },
+    });
+  }
 }

@@ -1,40 +1,43 @@
-import { identifyValues } from '@scanstead/core/matching.js';
-import { findUse } from '@scanstead/core/uses/index.js';
-import { REPORT_OF_BLANK_SERVICE } from '@scanstead/core/uses/parts/reports.js';
+import { identifyScans } from '@scanstead/core/verdict/matching.js';
+import sql from 'sql-template-tag';
 import { findDatabase } from '../databases/queries.js';
-import { findRows } from '../databases/valueQueries.js';
+import { findRows } from '../databases/rowQueries.js';
 import { indexKey } from '../db/columns.js';
 import { invalidField } from '../errors.js';
 import { columnsOf } from './columns.js';
+import { findReport } from './findReport.js';
 import { periodOf } from './period.js';
-import { findBeginnings } from './queries.js';
+import { sharedSources } from './shared/sources.js';
 
-/** What a request asks to have reported: the service's report, one view of it, and the filters. */
+/**
+ * What a request asks to have reported: the service's report, one view of it, and the filters.
+ * `withQueries` is the WITH clause that each of the report's statements needs before it.
+ */
 export async function loadSubject(db, { service, timeZone, query, now }) {
-  const report = findUse(service)?.report ?? REPORT_OF_BLANK_SERVICE;
+  const report = findReport(service);
   const view = query.view ? report.views.find(({ id }) => id === query.view) : report.views[0];
   if (!view) {
     throw invalidField('view', `Choose one of ${report.views.map(({ id }) => id).join(', ')}.`);
   }
 
-  const database = await findDatabase(db, service.orgId, service.databaseId);
-  return {
+  const subject = {
     service,
     timeZone,
     report,
     view: { ...view, columns: columnsOf(view, service) },
     period: periodOf({ service, report, timeZone }, query, now.toISOString()),
-    runId: query.runId,
-    codeKey: query.code && (await keyOfCode(db, service, query.code)),
-    rowCount: database?.rowCount ?? 0,
-    beginnings: await findBeginnings(db, service),
+    runId: query.runId ?? null,
+    codeKey: query.code ? await keyOfCode(db, service, query.code) : null,
+    database: await findDatabase(db, service.orgId, service.databaseId),
   };
+  const withQueries = sql`with ${sharedSources(subject)}, ${await report.with(subject, db)}`;
+  return { ...subject, withQueries };
 }
 
 /** Any spelling that a scan would match finds the code's lines. */
-async function keyOfCode(db, { databaseId, matchOn }, value) {
-  const [{ code }] = await identifyValues([value], matchOn, (keys) =>
-    findRows(db, databaseId, keys),
+async function keyOfCode(db, service, value) {
+  const [{ code }] = await identifyScans([{ value }], service, (keys) =>
+    findRows(db, service.databaseId, keys),
   );
   return indexKey(code);
 }

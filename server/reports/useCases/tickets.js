@@ -1,0 +1,178 @@
+import { clockTime, dayOf } from '@scanstead/core/common/days.js';
+import { lastEmptyAt } from '@scanstead/core/useCases/parts/guests.js';
+import { wallClockSpan } from '@scanstead/core/useCases/parts/validity.js';
+import sql from 'sql-template-tag';
+import { column, detailColumn, totalsColumns } from '../columns.js';
+import { logView, SCAN_COUNTS, SCAN_FIGURES, scansView } from '../shared/scanLog.js';
+
+function withGuests({ service, period, timeZone }) {
+  const { limit, settings } = service;
+  const first = period.firstDay ? wallClockSpan(period.firstDay, limit.dayStartsAt) : {};
+  const last = wallClockSpan(period.lastDay ?? period.asOfDay, limit.dayStartsAt);
+  const moment = `${dayOf(period.asOf, timeZone)} ${clockTime(period.asOf, timeZone)}`;
+  return sql`
+    passages as (
+      select code_key, min(code collate "C") as code, max(name collate "C") as name,
+             max(details ->> 'type' collate "C") as type, max(correction) as correction,
+             min(time) filter (where is_accepted and not is_out) as first_entry,
+             max(time) filter (where is_accepted and not is_out) as last_entry,
+             max(time) filter (where is_accepted and is_out) as last_exit
+      from (select *, details ->> 'direction' is not distinct from 'out' as is_out
+            from period_scans) as scan
+      group by code_key
+    ),
+    -- A ticket that was used up before the period is not expected again.
+    used_up as (
+      select code_key from scans_so_far
+      where ${limit.per === 'ever' && Boolean(period.firstDay)} and time < ${period.from}
+        and is_accepted and not details ? 'direction'
+      group by code_key having count(*) >= ${limit.times}
+    ),
+    -- Each bound is a day, or a moment on the wall clock.
+    tickets as (
+      select code_key, code, name, type,
+             case when valid_from like '%:%' then valid_from < ${last.to}
+                  else valid_from <= ${last.day} end as is_expected,
+             case when valid_from like '%:%' then valid_from <= ${moment}
+                  else valid_from <= ${period.asOfDay} end and ${period.from <= period.asOf} as is_due
+      from (select *, cells ->> 'type' as type,
+                   coalesce(cells ->> 'validFrom', '') collate "C" as valid_from,
+                   nullif(cells ->> 'validUntil', '') collate "C" as valid_until
+            from listed_rows) as ticket
+      where (valid_until < case when valid_until like '%:%' then ${first.from} else ${first.day} end)
+            is not true
+    ),
+    guests as (
+      select code_key, correction, first_entry, last_entry,
+             coalesce(tickets.code, passages.code) collate "C" as code,
+             coalesce(tickets.name, passages.name) collate "C" as name,
+             coalesce(tickets.type, passages.type, '') collate "C" as type,
+             first_entry is not null or is_expected as is_expected,
+             last_entry >= ${lastEmptyAt(service, period.lastInstant, timeZone)}
+               and (last_exit is null or last_exit < last_entry) as is_inside,
+             case when first_entry is null and is_due and is_expected then 'No-show'
+                  when first_entry is null then 'Still to come'
+                  when tickets.code is null then 'Arrived, not valid in the database'
+                  when last_exit >= last_entry then 'Scanned out'
+                  else 'Arrived' end as status
+      from tickets full join passages using (code_key) left join used_up using (code_key)
+      where first_entry is not null
+         or (used_up.code_key is null and tickets.code is not null and (is_expected or ${!period.lastDay}))
+    ),
+    types as (
+      select type as label,
+             count(*) filter (where is_expected) as expected,
+             count(first_entry) as arrived,
+             count(*) filter (where is_inside) as inside,
+             count(*) filter (where status = 'No-show') as no_shows,
+             count(*) filter (where status = 'Still to come') as still_to_come
+      from guests group by type
+    ),
+    guest_totals as (
+      select coalesce(sum(expected), 0) as expected, coalesce(sum(arrived), 0) as arrived,
+             coalesce(sum(inside), 0) as inside, coalesce(sum(no_shows), 0) as no_shows,
+             coalesce(sum(still_to_come), 0) as still_to_come,
+             nullif(${settings.capacity}::int, 0) - coalesce(sum(inside), 0) as places_left
+      from types
+    ),
+    gates as (
+      select coalesce(details ->> 'gate', nullif(station, ''), username) as label, ${SCAN_COUNTS}
+      from period_scans group by 1
+    ),
+    -- Read only for the guests on the page, through the index of the duplicate check.
+    entries as not materialized (
+      select service_id::text || code_key as entry_key, scanned_at, id,
+             coalesce(details ->> 'gate', station) as gate
+      from scans where counts_as_use
+    ),
+    guest_lines as not materialized (
+      select code_key, code, name, type, status, correction, last_entry as time,
+             (select id from entries
+              where entry_key = ${service.id} || code_key and scanned_at = last_entry limit 1) as scan_id,
+             (select gate from entries
+              where entry_key = ${service.id} || code_key and scanned_at = last_entry limit 1) as station
+      from guests
+    )`;
+}
+
+const GUEST_FIGURES = [
+  { id: 'expected', label: 'Expected' },
+  { id: 'arrived', label: 'Arrived', tone: 'good' },
+  { id: 'inside', label: 'Inside now' },
+  { id: 'noShows', label: 'No-shows', tone: 'warning' },
+  { id: 'stillToCome', label: 'Still to come' },
+];
+const TICKET = [
+  column('code', 'Ticket'),
+  column('name', 'Name'),
+  column('type', 'Type'),
+  column('status', 'Status'),
+];
+const tones = {
+  Arrived: 'good',
+  'Arrived, not valid in the database': 'warning',
+  'No-show': 'bad',
+};
+
+/** @type {import('../findReport.js').Report} */
+export const tickets = {
+  with: withGuests,
+
+  figures: {
+    list: [
+      ...GUEST_FIGURES,
+      { id: 'placesLeft', label: 'Places left', isOptional: true },
+      ...SCAN_FIGURES,
+    ],
+    sql: sql`select * from guest_totals, (select ${SCAN_COUNTS} from period_scans) as scan_totals`,
+  },
+
+  chart: {
+    title: 'Arrivals by hour',
+    series: [{ id: 'entries', label: 'Arrivals' }],
+    isTimeline: true,
+    sql: sql`
+      select to_char(hour, 'FMDD Mon HH24:MI') as label, count(*) as entries
+      from (select date_trunc('hour', first_entry) as hour from guests) as arrival
+      where hour is not null group by hour order by hour desc`,
+  },
+
+  views: [
+    {
+      id: 'guests',
+      title: 'Guests',
+      sql: sql`select * from guest_lines order by code_key`,
+      columns: [...TICKET, column('time', 'Last entry', 'time'), column('station', 'Gate')],
+      tones,
+    },
+    {
+      id: 'noShows',
+      title: 'No-shows',
+      sql: sql`select * from guests where status = 'No-show' order by code_key`,
+      columns: TICKET,
+      tones,
+    },
+    {
+      id: 'types',
+      title: 'By type',
+      sql: sql`select * from types order by label`,
+      columns: totalsColumns('Type', GUEST_FIGURES),
+    },
+    {
+      id: 'gates',
+      title: 'By gate',
+      sql: sql`select * from gates order by label`,
+      columns: totalsColumns('Gate', SCAN_FIGURES),
+    },
+    scansView({
+      id: 'doubleEntries',
+      title: 'Double entries',
+      where: sql`is_accepted and (conflict or result = 'duplicate')`,
+    }),
+    logView(
+      detailColumn('type', 'Type'),
+      detailColumn('gate', 'Gate'),
+      detailColumn('direction', 'Pass-out'),
+    ),
+  ],
+};
