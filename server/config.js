@@ -2,11 +2,17 @@ import { z } from 'zod';
 
 const DEFAULT_PORT = 3000;
 const DEFAULT_POOL_SIZE = 10;
+const LOOPBACK_AND_PRIVATE = 'loopback,uniquelocal';
 
-const commaList = z
-  .string()
-  .default('')
-  .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+const commaList = (usual = '') =>
+  z
+    .string()
+    .default(usual)
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: ({ input }) => `"${input}" is not an IP address or a range such as 10.0.0.0/8`,
+});
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -16,15 +22,19 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(DEFAULT_PORT),
   HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  OUTBOUND_ALLOW: commaList,
-  TRUST_PROXY: commaList,
-  SIGN_IN_RETURN_URLS: commaList,
+  OUTBOUND_ALLOW: commaList().pipe(z.array(addressOrRange)),
+  TRUST_PROXY: commaList(LOOPBACK_AND_PRIVATE),
+  SIGN_IN_RETURN_URLS: commaList(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be a full web address' }).optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
     .optional(),
   MAIL_FROM: z.string().optional(),
   ORDERS_EMAIL: z.email('must be an e-mail address').optional(),
+  PAID_PLAN_PRICE: z.string().optional(),
+  PAID_PLAN_TERMS: z.string().optional(),
+  PUBLISHER_NAME: z.string().optional(),
+  PUBLISHER_CONTACT: z.string().optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
 });

@@ -1,13 +1,20 @@
 import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
+import { KB } from '@scanstead/core/common/limits.js';
 import Fastify from 'fastify';
-import helmet from 'helmet';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { api } from './api.js';
-import { notFound, parseOrRefuse, replyWithError } from './errors.js';
+import { notFound, replyWithError } from './errors.js';
 import { loggerOptions } from './logging.js';
 import { consoleSite } from './site/console.js';
+import { privacyPolicy } from './site/privacyPolicy.js';
 import { registerReference } from './site/reference.js';
 
-const MAX_JSON_BYTES = 16 * 1024 * 1024;
+/** For addresses outside the API, whose own limits are in bodies.js. */
+const MAX_BODY_BYTES = KB;
+/** Long enough for the largest import over a phone's network. */
+const LONGEST_UPLOAD_MS = 10 * MINUTE_MS;
 
 /** Pages load nothing from elsewhere but a brand's logo. TLS, if any, ends at a proxy. */
 const CONTENT_POLICY = {
@@ -27,8 +34,7 @@ const COMPRESSION = {
 /**
  * @param {object} parts
  * @param {object} parts.config from `readConfig`
- * @param {import('pg').Pool} parts.pool
- * @param {import('pg').Pool} parts.bulkPool for imports, exports, searches and reports
+ * @param {object} parts.pool and the other pools of `openPools`
  * @param {() => Date} parts.now
  * @param {Function} parts.callCustomer from `createCustomerCaller`
  * @param {object} parts.mediaLinks from `createMediaLinks`
@@ -40,11 +46,12 @@ export function createApp(parts) {
   const { LOG_LEVEL, TRUST_PROXY } = parts.config;
   const app = Fastify({
     logger: loggerOptions(LOG_LEVEL, parts.logStream),
-    bodyLimit: MAX_JSON_BYTES,
-    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: LONGEST_UPLOAD_MS,
+    trustProxy: TRUST_PROXY,
   });
 
-  app.setValidatorCompiler(({ schema }) => (input) => ({ value: parseOrRefuse(schema, input) }));
+  app.setValidatorCompiler(validatorCompiler);
   // Reply schemas document the API and are what clients check against. Queries name their columns.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyWithError);
@@ -52,14 +59,12 @@ export function createApp(parts) {
     throw notFound('address');
   });
 
-  const setSafetyHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSafetyHeaders(request.raw, reply.raw, done),
-  );
+  app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   app.register(compress, COMPRESSION);
   for (const plugin of parts.plugins ?? []) app.register(plugin, parts);
   registerReference(app);
   app.register(api, parts);
   app.register(consoleSite, parts);
+  app.register(privacyPolicy, parts);
   return app;
 }

@@ -1,5 +1,7 @@
+import { describeByteLimit } from '@scanstead/core/common/text.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
-import { describeByteLimit } from '@scanstead/core/text.js';
+
+const LOCK_TIMED_OUT = '55P03';
 
 const OUR_FAULT = {
   status: 500,
@@ -27,6 +29,10 @@ export function tooLarge(thing, maxBytes) {
   return new Refusal(413, 'too_large', `${thing} can be at most ${describeByteLimit(maxBytes)}.`);
 }
 
+export function busy() {
+  return new Refusal(503, 'busy', 'Your organisation has too much under way. Try again shortly.');
+}
+
 /** The record, or a 404 that names what was looked for. */
 export function found(record, thing) {
   if (!record) throw notFound(thing);
@@ -36,19 +42,30 @@ export function found(record, thing) {
 export function parseOrRefuse(schema, input) {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  const { code, message, field } = describeIssues(parsed.error.issues);
-  throw new Refusal(400, code, message, field);
+  throw refusalOfIssues(parsed.error.issues);
+}
+
+function refusalOfIssues(issues) {
+  const { code, message, field } = describeIssues(issues);
+  return new Refusal(400, code, message, field);
 }
 
 export function replyWithError(error, request, reply) {
   const refusal = asRefusal(error, request);
-  if (!refusal) request.log.error({ err: error, req: request }, 'request failed');
+  // A request whose caller has left is cut short on purpose.
+  const level = reply.raw.destroyed ? 'info' : 'error';
+  if (!refusal) request.log[level]({ err: error, req: request }, 'request failed');
   const { status, code, message, field } = refusal ?? OUR_FAULT;
   return reply.status(status).type('application/json').send({ code, message, field });
 }
 
 function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const [{ instancePath, message }] = error.validation;
+    return refusalOfIssues([{ path: instancePath.split('/').filter(Boolean), message }]);
+  }
+  if (error.code === LOCK_TIMED_OUT) return busy();
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return tooLarge('An upload', request.routeOptions.bodyLimit);
   }

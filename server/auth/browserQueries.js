@@ -1,4 +1,4 @@
-import { USER_COLUMNS } from '../users/queries.js';
+import sql from 'sql-template-tag';
 
 export async function insertBrowserSignIn(db, signIn, now) {
   const { stateHash, method, orgId, challenge, returnUrl, expiresAt } = signIn;
@@ -21,21 +21,24 @@ export async function claimBrowserSignIn(db, { stateHash, method, codeHash, expi
   return rows[0];
 }
 
-export async function saveOutcome(db, codeHash, { userId, refusal }) {
-  await db.query('update browser_sign_ins set user_id = $2, refusal = $3 where code_hash = $1', [
-    codeHash,
-    userId,
-    refusal,
-  ]);
+export async function saveOutcome(db, codeHash, { userId, newSubject, refusal }, expiresAt) {
+  await db.query(sql`
+    update browser_sign_ins
+    set user_id = ${userId}, new_subject = ${newSubject}, refusal = ${refusal},
+        expires_at = ${expiresAt}
+    where code_hash = ${codeHash}`);
 }
 
-/** Removes the sign-in, and returns its `user` or its `refusal`. */
-export async function takeBrowserSignIn(db, { codeHash, challenge }, now) {
-  const { rows } = await db.query(
-    `delete from browser_sign_ins b where code_hash = $1 and challenge = $2 and expires_at > $3
-     returning refusal,
-       (select to_json(one) from (select ${USER_COLUMNS} from users u where id = b.user_id) one) as "user"`,
-    [codeHash, challenge, now],
-  );
+export async function findBrowserSignIn(db, { codeHash, challenge }, now) {
+  const { rows } = await db.query(sql`
+    select user_id as "userId", new_subject as "newSubject", refusal from browser_sign_ins
+    where code_hash = ${codeHash} and challenge = ${challenge} and expires_at > ${now}`);
   return rows[0];
+}
+
+/** False if another request has used the code first. */
+export async function deleteBrowserSignIn(db, codeHash) {
+  const { rowCount } = await db.query(sql`
+    delete from browser_sign_ins where code_hash = ${codeHash}`);
+  return rowCount === 1;
 }

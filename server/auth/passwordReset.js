@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { minutesAfter } from '@scanstead/core/days.js';
+import { minutesAfter } from '@scanstead/core/common/days.js';
 import { RESET_CODE_DIGITS, RESET_CODE_MINUTES } from '@scanstead/core/schemas/auth.js';
 import { inTransaction } from '../db/pool.js';
 import { invalidField } from '../errors.js';
-import { findUser, resetPasswordHash, usernameKey } from '../users/queries.js';
+import { findLoginById, resetPasswordHash, usernameKey } from '../users/queries.js';
 import { hashPassword, passwordMatches } from './passwords.js';
-import { deleteTokensOfUser } from './queries.js';
+import { signOutEverywhere } from './queries.js';
 import { deleteResetCode, saveResetCode, tryResetCode } from './resetQueries.js';
 import { openSession } from './sessions.js';
 import { countTry } from './throttles.js';
@@ -23,11 +23,13 @@ export async function prepareResetMail(pool, email, address, now) {
 
   const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
   const expiresAt = minutesAfter(now, RESET_CODE_MINUTES);
-  if (!(await saveResetCode(pool, email, await hashPassword(code), expiresAt))) return null;
+  const saved = await saveResetCode(pool, email, await hashPassword(code), expiresAt);
+  if (!saved) return null;
 
   const lines = [
     `Your code is ${code}`,
-    `Enter it within ${RESET_CODE_MINUTES} minutes to choose a new password.`,
+    `Enter it within ${RESET_CODE_MINUTES} minutes to choose a new password for your account in “${saved.organisationName}”.`,
+    'If that is not your organisation, or you never had an account, do not use the code: others control that account. Choose “Create an account” to take your address back.',
     'If you did not ask for it, do nothing: your password stays as it is.',
   ];
   return { to: email, subject: 'Reset your password', text: lines.join('\n\n') };
@@ -40,10 +42,10 @@ export async function resetPassword(pool, { email, code, password }, now) {
 
   const passwordHash = await hashPassword(password);
   return inTransaction(pool, async (db) => {
-    if (!(await deleteResetCode(db, reset))) throw wrongCode();
     await resetPasswordHash(db, reset.userId, passwordHash);
-    await deleteTokensOfUser(db, reset.userId);
-    return openSession(db, await findUser(db, reset.orgId, reset.userId), now);
+    if (!(await deleteResetCode(db, reset))) throw wrongCode();
+    await signOutEverywhere(db, reset.userId);
+    return openSession(db, await findLoginById(db, reset.userId), now);
   });
 }
 

@@ -1,18 +1,14 @@
 import {
   accountSchema,
   credentialsSchema,
-  deletionOutcomeSchema,
-  deletionSchema,
   exchangeSchema,
   registrationSchema,
   sessionSchema,
 } from '@scanstead/core/schemas/auth.js';
 import { findOrganisation } from '../organisations/queries.js';
-import { deleteAccount, isLastAdmin } from '../users/deleteAccount.js';
-import { ANYONE, bearerOf, MEMBERS, requirePerson } from './authenticate.js';
-import { redeemCode } from './browserSignIn.js';
+import { ANYONE, MEMBERS, requirePerson } from './authenticate.js';
 import { deleteToken } from './queries.js';
-import { hashSecret } from './secrets.js';
+import { redeemCode } from './redeemCode.js';
 import { register, signInWithPassword } from './sessions.js';
 
 const tags = ['Accounts'];
@@ -43,15 +39,15 @@ export async function authRoutes(app, { pool, now }) {
       body: exchangeSchema,
       response: { 200: sessionSchema },
     },
-    handler: ({ body }) => redeemCode(pool, body, now()),
+    handler: ({ body, ip }) => redeemCode(pool, body, ip, now()),
   });
 
   app.post('/auth/logout', {
     config: MEMBERS,
     schema: { tags, summary: 'Revoke this token' },
     preHandler: requirePerson,
-    async handler(request) {
-      await deleteToken(pool, hashSecret(bearerOf(request)));
+    async handler({ token }) {
+      await deleteToken(pool, token.id);
       return {};
     },
   });
@@ -63,28 +59,5 @@ export async function authRoutes(app, { pool, now }) {
     async handler({ user }) {
       return { user, organisation: await findOrganisation(pool, user.orgId, now()) };
     },
-  });
-
-  app.get('/account/deletion', {
-    config: MEMBERS,
-    schema: {
-      tags,
-      summary: 'Ask what deleting the account would take with it',
-      response: { 200: deletionOutcomeSchema },
-    },
-    preHandler: requirePerson,
-    handler: async ({ user }) => ({ deletesOrganisation: await isLastAdmin(pool, user) }),
-  });
-
-  app.post('/account/deletion', {
-    config: MEMBERS,
-    schema: {
-      tags,
-      summary: "Delete the signed-in user's account",
-      body: deletionSchema,
-      response: { 200: deletionOutcomeSchema },
-    },
-    preHandler: requirePerson,
-    handler: ({ user, body }) => deleteAccount(pool, user, body, now()),
   });
 }

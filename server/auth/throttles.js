@@ -1,4 +1,4 @@
-import { minutesAfter } from '@scanstead/core/days.js';
+import { minutesAfter } from '@scanstead/core/common/days.js';
 import { Refusal } from '../errors.js';
 import { hashSecret } from './secrets.js';
 

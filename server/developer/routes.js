@@ -1,5 +1,8 @@
-import { developerSchema } from '@scanstead/core/schemas/developer.js';
-import { z } from 'zod';
+import {
+  apiKeySchema,
+  developerSchema,
+  signingSecretSchema,
+} from '@scanstead/core/schemas/developer.js';
 import { API_KEY_PREFIX, requirePerson } from '../auth/authenticate.js';
 import { newSecret } from '../auth/secrets.js';
 import { findDeveloperSettings, replaceApiKey, replaceSigningSecret } from './queries.js';
@@ -22,7 +25,7 @@ export async function developerRoutes(app, { pool, now }) {
     schema: {
       tags,
       summary: 'Make an API key in place of the present one. It is shown only this once',
-      response: { 200: z.object({ key: z.string() }) },
+      response: { 200: apiKeySchema },
     },
     async handler({ user }) {
       const key = API_KEY_PREFIX + newSecret();
@@ -35,7 +38,7 @@ export async function developerRoutes(app, { pool, now }) {
     schema: {
       tags,
       summary: 'Make a signing secret in place of the present one',
-      response: { 200: developerSchema.pick({ signingSecret: true }) },
+      response: { 200: signingSecretSchema },
     },
     handler: ({ user }) => replaceSigningSecret(pool, user.orgId),
   });

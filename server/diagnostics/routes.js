@@ -1,4 +1,4 @@
-import { KB } from '@scanstead/core/limits.js';
+import { KB } from '@scanstead/core/common/limits.js';
 import { diagnosticSchema } from '@scanstead/core/schemas/diagnostic.js';
 import { ANYONE } from '../auth/authenticate.js';
 import { saveDiagnostic } from './queries.js';

@@ -1,11 +1,11 @@
-import { API_TIMEOUT_MS } from '@scanstead/core/limits.js';
+import { API_TIMEOUT_MS } from '@scanstead/core/common/limits.js';
 import axios from 'axios';
 import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { publicAddress } from '../auth/browserSignIn.js';
 
 export const CALLBACK_PATH = '/auth/google/callback';
 
-/** OpenID Connect's code flow. The state is also the nonce, which ties a token to its own trip. */
+/** OpenID Connect's code flow. The state is also the nonce, which ties a token to its own sign-in. */
 export function createOpenIdClient(config, { issuer, authorizationUrl, tokenUrl, keysUrl }) {
   const keys = createRemoteJWKSet(new URL(keysUrl));
   const client = {

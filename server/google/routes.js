@@ -1,7 +1,7 @@
 import { browserStartSchema, providerPageSchema } from '@scanstead/core/schemas/auth.js';
 import { z } from 'zod';
 import { ANYONE } from '../auth/authenticate.js';
-import { beginTrip, endTrip, notSetUp } from '../auth/browserSignIn.js';
+import { beginBrowserSignIn, endBrowserSignIn, notSetUp } from '../auth/browserSignIn.js';
 import { Refusal } from '../errors.js';
 import { findGoogleUser } from './findGoogleUser.js';
 import { CALLBACK_PATH, createOpenIdClient } from './openId.js';
@@ -36,7 +36,7 @@ export async function googleRoutes(app, parts) {
     },
     onRequest: requireGoogle,
     async handler({ body, ip }) {
-      return { url: google.signInUrl(await beginTrip(parts, ip, { ...body, method })) };
+      return { url: google.signInUrl(await beginBrowserSignIn(parts, ip, { ...body, method })) };
     },
   });
 
@@ -46,7 +46,7 @@ export async function googleRoutes(app, parts) {
     onRequest: requireGoogle,
     handler(request, reply) {
       const { state } = request.query;
-      return endTrip(parts, reply, { method, state, identify: () => identify(request) });
+      return endBrowserSignIn(parts, reply, { method, state, identify: () => identify(request) });
     },
   });
 }

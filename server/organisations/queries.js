@@ -1,4 +1,4 @@
-import { monthStartOf } from '@scanstead/core/quota.js';
+import { monthStartOf } from '@scanstead/core/intake/quota.js';
 
 export async function insertOrganisation(db, name, timeZone) {
   const { rows } = await db.query(

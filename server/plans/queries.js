@@ -1,18 +1,26 @@
 import { planOrderInputSchema } from '@scanstead/core/schemas/plan.js';
+import sql, { raw } from 'sql-template-tag';
 import { selectList } from '../db/columns.js';
 
-const FIELDS = ['id', 'orderedAt', ...Object.keys(planOrderInputSchema.shape)];
+const FIELDS = [
+  'id',
+  'orderedAt',
+  'price',
+  'terms',
+  'isOpen',
+  ...Object.keys(planOrderInputSchema.shape),
+];
 const ORDER_COLUMNS = `${selectList('p', FIELDS)},
   coalesce((select username from users where id = p.user_id), '') as "orderedBy"`;
 
 export async function insertOrder(db, user, order, now) {
-  const { company, contactName, email, address, taxId, note } = order;
-  const { rows } = await db.query(
-    `insert into plan_orders as p
-       (org_id, user_id, company, contact_name, email, address, tax_id, note, ordered_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9) returning ${ORDER_COLUMNS}`,
-    [user.orgId, user.id, company, contactName, email, address, taxId, note, now],
-  );
+  const { company, contactName, email, address, taxId, note, price, terms } = order;
+  const { rows } = await db.query(sql`
+    insert into plan_orders as p
+      (org_id, user_id, company, contact_name, email, address, tax_id, note, price, terms, ordered_at)
+    values (${user.orgId}, ${user.id}, ${company}, ${contactName}, ${email}, ${address}, ${taxId},
+            ${note}, ${price}, ${terms}, ${now})
+    returning ${raw(ORDER_COLUMNS)}`);
   return rows[0];
 }
 

@@ -1,14 +1,17 @@
-import { minutesAfter } from '@scanstead/core/days.js';
+import { minutesAfter } from '@scanstead/core/common/days.js';
 import { newSecret } from '../auth/secrets.js';
 import { found, invalidField, Refusal } from '../errors.js';
-import { readMetadata } from './metadata.js';
+import { readMetadata, readMetadataXml } from './metadata.js';
 import { findConnection, markProved, updateProvider, upsertConnection } from './queries.js';
 
 const METADATA_FRESH_MINUTES = 60;
 
 export async function saveConnection({ pool, callCustomer, now }, orgId, settings) {
-  const { provider, problem } = await readMetadata(callCustomer, settings.metadataUrl);
-  if (problem) throw invalidField('metadataUrl', problem);
+  const { metadataUrl, metadataXml } = settings;
+  const { provider, problem } = metadataUrl
+    ? await readMetadata(callCustomer, metadataUrl)
+    : readMetadataXml(metadataXml);
+  if (problem) throw invalidField(metadataUrl ? 'metadataUrl' : 'metadataXml', problem);
   const txtRecord = `scanstead-verification=${newSecret()}`;
   await upsertConnection(pool, { ...settings, orgId, provider, txtRecord }, now());
 }
@@ -31,10 +34,10 @@ export async function proveDomain({ pool, resolveTxt }, orgId) {
   });
 }
 
-/** Providers change their keys, so old metadata is read again. If that fails, the last copy serves. */
+/** Providers change their keys, so an address is read again. If that fails, the last copy serves. */
 export async function freshProvider({ pool, callCustomer, now }, connection) {
   const staleAt = minutesAfter(new Date(connection.readAt), METADATA_FRESH_MINUTES);
-  if (now() < staleAt) return connection.provider;
+  if (!connection.metadataUrl || now() < staleAt) return connection.provider;
 
   const { provider = connection.provider } = await readMetadata(
     callCustomer,

@@ -1,4 +1,4 @@
-import { MAX_SSO_METADATA_BYTES, ONLINE_URL_TIMEOUT_MS } from '@scanstead/core/limits.js';
+import { MAX_SSO_METADATA_BYTES, ONLINE_URL_TIMEOUT_MS } from '@scanstead/core/common/limits.js';
 import { webAddressSchema } from '@scanstead/core/schemas/common.js';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { z } from 'zod';
@@ -22,8 +22,13 @@ export async function readMetadata(callCustomer, url) {
   });
   if (problem) return { problem };
   if (status !== 200) return { problem: `The address answered with status ${status}.` };
+  return readMetadataXml(body);
+}
+
+/** The same for metadata that is at hand. */
+export function readMetadataXml(xml) {
   try {
-    return { provider: parseMetadata(body) };
+    return { provider: parseMetadata(xml) };
   } catch {
     return { problem: NOT_METADATA };
   }

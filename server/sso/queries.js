@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { selectList } from '../db/columns.js';
 
 const COLUMNS = selectList('c', [
@@ -6,6 +7,7 @@ const COLUMNS = selectList('c', [
   'txtRecord',
   'proved',
   'metadataUrl',
+  'metadataXml',
   'provider',
   'readAt',
 ]);
@@ -26,18 +28,16 @@ export async function findProvedConnection(db, domain) {
 }
 
 /** An organisation keeps its first TXT record. Another domain must be proved anew. */
-export async function upsertConnection(
-  db,
-  { orgId, domain, txtRecord, metadataUrl, provider },
-  now,
-) {
-  await db.query(
-    `insert into sso_connections as c (org_id, domain, txt_record, metadata_url, provider, read_at)
-     values ($1, $2, $3, $4, $5, $6)
-     on conflict (org_id) do update
-     set domain = $2, proved = c.proved and c.domain = $2, metadata_url = $4, provider = $5, read_at = $6`,
-    [orgId, domain, txtRecord, metadataUrl, provider, now],
-  );
+export async function upsertConnection(db, connection, now) {
+  const { orgId, domain, txtRecord, metadataUrl, metadataXml, provider } = connection;
+  await db.query(sql`
+    insert into sso_connections as c
+      (org_id, domain, txt_record, metadata_url, metadata_xml, provider, read_at)
+    values (${orgId}, ${domain}, ${txtRecord}, ${metadataUrl}, ${metadataXml}, ${provider}, ${now})
+    on conflict (org_id) do update
+    set domain = excluded.domain, proved = c.proved and c.domain = excluded.domain,
+        metadata_url = excluded.metadata_url, metadata_xml = excluded.metadata_xml,
+        provider = excluded.provider, read_at = excluded.read_at`);
 }
 
 export async function updateProvider(db, { orgId, metadataUrl }, provider, now) {

@@ -1,10 +1,10 @@
 import formbody from '@fastify/formbody';
-import { KB } from '@scanstead/core/limits.js';
+import { KB } from '@scanstead/core/common/limits.js';
 import { providerPageSchema, ssoStartSchema } from '@scanstead/core/schemas/auth.js';
 import { ssoSettingsSchema, ssoStateSchema } from '@scanstead/core/schemas/organisation.js';
 import { z } from 'zod';
-import { ANYONE } from '../auth/authenticate.js';
-import { endTrip, notSetUp } from '../auth/browserSignIn.js';
+import { ANYONE, requirePerson } from '../auth/authenticate.js';
+import { endBrowserSignIn, notSetUp } from '../auth/browserSignIn.js';
 import { proveDomain, saveConnection } from './connections.js';
 import { deleteConnection, findConnection } from './queries.js';
 import { CALLBACK_PATH, METADATA_PATH, ownAddresses, ownMetadata } from './saml.js';
@@ -41,7 +41,7 @@ async function signInRoutes(app, parts) {
     schema: { hide: true, body: callbackSchema },
     handler({ body }, reply) {
       const identify = ({ orgId }) => findSamlUser(parts, orgId, body);
-      return endTrip(parts, reply, { method: 'sso', state: body.RelayState, identify });
+      return endBrowserSignIn(parts, reply, { method: 'sso', state: body.RelayState, identify });
     },
   });
 
@@ -52,6 +52,7 @@ async function signInRoutes(app, parts) {
   });
 }
 
+/** A provider can sign in as any administrator, so the API key may not change the connection. */
 async function settingsRoutes(app, parts) {
   const { pool, config } = parts;
   const described = { tags: ['Organisation'], response: { 200: ssoStateSchema } };
@@ -67,6 +68,7 @@ async function settingsRoutes(app, parts) {
   });
 
   app.post('/organisation/sso', {
+    preHandler: requirePerson,
     schema: { ...described, summary: 'Connect an identity provider', body: ssoSettingsSchema },
     async handler({ user, body }) {
       await saveConnection(parts, user.orgId, body);
@@ -75,6 +77,7 @@ async function settingsRoutes(app, parts) {
   });
 
   app.post('/organisation/sso/prove', {
+    preHandler: requirePerson,
     schema: { ...described, summary: "Look for the domain's TXT record" },
     async handler({ user }) {
       await proveDomain(parts, user.orgId);
@@ -83,6 +86,7 @@ async function settingsRoutes(app, parts) {
   });
 
   app.delete('/organisation/sso', {
+    preHandler: requirePerson,
     schema: { ...described, summary: 'Remove single sign-on' },
     async handler({ user }) {
       await deleteConnection(pool, user.orgId);

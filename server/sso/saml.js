@@ -1,5 +1,5 @@
 import { generateServiceProviderMetadata, SAML } from '@node-saml/node-saml';
-import { MINUTE_MS } from '@scanstead/core/days.js';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
 import { publicAddress } from '../auth/browserSignIn.js';
 
 export const METADATA_PATH = '/auth/sso/metadata';
@@ -22,10 +22,10 @@ export function ownMetadata(config) {
   return generateServiceProviderMetadata(ownOptions(config));
 }
 
-/** node-saml for the one trip that `state` names. It accepts an answer to no other request. */
-export function samlForTrip(config, provider, state) {
+/** node-saml for the one sign-in that `state` names. It accepts an answer to no other request. */
+export function samlForSignIn(config, provider, state) {
   const requestId = `_${state}`;
-  // PostgreSQL has already expired the trip or let it through once, so there is nothing to store.
+  // PostgreSQL has already expired the sign-in or let it through once, so there is nothing to store.
   const recall = async (id) => (id === requestId ? new Date().toISOString() : null);
 
   return new SAML({

@@ -1,15 +1,15 @@
-import { storableText } from '@scanstead/core/text.js';
-import { beginTrip } from '../auth/browserSignIn.js';
+import { storableText } from '@scanstead/core/common/text.js';
+import { beginBrowserSignIn } from '../auth/browserSignIn.js';
 import { invalidField, Refusal } from '../errors.js';
 import { findLogin } from '../users/queries.js';
 import { freshProvider } from './connections.js';
 import { findConnection, findProvedConnection } from './queries.js';
-import { samlForTrip } from './saml.js';
+import { samlForSignIn } from './saml.js';
 
 const MAX_REASON_LENGTH = 200;
 
 /** The address of the sign-in page of the domain's identity provider. */
-export async function providerPageUrl(parts, { domain, ...trip }, address) {
+export async function providerPageUrl(parts, { domain, ...attempt }, address) {
   const connection = await findProvedConnection(parts.pool, domain);
   if (!connection) {
     throw invalidField(
@@ -17,13 +17,13 @@ export async function providerPageUrl(parts, { domain, ...trip }, address) {
       `Single sign-on is not set up for ${domain}. Ask your administrator.`,
     );
   }
-  const state = await beginTrip(parts, address, {
-    ...trip,
+  const state = await beginBrowserSignIn(parts, address, {
+    ...attempt,
     method: 'sso',
     orgId: connection.orgId,
   });
   const provider = await freshProvider(parts, connection);
-  return samlForTrip(parts.config, provider, state).getAuthorizeUrlAsync(state, {});
+  return samlForSignIn(parts.config, provider, state).getAuthorizeUrlAsync(state, {});
 }
 
 /** The user that a response names, among those of the organisation whose provider was asked. */
@@ -31,7 +31,7 @@ export async function findSamlUser({ pool, config }, orgId, { RelayState, SAMLRe
   const connection = await findConnection(pool, orgId);
   if (!connection?.proved) throw notAccepted('single sign-on has been switched off');
 
-  const { profile } = await samlForTrip(config, connection.provider, RelayState)
+  const { profile } = await samlForSignIn(config, connection.provider, RelayState)
     .validatePostResponseAsync({ SAMLResponse })
     .catch(({ message }) => {
       throw notAccepted(message);
@@ -43,7 +43,7 @@ export async function findSamlUser({ pool, config }, orgId, { RelayState, SAMLRe
     const message = `Your organisation has no user named ${profile.nameID}. Ask your administrator to add you.`;
     throw new Refusal(403, 'no_such_user', message);
   }
-  return login.user;
+  return { userId: login.user.id };
 }
 
 /** The reason is what an administrator needs to put the provider's settings right. */

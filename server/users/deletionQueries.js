@@ -1,4 +1,4 @@
-import { metBy } from '@scanstead/core/uses/leads.js';
+import { metBy } from '@scanstead/core/useCases/leads.js';
 
 /** The names that the user has had, but for any that has since passed to a colleague. */
 export async function listNamesOf(db, { id, orgId }) {
@@ -20,9 +20,8 @@ export async function blankUser(db, id, alias) {
      where id = $1`,
     [id, alias],
   );
-  for (const table of ['tokens', 'devices', 'password_resets', 'browser_sign_ins']) {
-    await db.query(`delete from ${table} where user_id = $1`, [id]);
-  }
+  // A phone with unsent scans stays on the Overview, so that an administrator goes to fetch them.
+  await db.query(`delete from devices where user_id = $1 and unsent = 0 and waiting = '[]'`, [id]);
 }
 
 /* Setting `changed_in` sends each renamed scan to the phones again. */
@@ -36,7 +35,10 @@ export async function renameAuthor(db, { id, orgId }, alias) {
   await db.query('update runs set username = $3 where org_id = $1 and user_id = $2', values);
 }
 
-/** Anyone's scan can say who voided it, who last used its code, or who had met a lead before. */
+/**
+ * Anyone's scan can say who voided it, who else used its code, or who had met a lead before, and anyone's
+ * run who cancelled it.
+ */
 export async function renameMentions(db, orgId, name, alias) {
   await db.query(
     `update scans
@@ -44,11 +46,19 @@ export async function renameMentions(db, orgId, name, alias) {
            then voided || jsonb_build_object('by', $3::text) else voided end,
          last_use = case when last_use ->> 'username' = $2
            then last_use || jsonb_build_object('username', $3::text) else last_use end,
+         conflict_with = case when conflict_with ->> 'username' = $2
+           then conflict_with || jsonb_build_object('username', $3::text) else conflict_with end,
          warning = replace(warning, $4, $5),
          changed_in = default
      where org_id = $1
-       and ($2 in (voided ->> 'by', last_use ->> 'username') or strpos(warning, $4) > 0)`,
+       and ($2 in (voided ->> 'by', last_use ->> 'username', conflict_with ->> 'username')
+         or strpos(warning, $4) > 0)`,
     [orgId, name, alias, metBy(name), metBy(alias)],
+  );
+  await db.query(
+    `update runs set cancelled = cancelled || jsonb_build_object('by', $3::text)
+     where org_id = $1 and cancelled ->> 'by' = $2`,
+    [orgId, name, alias],
   );
 }
 

@@ -1,4 +1,5 @@
 import { isEmailAddress } from '@scanstead/core/schemas/user.js';
+import sql, { raw } from 'sql-template-tag';
 import { selectList } from '../db/columns.js';
 
 export const USER_COLUMNS = selectList('u', [
@@ -67,13 +68,8 @@ export async function resetPasswordHash(db, id, passwordHash) {
   ]);
 }
 
-/** Ties the user to a Google account on its first use. False if they are tied to another. */
 export async function tieToSubject(db, id, subject) {
-  const { rowCount } = await db.query(
-    'update users set auth_subject = $2 where id = $1 and coalesce(auth_subject, $2) = $2',
-    [id, subject],
-  );
-  return rowCount === 1;
+  await db.query(sql`update users set auth_subject = ${subject} where id = ${id}`);
 }
 
 export async function listUsers(db, orgId) {
@@ -102,14 +98,23 @@ export async function findUsers(db, orgId, ids) {
   return rows;
 }
 
-export async function findLogin(db, username) {
-  const { rows } = await db.query(
-    `select ${USER_COLUMNS}, password_hash as "passwordHash" from users u where username_key = $1`,
-    [usernameKey(username)],
-  );
+/** A login is the `user` with what sign-ins need: `passwordHash`, `authSubject`, `organisationName`. */
+export function findLogin(db, username) {
+  return findLoginWhere(db, sql`u.username_key = ${usernameKey(username)}`);
+}
+
+export function findLoginById(db, id) {
+  return findLoginWhere(db, sql`u.id = ${id}`);
+}
+
+async function findLoginWhere(db, condition) {
+  const { rows } = await db.query(sql`
+    select ${raw(USER_COLUMNS)}, u.password_hash as "passwordHash", u.auth_subject as "authSubject",
+           o.name as "organisationName"
+    from users u join organisations o on o.id = u.org_id where ${condition}`);
   if (rows.length === 0) return undefined;
-  const { passwordHash, ...user } = rows[0];
-  return { user, passwordHash };
+  const { passwordHash, authSubject, organisationName, ...user } = rows[0];
+  return { user, passwordHash, authSubject, organisationName };
 }
 
 /** Locks them, so that two admins cannot each remove the other at the same moment. */

@@ -1,8 +1,10 @@
 import { idParamsSchema } from '@scanstead/core/schemas/common.js';
-import { newUserSchema, userChangesSchema, userSchema } from '@scanstead/core/schemas/user.js';
-import { z } from 'zod';
-import { bearerOf } from '../auth/authenticate.js';
-import { hashSecret } from '../auth/secrets.js';
+import {
+  newUserSchema,
+  userChangesSchema,
+  userSchema,
+  usersSchema,
+} from '@scanstead/core/schemas/user.js';
 import { found } from '../errors.js';
 import { findUser, listUsers } from './queries.js';
 import { changeUser, createUser } from './saveUser.js';
@@ -10,19 +12,19 @@ import { changeUser, createUser } from './saveUser.js';
 const tags = ['Users'];
 const response = { 200: userSchema };
 
-export async function userRoutes(app, { pool }) {
+export async function userRoutes(app, { pool, now }) {
   app.get('/users', {
     schema: {
       tags,
       summary: 'List users',
-      response: { 200: z.object({ users: z.array(userSchema) }) },
+      response: { 200: usersSchema },
     },
     handler: async ({ user }) => ({ users: await listUsers(pool, user.orgId) }),
   });
 
   app.post('/users', {
     schema: { tags, summary: 'Create a user', body: newUserSchema, response },
-    handler: ({ user, body }) => createUser(pool, user.orgId, body),
+    handler: ({ user, body }) => createUser(pool, user, body, now()),
   });
 
   app.get('/users/:id', {
@@ -38,10 +40,6 @@ export async function userRoutes(app, { pool }) {
       body: userChangesSchema,
       response,
     },
-    handler(request) {
-      const { user, params, body } = request;
-      const keptTokenHash = hashSecret(bearerOf(request));
-      return changeUser(pool, { orgId: user.orgId, id: params.id, keptTokenHash }, body);
-    },
+    handler: (request) => changeUser(pool, request, request.params.id, request.body, now()),
   });
 }

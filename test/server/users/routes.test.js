@@ -1,6 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { callerFor, newAdmin, newOperator, newService, PASSWORD } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
+import { apiKeyOf } from '../../support/accounts.js';
+import {
+  callerFor,
+  newEmail,
+  newAdmin,
+  newOperator,
+  newService,
+  PASSWORD,
+} from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
 const server = serverForTests();
 
@@ -28,6 +36,24 @@ describe('users', () => {
     await changeOperator({ status: 'disabled' });
 
     await expect(operator.get('/account')).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+
+  test('an administrator who disabled themselves stays signed out when enabled again', async () => {
+    const { operator, changeOperator } = await organisationWithOperator();
+    await changeOperator({ role: 'admin' });
+    await operator.patch(`/users/${operator.user.id}`, { status: 'disabled' });
+
+    await changeOperator({ status: 'active' });
+
+    await expect(operator.get('/account')).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+
+  test('an administrator who changes their own password stays signed in', async () => {
+    const admin = await newAdmin(server);
+
+    await admin.patch(`/users/${admin.user.id}`, { password: 'a new password' });
+
+    expect(await admin.get('/account')).toMatchObject({ user: admin.user });
   });
 
   test('a disabled user who signs in is told why it fails', async () => {
@@ -93,6 +119,57 @@ describe('users', () => {
     await expect(changeOperator({ serviceIds: [service.id] })).rejects.toMatchObject({
       field: 'serviceIds',
     });
+  });
+});
+
+describe('the API key', () => {
+  const newUser = (role) => ({ username: newEmail(), password: PASSWORD, role });
+
+  async function organisationWithKey() {
+    const { admin, operator } = await organisationWithOperator();
+    const secondAdmin = await admin.post('/users', newUser('admin'));
+    return {
+      key: await apiKeyOf(server, admin),
+      adminPath: `/users/${secondAdmin.id}`,
+      operatorPath: `/users/${operator.user.id}`,
+    };
+  }
+
+  test.each([
+    ['make an administrator', ({ key }) => key.post('/users', newUser('admin'))],
+    ['promote an operator', ({ key, operatorPath }) => key.patch(operatorPath, { role: 'admin' })],
+    [
+      "set an administrator's password",
+      ({ key, adminPath }) => key.patch(adminPath, { password: PASSWORD }),
+    ],
+    [
+      "change an administrator's address",
+      ({ key, adminPath }) => key.patch(adminPath, { username: newEmail() }),
+    ],
+    ['demote an administrator', ({ key, adminPath }) => key.patch(adminPath, { role: 'operator' })],
+    ['delete an administrator', ({ key, adminPath }) => key.delete(adminPath)],
+  ])('cannot %s', async (_, act) => {
+    await expect(act(await organisationWithKey())).rejects.toMatchObject({ code: 'people_only' });
+  });
+
+  test('makes an operator', async () => {
+    const { key } = await organisationWithKey();
+
+    expect(await key.post('/users', newUser('operator'))).toMatchObject({ role: 'operator' });
+  });
+
+  test('disables an operator', async () => {
+    const { key, operatorPath } = await organisationWithKey();
+
+    expect((await key.patch(operatorPath, { status: 'disabled' })).status).toBe('disabled');
+  });
+
+  test('deletes an operator', async () => {
+    const { key, operatorPath } = await organisationWithKey();
+
+    await key.delete(operatorPath);
+
+    await expect(key.get(operatorPath)).rejects.toMatchObject({ code: 'not_found' });
   });
 });
 

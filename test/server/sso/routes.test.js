@@ -1,24 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
-import { startSamlProvider } from '../../dev/standIns/samlProvider.js';
-import { startTxtRecords } from '../../dev/standIns/txtRecords.js';
-import { newAdmin } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
-import { appWithVerifier, letMinutesPass, publicSettings, visit } from './support.js';
+import { startSamlProvider } from '../../../dev/standIns/samlProvider.js';
+import { startTxtRecords } from '../../../dev/standIns/txtRecords.js';
+import {
+  apiKeyOf,
+  appWithVerifier,
+  letMinutesPass,
+  publicSettings,
+  visit,
+} from '../../support/accounts.js';
+import { newAdmin } from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
 const settings = { ...(await publicSettings()), OUTBOUND_ALLOW: '127.0.0.1' };
 const provider = await startSamlProvider(settings.PUBLIC_URL, []);
 const dns = await startTxtRecords();
-const server = serverForTests({ settings, world: { resolveTxt: dns.resolveTxt } });
+const server = serverForTests({ settings, externals: { resolveTxt: dns.resolveTxt } });
 afterAll(() => Promise.all([provider.stop(), dns.stop()]));
 
 const newDomain = () => `${randomUUID()}.example`;
 const connect = (admin, domain, metadataUrl = provider.metadataUrl) =>
   admin.post('/organisation/sso', { domain, metadataUrl });
 
-async function organisationWithSso(domain = newDomain()) {
+async function organisationWithSso(domain = newDomain(), save = connect) {
   const admin = await newAdmin(server);
-  const { connection } = await connect(admin, domain);
+  const { connection } = await save(admin, domain);
   dns.add(domain, connection.txtRecord);
   await admin.post('/organisation/sso/prove');
   return { admin, domain, email: admin.user.username };
@@ -26,8 +32,8 @@ async function organisationWithSso(domain = newDomain()) {
 
 /** Goes as far as the provider's signed answer, which the browser has yet to post to our server. */
 async function answerFor({ domain, email }, editMetadata) {
-  const { api, trip, finish } = appWithVerifier(server);
-  const { url } = await api.get('/auth/sso', { params: { domain, ...trip } });
+  const { api, attempt, finish } = appWithVerifier(server);
+  const { url } = await api.get('/auth/sso', { params: { domain, ...attempt } });
   const query = Object.fromEntries(new URL(url).searchParams);
   return { ...(await provider.answer(query, email, editMetadata)), finish };
 }
@@ -199,4 +205,50 @@ test.each([
   ['plain HTTP elsewhere', dns.url.replace('127.0.0.1', 'localhost'), 'starting with https://'],
 ])('a metadata address that is %s gets a clear message', async (_, metadataUrl, message) => {
   await expect(connect(await newAdmin(server), newDomain(), metadataUrl)).rejects.toThrow(message);
+});
+
+describe('pasted metadata', () => {
+  const paste = (metadataXml) => (admin, domain) =>
+    admin.post('/organisation/sso', { domain, metadataXml });
+  const metadataFile = async () => (await fetch(provider.metadataUrl)).text();
+
+  test('signs users in, also after the hour at which an address is read again', async () => {
+    const organisation = await organisationWithSso(newDomain(), paste(await metadataFile()));
+
+    letMinutesPass(60);
+
+    expect(await signInWith(await answerFor(organisation))).toHaveProperty('token');
+  });
+
+  test('may come as a Windows editor copies it', async () => {
+    const file = `<?xml version="1.0" encoding="UTF-8"?>${await metadataFile()}`;
+    const copied = `\uFEFF\r\n${file.replaceAll('><', '>\r\n  <')}\r\n`;
+
+    const organisation = await organisationWithSso(newDomain(), paste(copied));
+
+    expect(await signInWith(await answerFor(organisation))).toHaveProperty('token');
+  });
+
+  test('that is cut short gets a clear message at its field', async () => {
+    const saving = organisationWithSso(newDomain(), paste((await metadataFile()).slice(0, 500)));
+
+    await expect(saving).rejects.toThrow("metadataXml: This is not an identity provider's");
+  });
+
+  test.each([
+    ['together with an address', { metadataUrl: provider.metadataUrl, metadataXml: '<a/>' }],
+    ['left empty, with no address either', { metadataUrl: '', metadataXml: '' }],
+  ])('is refused %s', async (_, metadata) => {
+    const admin = await newAdmin(server);
+
+    const saving = admin.post('/organisation/sso', { domain: newDomain(), ...metadata });
+
+    await expect(saving).rejects.toThrow('either');
+  });
+});
+
+test('the API key cannot connect a provider, which could sign in as an administrator', async () => {
+  const key = await apiKeyOf(server, await newAdmin(server));
+
+  await expect(connect(key, newDomain())).rejects.toMatchObject({ code: 'people_only' });
 });

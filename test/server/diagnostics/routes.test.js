@@ -1,8 +1,9 @@
 import { sendDiagnostic } from '@scanstead/client/account/sendDiagnostic.js';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { MAX_DIAGNOSTICS } from '../../server/diagnostics/queries.js';
-import { callerFor, newAdmin } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
+import { z } from 'zod';
+import { MAX_DIAGNOSTICS } from '../../../server/diagnostics/queries.js';
+import { callerFor, newAdmin } from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
 const BUILD = { platform: 'ios', appVersion: '1.0.0' };
 const DIAGNOSTIC = { ...BUILD, errorName: 'TypeError', frames: ['main.jsbundle:1:52'] };
@@ -38,10 +39,20 @@ test('a stored diagnostic holds nothing that leads to a user', async () => {
       app_version: '1.0.0',
       error_name: 'TypeError',
       frames: ['main.jsbundle:1:52'],
+      issues: [],
       occurrences: 1,
       last_seen_on: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
     },
   ]);
+});
+
+test("zod's issues are stored with their field names and without the user's keys", async () => {
+  const schema = z.object({ values: z.array(z.record(z.string(), z.string())) });
+  const { error: cause } = schema.safeParse({ values: [{ 'Ada Lind': 1 }, { 'Bo Ek': 2 }] });
+
+  await sendDiagnostic(callerFor(server), BUILD, new Error('Unexpected reply', { cause }));
+
+  expect(await stored()).toMatchObject([{ issues: ['invalid_type:values.*.*'] }]);
 });
 
 test("a diagnostic travels without the user's token", async () => {

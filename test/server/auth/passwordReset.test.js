@@ -1,8 +1,8 @@
 import { afterAll, expect, test } from 'vitest';
-import { startMailbox } from '../../dev/standIns/mailbox.js';
-import { callerFor, newAdmin, newEmail, PASSWORD } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
-import { letMinutesPass } from './support.js';
+import { startMailbox } from '../../../dev/standIns/mailbox.js';
+import { letMinutesPass } from '../../support/accounts.js';
+import { callerFor, newAdmin, newEmail, PASSWORD } from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
 const NEW_PASSWORD = 'a brand new password';
 const WRONG_CODE = 'That code is wrong or has expired.';
@@ -114,6 +114,26 @@ test('a code is void once the user has another address', async () => {
   const { username } = await admin.patch(`/users/${admin.user.id}`, { username: newEmail() });
 
   await expect(confirm(username, code)).rejects.toThrow(WRONG_CODE);
+});
+
+test('a code is void once an administrator has set a new password', async () => {
+  const { admin, email, code } = await userWithCode();
+
+  await admin.patch(`/users/${admin.user.id}`, { password: 'set by an administrator' });
+
+  await expect(confirm(email, code)).rejects.toThrow(WRONG_CODE);
+});
+
+test('a reset ends the wait after ten wrong passwords, also those from another address', async () => {
+  const { email, code } = await userWithCode();
+  const headers = { 'x-forwarded-for': '192.0.2.1' };
+  const signInThere = (password) =>
+    callerFor(server).post('/auth/login', { username: email, password }, { headers });
+  await Promise.allSettled(Array.from({ length: 10 }, () => signInThere('a wrong guess')));
+
+  await confirm(email, code);
+
+  expect(await signInThere(NEW_PASSWORD)).toHaveProperty('token');
 });
 
 test('a fourth code for one address within minutes is refused', async () => {

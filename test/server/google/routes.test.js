@@ -1,7 +1,5 @@
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { startOpenIdProvider } from '../../dev/standIns/openIdProvider.js';
-import { newAdmin, newEmail, newOperator } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
+import { startOpenIdProvider } from '../../../dev/standIns/openIdProvider.js';
 import {
   APP_RETURN_URL,
   appWithVerifier,
@@ -9,7 +7,9 @@ import {
   publicSettings,
   redirectOf,
   visit,
-} from './support.js';
+} from '../../support/accounts.js';
+import { newAdmin, newEmail, newOperator, PASSWORD } from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
 const provider = await startOpenIdProvider([]);
 const server = serverForTests({
@@ -18,14 +18,14 @@ const server = serverForTests({
     ...provider.settings,
     SIGN_IN_RETURN_URLS: 'harbour://signed-in',
   },
-  world: { google: provider.google },
+  externals: { google: provider.google },
 });
 afterAll(() => provider.stop());
 
 /** Goes as far as the provider's redirect, which the browser has yet to follow to our server. */
 async function chooseAccount(email, returnUrl = APP_RETURN_URL) {
-  const { api, trip, finish } = appWithVerifier(server);
-  const { url } = await api.post('/auth/google', { ...trip, returnUrl });
+  const { api, attempt, finish } = appWithVerifier(server);
+  const { url } = await api.post('/auth/google', { ...attempt, returnUrl });
   const chosen = `${provider.google.issuer}/authorize${new URL(url).search}&login_hint=${email}`;
   return { callbackUrl: await redirectOf(chosen), finish };
 }
@@ -37,11 +37,17 @@ async function backInApp(email, returnUrl) {
 
 async function signInAs(email) {
   const { returnedUrl, finish } = await backInApp(email);
-  return finish(returnedUrl);
+  return finish(returnedUrl, PASSWORD);
 }
 
 async function knownEmail() {
   return (await newAdmin(server)).user.username;
+}
+
+async function emailThatHasUsedGoogle() {
+  const email = await knownEmail();
+  await signInAs(email);
+  return email;
 }
 
 function signTokensWith(claims) {
@@ -84,6 +90,63 @@ describe('Google sign-in', () => {
     const returnedUrl = await redirectOf(callbackUrl.replace(/code=[^&]+/, 'error=access_denied'));
 
     await expect(finish(returnedUrl)).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
+
+describe('the first Google sign-in', () => {
+  test('names the organisation and asks for the password, where a stranger registered the address', async () => {
+    const { user } = await newAdmin(server, { organisationName: 'Strangers Ltd' });
+    const { returnedUrl, finish } = await backInApp(user.username);
+
+    await expect(finish(returnedUrl)).rejects.toMatchObject({
+      code: 'password_needed',
+      message: expect.stringContaining('“Strangers Ltd”'),
+    });
+  });
+
+  test('asks for it where a stranger added the address as a user', async () => {
+    const { user } = await newOperator(server, await newAdmin(server), [], newEmail());
+    const { returnedUrl, finish } = await backInApp(user.username);
+
+    await expect(finish(returnedUrl)).rejects.toMatchObject({ code: 'password_needed' });
+  });
+
+  test('is the only one to ask', async () => {
+    const { returnedUrl, finish } = await backInApp(await emailThatHasUsedGoogle());
+
+    expect(await finish(returnedUrl)).toHaveProperty('token');
+  });
+
+  test('refuses a wrong password', async () => {
+    const { returnedUrl, finish } = await backInApp(await knownEmail());
+
+    await expect(finish(returnedUrl, 'a guess')).rejects.toMatchObject({ field: 'password' });
+  });
+
+  test('is still the first after a wrong password', async () => {
+    const email = await knownEmail();
+    const earlier = await backInApp(email);
+    await Promise.allSettled([earlier.finish(earlier.returnedUrl, 'a guess')]);
+    const { returnedUrl, finish } = await backInApp(email);
+
+    await expect(finish(returnedUrl)).rejects.toMatchObject({ code: 'password_needed' });
+  });
+
+  test('leaves time to look the password up after a slip', async () => {
+    const { returnedUrl, finish } = await backInApp(await knownEmail());
+    await Promise.allSettled([finish(returnedUrl, 'a slip')]);
+
+    letMinutesPass(10);
+
+    expect(await finish(returnedUrl, PASSWORD)).toHaveProperty('token');
+  });
+
+  test('counts wrong passwords as Sign-in does', async () => {
+    const { returnedUrl, finish } = await backInApp(await knownEmail());
+
+    await Promise.allSettled(Array.from({ length: 10 }, () => finish(returnedUrl, 'a guess')));
+
+    await expect(finish(returnedUrl, PASSWORD)).rejects.toMatchObject({ code: 'too_many_tries' });
   });
 });
 
@@ -156,13 +219,13 @@ describe('the one-time code', () => {
 
   test('works once', async () => {
     const { returnedUrl, finish } = await backInApp(await knownEmail());
-    await finish(returnedUrl);
+    await finish(returnedUrl, PASSWORD);
 
     await expect(finish(returnedUrl)).rejects.toMatchObject(EXPIRED);
   });
 
   test('expires after two minutes', async () => {
-    const { returnedUrl, finish } = await backInApp(await knownEmail());
+    const { returnedUrl, finish } = await backInApp(await emailThatHasUsedGoogle());
 
     letMinutesPass(2);
 

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { callerFor, newAdmin, newEmail, newOperator, PASSWORD } from '../support/callers.js';
-import { serverForTests } from '../support/server.js';
-import { appWithVerifier, letMinutesPass, tablesHolding } from './support.js';
+import { appWithVerifier, letMinutesPass, tablesHolding } from '../../support/accounts.js';
+import { callerFor, newAdmin, newEmail, newOperator, PASSWORD } from '../../support/callers.js';
+import { serverForTests } from '../../support/server.js';
 
-const server = serverForTests({ settings: { TRUST_PROXY: '127.0.0.1' } });
+const server = serverForTests();
 
 function signIn(username, password = PASSWORD, address = '192.0.2.1') {
   const headers = { 'x-forwarded-for': address };
@@ -68,6 +68,19 @@ describe('signing in', () => {
     await expect(signIn(newEmail())).rejects.toThrow('Wrong username or password.');
   });
 
+  test('while the password is being changed leaves no token for the old one', async () => {
+    const admin = await newAdmin(server);
+    const { user } = await newOperator(server, admin, []);
+
+    await Promise.allSettled([
+      admin.patch(`/users/${user.id}`, { password: 'a new password' }),
+      ...Array.from({ length: 9 }, () => signIn(user.username)),
+    ]);
+
+    const { rows } = await server.db.query('select from tokens where user_id = $1', [user.id]);
+    expect(rows).toEqual([]);
+  });
+
   test('is undone by signing out', async () => {
     const admin = await newAdmin(server);
 
@@ -100,7 +113,17 @@ describe('the throttle', () => {
     expect(await signIn(user.username)).toMatchObject({ user });
   });
 
-  test('does not let guesses from one address lock the user out at another', async () => {
+  test('lets go once an administrator has set a new password', async () => {
+    const admin = await newAdmin(server);
+    const { user } = await newOperator(server, admin, []);
+    await guess(user.username, 10);
+
+    await admin.patch(`/users/${user.id}`, { password: 'a new password' });
+
+    expect(await signIn(user.username, 'a new password')).toMatchObject({ user });
+  });
+
+  test('by default does not let guesses from one forwarded address lock the user out at another', async () => {
     const { user } = await newAdmin(server);
     await guess(user.username, 10);
 
@@ -143,9 +166,9 @@ describe('a server without the settings says so', () => {
   });
 
   test('for Google', async () => {
-    const { api, trip } = appWithVerifier(server);
+    const { api, attempt } = appWithVerifier(server);
 
-    await expect(api.post('/auth/google', trip)).rejects.toThrow('Google sign-in is not set up');
+    await expect(api.post('/auth/google', attempt)).rejects.toThrow('Google sign-in is not set up');
   });
 
   test('for single sign-on', async () => {
