@@ -11,7 +11,8 @@ const BAR_HEIGHT_MM = 12;
 const FILL = { bars: 0.78, square: 0.55 };
 
 /**
- * A JPEG of codes in a grid, as if photographed. Each is turned by up to `tilt` degrees.
+ * A JPEG of codes in a grid, as if photographed. Each is turned by up to `tilt` degrees,
+ * after any `damage` from damage.js.
  *
  * @param {Array<{ value: string, symbology: string }>} codes
  */
@@ -22,7 +23,10 @@ export async function renderSheet(codes, options = {}) {
   const cell = { width: width / columns, height: height / Math.ceil(codes.length / columns) };
 
   const layers = codes.map(async (code, index) => {
-    const { data, info } = await drawInCell(code, cell, random.between(-tilt, tilt));
+    const angle = random.between(-tilt, tilt);
+    const clean = await drawCode(code);
+    const picture = (await options.damage?.(clean, seededRandom(`${seed} ${index}`))) ?? clean;
+    const { data, info } = await fitInCell(picture, code, cell, angle);
     const left = ((index % columns) + 0.5) * cell.width - info.width / 2;
     const top = (Math.floor(index / columns) + 0.5) * cell.height - info.height / 2;
     return { input: data, left: Math.round(left), top: Math.round(top), blend: 'darken' };
@@ -32,17 +36,19 @@ export async function renderSheet(codes, options = {}) {
   return photograph(await sheet.toBuffer(), { blur, noise, shade: 0.2, random });
 }
 
-async function drawInCell({ value, symbology }, cell, angle) {
-  const hasBars = BAR_TYPES.includes(symbology);
-  const code = await toBuffer({
+function drawCode({ value, symbology }) {
+  return toBuffer({
     bcid: BWIP_NAMES[symbology] ?? symbology,
     text: value,
     scale: 4,
     backgroundcolor: 'FFFFFF',
-    ...(hasBars && { height: BAR_HEIGHT_MM }),
+    ...(BAR_TYPES.includes(symbology) && { height: BAR_HEIGHT_MM }),
   });
-  const fill = hasBars || symbology === 'pdf417' ? FILL.bars : FILL.square;
-  return sharp(code)
+}
+
+function fitInCell(picture, { symbology }, cell, angle) {
+  const fill = BAR_TYPES.includes(symbology) || symbology === 'pdf417' ? FILL.bars : FILL.square;
+  return sharp(picture)
     .resize(Math.round(cell.width * fill), Math.round(cell.height * fill), { fit: 'inside' })
     .rotate(angle, { background: 'white' })
     .toBuffer({ resolveWithObject: true });

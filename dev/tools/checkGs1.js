@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { readGs1Fields } from '@scanstead/core/gs1.js';
-import { GS1_IDENTIFIERS, identifiersIn, LINK_KEYS } from '@scanstead/core/gs1Table.js';
+import { readGs1Fields } from '@scanstead/core/barcodes/gs1.js';
+import { GS1_IDENTIFIERS, identifiersIn, LINK_KEYS } from '@scanstead/core/barcodes/gs1Table.js';
 
 const LONGEST_FIELD = 90;
 /** A part of a format in GS1's dictionary, such as `N14,csum` or `[X..17]`. */

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { gtinsOf } from '@scanstead/core/gtin.js';
-import { SYMBOLOGY_IDS } from '@scanstead/core/symbologies.js';
+import { gtinsOf } from '@scanstead/core/barcodes/gtin.js';
+import { SYMBOLOGY_IDS } from '@scanstead/core/barcodes/symbologies.js';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 /** What each shift character of full-ASCII Code 39 makes of the letters A to Z. */

@@ -5,12 +5,8 @@ export function longSide({ width, height }) {
   return Math.max(width, height);
 }
 
-export function centreOf({ x, y, width, height }) {
+function centreOf({ x, y, width, height }) {
   return { x: x + width / 2, y: y + height / 2 };
-}
-
-export function contains({ x, y, width, height }, point) {
-  return x <= point.x && point.x <= x + width && y <= point.y && point.y <= y + height;
 }
 
 export function grown({ x, y, width, height }, margin) {
@@ -39,14 +35,15 @@ function spanOf(numbers) {
   return { middle: (low + high) / 2, length: high - low + 1 };
 }
 
-/** Things that have a `box`, row by row from the top, and from the left within a row. */
-export function inReadingOrder(things) {
+/** Row by row from the top, and from the left within a row. */
+export function inReadingOrder(things, boxOf) {
+  const placed = things.map((thing) => ({ thing, box: boxOf(thing) }));
   const middleOf = ({ box }) => centreOf(box).y;
   const rows = [];
-  for (const thing of [...things].sort((a, b) => middleOf(a) - middleOf(b))) {
+  for (const next of placed.sort((a, b) => middleOf(a) - middleOf(b))) {
     const row = rows.at(-1);
-    if (row && thing.box.y < middleOf(row[0])) row.push(thing);
-    else rows.push([thing]);
+    if (row && next.box.y < middleOf(row[0])) row.push(next);
+    else rows.push([next]);
   }
-  return rows.flatMap((row) => row.sort((a, b) => a.box.x - b.box.x));
+  return rows.flatMap((row) => row.sort((a, b) => a.box.x - b.box.x)).map(({ thing }) => thing);
 }

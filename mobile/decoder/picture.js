@@ -1,17 +1,17 @@
 import { grown, longSide, overlapOf } from './boxes.js';
+import { bytesOf } from './embeddedBytes.js';
 
 const THUMBNAIL_SIDE = 160;
 const THUMBNAIL_MARGIN = 0.1;
 
-/** Drawn from an `img` element, a photo is turned the way its EXIF data says. */
-export function loadPicture(base64) {
-  return new Promise((resolve, reject) => {
-    const picture = new Image();
-    picture.onload = () => resolve(picture);
-    picture.onerror = () => reject(new Error('The file is not a picture.'));
-    // Browsers go by a picture's first bytes, so this type serves for PNG too.
-    picture.src = `data:image/jpeg;base64,${base64}`;
-  });
+/** A bitmap, turned the way its EXIF data says. Its `close` frees its memory at once. */
+export async function loadPicture(base64) {
+  try {
+    // Matching a photo's colours to the screen takes longer than decoding it.
+    return await createImageBitmap(new Blob([bytesOf(base64)]), { colorSpaceConversion: 'none' });
+  } catch (cause) {
+    throw new Error('The file is not a picture.', { cause });
+  }
 }
 
 /** The part of the picture inside `crop`, which is given in fractions, as whole pixels. */
@@ -49,8 +49,18 @@ function drawView(picture, { region, scale = 1, angle = 0, inverted }) {
   context.imageSmoothingQuality = 'medium';
   if (inverted) context.globalCompositeOperation = 'difference';
   context.setTransform(toView);
-  context.drawImage(picture, x, y, width, height, x, y, width, height);
+  drawInPlace(context, picture, region);
   return { context, toPicture: (point) => toView.inverse().transformPoint(point) };
+}
+
+/**
+ * Clips, and gives `drawImage` no source rectangle. WebKit draws nothing when that reaches outside
+ * the picture, and takes it from the wrong place in a photo that its EXIF data turns.
+ */
+function drawInPlace(context, picture, { x, y, width, height }) {
+  context.rect(x, y, width, height);
+  context.clip();
+  context.drawImage(picture, 0, 0);
 }
 
 /** The pixels of a view, and `toPicture`, which leads a point of it back to the picture. */

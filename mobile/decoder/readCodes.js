@@ -1,59 +1,67 @@
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { inReadingOrder } from './boxes.js';
+import { prepareZXingModule } from 'zxing-wasm/reader';
+import { inReadingOrder, overlapOf } from './boxes.js';
+import { greyPictureOf } from './codes/greyPicture.js';
+import { boxOf } from './codes/pixels/frames.js';
+import { searchPicture } from './codes/search.js';
 import { embeddedBytes } from './embeddedBytes.js';
-import { ALL_FORMATS } from './formats.js';
-import { closeLooks, quickPasses, slowPasses } from './passes.js';
-import { inFractions, loadPicture, pixelsOf, regionOf, thumbnailOf } from './picture.js';
-import { sightingsOf, weighSightings } from './sightings.js';
+import { inFractions, loadPicture, regionOf, thumbnailOf } from './picture.js';
 
-/** Any other text mode rewrites GS1 data and control characters. */
-const OPTIONS = { formats: ALL_FORMATS, textMode: 'Plain' };
+/** The page hears a request to stop only while it pauses. */
+const PAUSE_EVERY_MS = 100;
 
 export function startCodeReader() {
   const overrides = { wasmBinary: embeddedBytes('zxing').buffer };
   return prepareZXingModule({ overrides, fireImmediately: true });
 }
 
-/** Reports the codes that each pass adds, and resolves to those of the last pass. */
-export async function readCodes({ base64, crop, quick, thumbnails }, { report, isStopped }) {
+/** Reports the codes that each step adds, and resolves to the boxes of those that stayed unread. */
+export async function readCodes({ base64, ...options }, job) {
   const picture = await loadPicture(base64);
-  const region = regionOf(picture, crop);
-  const passes = [...quickPasses(region), ...(quick ? [] : slowPasses(region))];
-  const sightings = [];
-  const reported = new Set();
-
-  async function lookAt(views) {
-    for (const view of views) {
-      await letMessagesThrough();
-      if (!isStopped()) sightings.push(...(await sightingsIn(picture, view)));
-    }
-    return weighSightings(sightings);
+  try {
+    return await readPicture(picture, options, job);
+  } finally {
+    picture.close();
   }
-
-  function newsOf(trusted) {
-    const fresh = trusted.filter(({ content }) => !reported.has(content.text));
-    for (const { content } of fresh) reported.add(content.text);
-    const codes = inReadingOrder(fresh).map(({ content, box }) => ({
-      content,
-      box: inFractions(box, picture),
-      thumbnail: thumbnails ? thumbnailOf(picture, box) : undefined,
-    }));
-    return { codes, width: picture.width, height: picture.height };
-  }
-
-  for (const [index, views] of passes.entries()) {
-    const { sure } = await lookAt(views);
-    if (isStopped()) return newsOf(sure);
-    report({ ...newsOf(sure), progress: (index + 1) / (passes.length + 1) });
-  }
-  const { sure, confirmed } = await lookAt(closeLooks(region, weighSightings(sightings).doubtful));
-  return newsOf([...sure, ...confirmed]);
 }
 
-async function sightingsIn(picture, view) {
-  const { pixels, toPicture } = pixelsOf(picture, view);
-  const results = await readBarcodes(pixels, { ...OPTIONS, ...view.options });
-  return sightingsOf(results, view, toPicture);
+async function readPicture(picture, { crop, thumbnails }, { report, isStopped }) {
+  const { width, height } = picture;
+  const region = regionOf(picture, crop);
+  let reported = 0;
+
+  function boxInPicture({ frame }) {
+    const box = boxOf(frame);
+    return overlapOf(region, { ...box, x: region.x + box.x, y: region.y + box.y });
+  }
+
+  function describe(code) {
+    const box = boxInPicture(code);
+    const thumbnail = thumbnails ? thumbnailOf(picture, box) : undefined;
+    return { content: code.content, box: inFractions(box, picture), thumbnail };
+  }
+
+  function onStep(codes, progress) {
+    const fresh = inReadingOrder(codes.slice(reported), boxInPicture);
+    reported = codes.length;
+    report({ codes: fresh.map(describe), progress, width, height });
+  }
+
+  const drawCopy = (shrink) => ({ image: greyPictureOf(picture, region, shrink), shrink });
+  const mayGoOn = pausingCheck(isStopped);
+  const places = await searchPicture({ size: region, drawCopy }, { onStep, mayGoOn });
+  const unread = places.map((place) => inFractions(boxInPicture(place), picture));
+  return { codes: [], unread, width, height };
+}
+
+function pausingCheck(isStopped) {
+  let nextPause = 0;
+  return async () => {
+    if (performance.now() >= nextPause) {
+      await letMessagesThrough();
+      nextPause = performance.now() + PAUSE_EVERY_MS;
+    }
+    return !isStopped();
+  };
 }
 
 /** A timer would do, but a hidden page's timers are slowed to one a second. */

@@ -1,9 +1,9 @@
-import { SYMBOLOGY_IDS } from '@scanstead/core/symbologies.js';
-import { toBuffer } from 'bwip-js';
+import { SYMBOLOGY_IDS } from '@scanstead/core/barcodes/symbologies.js';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { renderSheet } from '../../dev/pictures/sheet.js';
 import { openDecoder } from '../../dev/tools/openDecoder.js';
+import { draw, numbered, valuesOf } from './support.js';
 import { VARIANTS } from './variants.js';
 
 const SMALL = { width: 1000, height: 750 };
@@ -15,17 +15,6 @@ beforeAll(async () => {
 });
 afterAll(() => decoder.close());
 
-const draw = (drawing) =>
-  toBuffer({ scale: 2, padding: 16, backgroundcolor: 'FFFFFF', ...drawing });
-const valuesOf = (codes) => codes.map(({ value }) => value);
-
-function numbered(count, ...symbologies) {
-  return Array.from({ length: count }, (_, index) => ({
-    value: String(70_314_200 + index),
-    symbology: symbologies[index % symbologies.length],
-  }));
-}
-
 describe('one code', () => {
   test.each(VARIANTS)('$name is read as printed', async ({ drawing, value, symbology }) => {
     const { codes } = await decoder.readCodes(await draw(drawing), { symbologies: SYMBOLOGY_IDS });
@@ -34,7 +23,7 @@ describe('one code', () => {
   });
 
   test.each(['qrcode', 'datamatrix', 'azteccode', 'pdf417', 'code128'])(
-    'a light-on-dark %s is read at a quick look',
+    'a light-on-dark %s is read',
     async (bcid) => {
       const screen = await draw({
         bcid,
@@ -43,7 +32,7 @@ describe('one code', () => {
         backgroundcolor: '101018',
       });
 
-      const { codes } = await decoder.readCodes(screen, { quick: true });
+      const { codes } = await decoder.readCodes(screen);
 
       expect(valuesOf(codes)).toEqual(['T1']);
     },
@@ -68,9 +57,7 @@ describe('one code', () => {
     const widths = Array.from({ length: 80 }, (_, step) => 0.45 + step / 200);
     const crops = widths.map((width) => ({ x: 0, y: 0, width, height: 1 }));
 
-    const found = await Promise.all(
-      crops.map((crop) => decoder.readCodes(label, { crop, quick: true })),
-    );
+    const found = await Promise.all(crops.map((crop) => decoder.readCodes(label, { crop })));
 
     expect(found.flatMap(({ codes }) => valuesOf(codes))).toEqual([]);
   });
@@ -96,8 +83,8 @@ describe('many codes', () => {
     expect(valuesOf(codes).sort()).toEqual(valuesOf(drawn));
   });
 
-  test('later passes only add to the first results', async () => {
-    const sheet = await renderSheet(numbered(6, 'qr', 'code128'), { ...SMALL, tilt: 45 });
+  test('later steps only add to the first results', async () => {
+    const sheet = await renderSheet(numbered(16, 'qr', 'code128'), { ...SMALL, tilt: 20 });
     const reports = [];
 
     const { codes } = await decoder.readCodes(sheet, {
@@ -110,7 +97,7 @@ describe('many codes', () => {
     expect(codes.slice(0, first.codes.length)).toEqual(first.codes);
   });
 
-  test('a stopped search leaves out its slower passes', async () => {
+  test('a stopped search leaves out its slower steps', async () => {
     const sheet = await renderSheet(numbered(4, 'qr'), SMALL);
     const reports = [];
     const options = { signal: AbortSignal.abort(), onProgress: (found) => reports.push(found) };
@@ -126,7 +113,7 @@ describe('many codes', () => {
   ])('$count codes give 100, and tooMany is $tooMany', async ({ count, tooMany }) => {
     const sheet = await renderSheet(numbered(count, 'qr'), { width: 1900, height: 1900 });
 
-    const found = await decoder.readCodes(sheet, { quick: true });
+    const found = await decoder.readCodes(sheet);
 
     expect(found.codes).toHaveLength(100);
     expect(found.tooMany).toBe(tooMany);
@@ -163,7 +150,7 @@ describe('places', () => {
   });
 
   test('a thumbnail shows its own code', async () => {
-    const { codes } = await decoder.readCodes(sheet, { thumbnails: true, quick: true });
+    const { codes } = await decoder.readCodes(sheet, { thumbnails: true });
 
     const thumbnail = Buffer.from(codes[2].thumbnail.split(',')[1], 'base64');
     expect(await decoder.readCodes(thumbnail)).toMatchObject({ codes: [drawn[2]] });

@@ -1,7 +1,6 @@
-/**
- * Our ids by zxing's names. Plain `Code39` is left out because it rewrites pairs such as `+A`,
- * which corrupts HIBC codes.
- */
+// Our ids by zxing's names.
+
+/** Plain `Code39` is left out because it rewrites pairs such as `+A`, which corrupts HIBC codes. */
 const BARS = {
   Code128: 'code128',
   Code39Std: 'code39',
@@ -14,25 +13,32 @@ const BARS = {
   UPCE: 'upc_e',
   DataBar: 'databar',
   Telepen: 'telepen',
-  DXFilmEdge: 'dxfilmedge',
+};
+const STACKED = {
   PDF417: 'pdf417',
   MicroPDF417: 'micropdf417',
+  DataBar: 'databar',
+  DXFilmEdge: 'dxfilmedge',
 };
-const MATRIX = {
+const SQUARES = {
   QRCode: 'qr',
   MicroQRCode: 'microqr',
   RMQRCode: 'rmqr',
   DataMatrix: 'datamatrix',
   Aztec: 'aztec',
-  MaxiCode: 'maxicode',
 };
 const AZTEC_RUNE_PREFIX = ']zC';
-const IDS = { ...BARS, ...MATRIX, Code39: 'code39' };
+const IDS = { ...BARS, ...STACKED, ...SQUARES, MaxiCode: 'maxicode', Code39: 'code39' };
 
-/** Read along rows of pixels, so they must lie nearly level. */
+/** One line across the bars holds the whole code. */
 export const BAR_FORMATS = Object.keys(BARS);
-export const MATRIX_FORMATS = Object.keys(MATRIX);
-export const ALL_FORMATS = [...BAR_FORMATS, ...MATRIX_FORMATS];
+/** Several rows of bars. */
+export const STACKED_FORMATS = Object.keys(STACKED);
+/** A grid of square cells. */
+export const SQUARE_FORMATS = Object.keys(SQUARES);
+export const ALL_FORMATS = [...Object.keys({ ...BARS, ...STACKED, ...SQUARES }), 'MaxiCode'];
+/** Our ids of the types that are never stacked. */
+export const TYPES_OF_ONE_LINE = Object.values(BARS).filter((id) => id !== BARS.DataBar);
 
 /** One of zxing's results as `spellRead` takes it. */
 export function contentOf({ format, symbology, text, extra, symbologyIdentifier }) {

@@ -1,0 +1,4 @@
+import { readCodes, startCodeReader } from './readCodes.js';
+import { serveJobs } from './serveJobs.js';
+
+startCodeReader().then(() => serveJobs({ readCodes }));

@@ -1,0 +1,4 @@
+import { serveJobs } from './serveJobs.js';
+import { readText } from './text/readText.js';
+
+serveJobs({ readText });
