@@ -3,9 +3,10 @@
  * scans before Submit, and at which question. `isOpen` stays true if the app is killed meanwhile.
  */
 
-import { finishedAnswers, withAnswer } from '@scanstead/core/answers.js';
-import { questionsForScan } from '@scanstead/core/questions.js';
-import { findScans } from '../storage/scans.js';
+import { withAnswer } from '@scanstead/core/questions/answers.js';
+import { subjectsOfScan } from '@scanstead/core/questions/conditions.js';
+import { questionsForScan } from '@scanstead/core/questions/questionsForScan.js';
+import { finishedAnswers, reviewAnswers } from '@scanstead/core/questions/reviewAnswers.js';
 import { answerScans } from './changeScans.js';
 
 const DRAFTS_KEPT = 20;
@@ -27,28 +28,35 @@ export function keepDraft(phone, draft) {
   return phone.preferences.setState({ answerDrafts });
 }
 
-export async function dropDraftsOfDeletedScans({ db, preferences }) {
-  const answerDrafts = [];
-  for (const draft of preferences.getState().answerDrafts) {
-    if ((await findScans(db, draft.scanIds)).length > 0) answerDrafts.push(draft);
-  }
-  await preferences.setState({ answerDrafts });
-}
-
-/** A batch is asked once, and each of its scans gets the answers to the questions that apply to it. */
-export async function submitAnswers(phone, { service, scans, askAt }, answers) {
+/**
+ * A batch is asked once, and each of its scans gets the answers to the questions that apply to it.
+ *
+ * @returns {Promise<Array<{ id, problem }>>} the scans for which a check refused them
+ */
+export async function submitAnswers(phone, { service, scans, askAt }, entered) {
+  const { timeZone } = phone.account.getState().organisation;
   const groups = new Map();
+  const refused = [];
   for (const scan of scans) {
     const questions = questionsForScan(service, scan, askAt);
-    const key = questions.map(({ id }) => id).join();
-    if (!groups.has(key)) groups.set(key, { questions, ids: [] });
+    const subjects = subjectsOfScan(service, scan, timeZone);
+    const review = reviewAnswers({ questions, checks: service.checks }, entered, subjects);
+    const problem = review.find((one) => one.problem)?.problem;
+    if (problem) {
+      refused.push({ id: scan.id, problem });
+      continue;
+    }
+    const answers = finishedAnswers(review);
+    const key = JSON.stringify([questions.map(({ id }) => id), answers]);
+    if (!groups.has(key)) groups.set(key, { questions, answers, ids: [] });
     groups.get(key).ids.push(scan.id);
   }
-  for (const { ids, questions } of groups.values()) {
-    await answerScans(phone, ids, questions, finishedAnswers(questions, answers));
+  for (const { ids, questions, answers } of groups.values()) {
+    await answerScans(phone, ids, questions, answers);
   }
   const scanIds = scans.map(({ id }) => id);
   await phone.preferences.setState({ answerDrafts: otherDrafts(phone, { scanIds, askAt }) });
+  return refused;
 }
 
 /** Puts a photo during which Android closed the app into its draft, and returns that draft or null. */

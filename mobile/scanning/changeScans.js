@@ -1,4 +1,5 @@
-import { isUnanswered } from '@scanstead/core/questions.js';
+import { warningWithAnswers } from '@scanstead/core/checks/warnings.js';
+import { isUnanswered } from '@scanstead/core/questions/questionsForScan.js';
 import { correctedNow } from '../state/clock.js';
 import { queueMedia } from '../storage/media.js';
 import { findScans, reviseScans } from '../storage/scans.js';
@@ -6,19 +7,22 @@ import { workSaved } from '../sync/triggers.js';
 
 const UNDONE = 'Undone on the phone';
 
-export async function undoScan(phone, id, reason = UNDONE) {
-  const voided = { at: correctedNow(phone), reason, by: phone.account.getState().user.username };
-  const [scan] = await change(phone, [id], (saved) => ({
-    voided: saved.voided ?? voided,
-    unanswered: false,
-  }));
+export async function undoScan(phone, id) {
+  const [scan] = await voidScans(phone, [{ id }], UNDONE);
   return scan;
 }
 
+export function voidScans(phone, scans, reason) {
+  const voided = { at: correctedNow(phone), reason, by: phone.account.getState().user.username };
+  const ids = scans.map(({ id }) => id);
+  return change(phone, ids, (saved) => ({ voided: saved.voided ?? voided, unanswered: false }));
+}
+
 export async function recordAnyway(phone, service, id) {
+  const { timeZone } = phone.account.getState().organisation;
   const [scan] = await change(phone, [id], (saved) => ({
     recordedAnyway: true,
-    unanswered: isUnanswered(service, { ...saved, recordedAnyway: true }),
+    unanswered: isUnanswered(service, { ...saved, recordedAnyway: true }, timeZone),
   }));
   return scan;
 }
@@ -26,11 +30,15 @@ export async function recordAnyway(phone, service, id) {
 /** Gives each scan these answers to `questions`. Its answers to other questions stay. */
 export function answerScans(phone, ids, questions, answers) {
   const isAsked = ({ questionId }) => questions.some(({ id }) => id === questionId);
-  return change(phone, ids, (saved) => ({
-    answers: [...saved.answers.filter((answer) => !isAsked(answer)), ...answers],
-    answeredAt: laterThan(saved.answeredAt, correctedNow(phone)),
-    unanswered: false,
-  }));
+  return change(phone, ids, (saved) => {
+    const all = [...saved.answers.filter((answer) => !isAsked(answer)), ...answers];
+    return {
+      answers: all,
+      warning: warningWithAnswers(saved.warning, saved.answers, all),
+      answeredAt: laterThan(saved.answeredAt, correctedNow(phone)),
+      unanswered: false,
+    };
+  });
 }
 
 /** The server keeps the answers with the latest time, even if the clock was corrected in between. */
@@ -39,7 +47,7 @@ function laterThan(last, now) {
 }
 
 async function change(phone, ids, changesFor) {
-  const scans = await phone.saveTurns(async () => {
+  const scans = await phone.saveQueue(async () => {
     const changed = (await findScans(phone.db, ids)).map((saved) => ({
       ...saved,
       ...changesFor(saved),

@@ -1,110 +1,73 @@
-import { API_TIMEOUT_MS, LIVE_VERDICT_TIMEOUT_MS } from '@scanstead/core/limits.js';
-import { wantsOnlineAnswer } from '@scanstead/core/methods.js';
-import { QUOTA_REFUSAL } from '@scanstead/core/quota.js';
-import { REASONS } from '@scanstead/core/results.js';
+import { SERVICE_UNAVAILABLE } from '@scanstead/core/intake/refusals.js';
 import { deleteScans, reviseScans } from '../storage/scans.js';
+import { syncNow } from '../sync/triggers.js';
 import { askOnline } from './askOnline.js';
 import { askServer } from './askServer.js';
-import { decideOnPhone, needsServer } from './decideOnPhone.js';
+import { decideOnPhone, waitsNow } from './decideOnPhone.js';
+import { needsServer } from './networkWaits.js';
 
-/** Whether the network could know better than the phone's own verdict. */
-export function wantsConfirming(service, { scan, row }) {
-  const lacksOnlineAnswer = wantsOnlineAnswer(service, row) && !scan.onlineAnswer;
-  return lacksOnlineAnswer || service.duplicates !== 'allow' || lacksVerdict(service, scan);
+/**
+ * Asks the network about saved scans where it may know better, and stores what the operator will see.
+ *
+ * @param {object} context that of `decideOnPhone`. A scan that the server refuses to store is deleted,
+ *   unless `keepIfRefused` is set.
+ * @param {object[]} entries from `decideOnPhone`
+ * @returns an Outcome for each entry, without its `read`
+ */
+export async function confirmScans(phone, context, entries) {
+  if (!entries.some(({ asksNetwork }) => asksNetwork)) return entries.map(({ scan }) => ({ scan }));
+
+  // Online checks start at once, so those of a burst of reads wait side by side and not in turn.
+  const checking = askOnline(phone, context, entries);
+  return phone.confirmQueue(async () => {
+    try {
+      return await confirmWithServer(phone, context, await checking);
+    } finally {
+      for (const { scan } of entries) phone.heldScans.endConfirming(scan.id);
+    }
+  });
 }
 
-function lacksVerdict(service, scan) {
-  const listIsMissing = scan.reason === REASONS.listDownloading && !scan.onlineAnswer;
-  return listIsMissing || needsServer(service, scan);
+async function confirmWithServer(phone, context, entries) {
+  const scans = entries.map(({ scan }) => scan);
+  const timeout = Math.max(...entries.map((entry) => waitsNow(phone, context, entry).serverMs));
+  const replies = timeout > 0 ? await askServer(phone, context, scans, timeout) : [];
+
+  const outcomes = new Map();
+  for (const scan of replies.filter(({ error }) => !error)) {
+    outcomes.set(scan.id, { scan, canRetry: scan.unchecked });
+  }
+
+  const refusals = context.keepIfRefused ? [] : replies.filter(({ error }) => error);
+  for (const { id, error } of refusals) outcomes.set(id, { refusal: error });
+  await deleteRefused(phone, refusals);
+
+  const withoutReply = scans.filter(({ id }) => !outcomes.has(id));
+  for (const scan of await fallBackToPhone(phone, context, withoutReply)) {
+    const waitsForServer = needsServer(context.service, scan);
+    if (waitsForServer) phone.heldScans.holdForRetry(scan.id);
+    outcomes.set(scan.id, { scan, canRetry: waitsForServer || scan.unchecked });
+  }
+  return scans.map(({ id }) => outcomes.get(id));
 }
 
-/** The scan as it is shown without the network's word, saying so if that word was wanted. */
-export function asShownAlone(service, { scan, row }) {
-  if (scan.reason || !wantsConfirming(service, { scan, row })) return scan;
-  return { ...scan, reason: REASONS.validatedOffline };
+async function deleteRefused(phone, refusals) {
+  const ids = refusals.map(({ id }) => id);
+  await deleteScans(phone.db, ids);
+  // The sync takes the service off this phone. The card does not wait for that.
+  if (refusals.some(({ error }) => error.code === SERVICE_UNAVAILABLE.code)) syncNow(phone);
 }
 
 /**
- * Gets the network's word on scans that are saved already, and stores what the operator will see.
- *
- * @returns an outcome for each entry, as `saveReads` describes
+ * Decides again, because other scans and an online answer may have come in during the wait. Scans
+ * that are still unconfirmed were read after these, so they do not count as earlier ones.
  */
-export async function confirmScans(phone, setting, entries) {
-  const { service } = setting;
-  const answered = await withOnlineAnswers(phone, service, entries);
-  const answers = await serverAnswers(phone, service, answered);
-
-  const outcomes = new Map();
-  const unconfirmed = [];
-  for (const { scan } of answered) {
-    const answer = answers.get(scan.id);
-    if (answer && !answer.error) outcomes.set(scan.id, { scan: answer });
-    else if (answer?.error.code === QUOTA_REFUSAL.code) {
-      outcomes.set(scan.id, { refusal: answer.error });
-    } else unconfirmed.push(scan);
-  }
-
-  await deleteScans(
-    phone.db,
-    [...outcomes.keys()].filter((id) => outcomes.get(id).refusal),
-  );
-  for (const scan of await fallBack(phone, setting, unconfirmed)) {
-    outcomes.set(scan.id, { scan, canRetry: needsServer(service, scan) });
-  }
-  return entries.map(({ scan }) => outcomes.get(scan.id));
-}
-
-async function withOnlineAnswers(phone, service, entries) {
-  const wanting = entries.filter(({ row }) => wantsOnlineAnswer(service, row));
-  const answers = await askOnline(
-    phone,
-    service,
-    wanting.map(({ scan }) => scan),
-  );
-  return entries.map(({ scan, row }) => ({
-    scan: { ...scan, onlineAnswer: answers.get(scan.id) },
-    row,
-  }));
-}
-
-function serverAnswers(phone, service, entries) {
-  const { reachable } = phone.status.getState();
-  const scans = entries
-    .filter(
-      (entry) => needsServer(service, entry.scan) || (reachable && isForServer(service, entry)),
-    )
-    .map(({ scan }) => scan);
-  if (scans.length === 0) return new Map();
-  const onlyServerKnows = scans.some((scan) => lacksVerdict(service, scan));
-  return askServer(
-    phone,
-    service,
-    scans,
-    onlyServerKnows ? API_TIMEOUT_MS : LIVE_VERDICT_TIMEOUT_MS,
-  );
-}
-
-function isForServer(service, { scan, row }) {
-  // After a hybrid miss the server may hold the row. If it did not just answer, it will not now.
-  if (service.validation === 'hybrid' && !row) return Boolean(scan.onlineAnswer);
-  return service.duplicates !== 'allow' || lacksVerdict(service, scan);
-}
-
-/** Decides again, because other scans and an online answer may have come in during the wait. */
-function fallBack(phone, setting, scans) {
+async function fallBackToPhone(phone, context, scans) {
   if (scans.length === 0) return [];
-  return phone.saveTurns(async () => {
-    const entries = await decideOnPhone(
-      phone,
-      { ...setting, ignoredIds: phone.unconfirmed },
-      scans,
-    );
-    const shown = entries.map((entry) => asShownAlone(setting.service, entry));
-    // A scan that may be asked again stays as first saved, which is what the server's answer replaces.
-    await reviseScans(
-      phone.db,
-      shown.filter((scan) => !needsServer(setting.service, scan)),
-    );
-    return shown;
+  return phone.saveQueue(async () => {
+    const entries = await decideOnPhone(phone, context, scans, phone.heldScans.isUnconfirmed);
+    const decided = entries.map(({ scan }) => scan);
+    await reviseScans(phone.db, decided);
+    return decided;
   });
 }

@@ -1,6 +1,15 @@
-/** The sound and the haptic of a tone, as far as the operator has them switched on. */
-export function giveFeedback({ device, preferences }, tone) {
-  const { sound, haptics } = preferences.getState();
-  if (sound) device.feedback.sound(tone);
-  if (haptics) device.feedback.haptic(tone);
+import { reportError } from '../state/reportError.js';
+
+/**
+ * The sound and the haptic of a tone, as far as the operator has them switched on. Neither may fail a
+ * scan, as a sound would during a phone call.
+ */
+export async function giveFeedback(phone, tone) {
+  const { feedback } = phone.device;
+  const { sound, haptics } = phone.preferences.getState();
+  try {
+    await Promise.all([sound && feedback.sound(tone), haptics && feedback.haptic(tone)]);
+  } catch (error) {
+    reportError(phone, error);
+  }
 }

@@ -1,75 +1,75 @@
-import { boxInView } from '@scanstead/core/boxes.js';
-import { createLookout, OUT_OF_VIEW_MS } from '@scanstead/core/lookout.js';
-import { objectionTo, searchedArea } from '@scanstead/core/modes.js';
+import { namedSymbologies } from '@scanstead/core/barcodes/rules.js';
+import { needsStills } from '@scanstead/core/barcodes/symbologies.js';
 import { createStore } from 'zustand/vanilla';
+import { boxInView } from './boxes.js';
+import { isRunning } from './camera.js';
+import { searchedArea, skipReasonFor } from './modes.js';
+import { createReadPicker, OUT_OF_VIEW_MS } from './readPicker.js';
 
-const NOTHING_IN_VIEW = { codes: [], objection: null };
-
-const latestLookouts = new WeakMap();
+const NOTHING_IN_VIEW = { codes: [], skipReason: null };
+/** How often a still is taken for a service with types that the live camera cannot read. */
+const STILL_INTERVAL_MS = 1_000;
 
 /**
- * Turns camera frames into reads to scan, and takes a still when frames are not enough.
+ * Turns the camera's live frames into reads for `onRead`. When frames are not enough it takes a still:
+ * a full-size photo, in which the app's own decoder finds every code.
+ * `getAim` gives the present `{ service, mode, window }`, and `isArmed` whether a read is wanted now.
  *
- * `sights` is a store of what is in view, so that a frame redraws only what is drawn from it.
- * A `secondary` reader shares the repeat rule with the Scan screen behind it, so that neither takes
- * the code that is still in view from the other.
+ * `codesInView` is a store of its own, so that a frame redraws only the boxes and the hint.
  */
-export function createLiveReader(device, { secondary }) {
-  if (!secondary || !latestLookouts.has(device)) latestLookouts.set(device, createLookout());
-  const lookout = latestLookouts.get(device);
-  const sights = createStore(() => NOTHING_IN_VIEW);
-  let setting = null;
-  let fading = null;
+export function createLiveReader({ now, camera, recentCodes, getAim, isArmed, onRead, onProblem }) {
+  const readPicker = createReadPicker(recentCodes);
+  const codesInView = createStore(() => NOTHING_IN_VIEW);
+  const cameraRuns = () => isRunning(camera.store.getState());
+  let clearTimer = null;
   let isTakingStill = false;
   let lastStillFailed = false;
-  let isRunning = false;
 
-  function sightOf(reads) {
-    const { aim, isArmed } = setting;
-    return { aim, reads, now: device.now(), armed: isRunning && isArmed() };
+  function currentAim() {
+    const { service, mode, window } = getAim();
+    return { service, mode, window, view: camera.store.getState().view };
   }
 
-  function show({ aim, reads, now }, objection) {
-    const seen = reads
-      .filter(({ box }) => box)
-      .map((read) => ({ ...read, wanted: !objectionTo(aim, read), seenAt: now }));
-    const recent = sights.getState().codes.filter(({ seenAt }) => now - seenAt < OUT_OF_VIEW_MS);
-    const byValue = new Map([...recent, ...seen].map((code) => [code.value, code]));
-    sights.setState({ codes: [...byValue.values()], objection });
-
-    clearTimeout(fading);
-    fading = setTimeout(() => sights.setState(NOTHING_IN_VIEW), OUT_OF_VIEW_MS);
+  function frameOf(reads) {
+    return { aim: currentAim(), reads, now: now(), armed: cameraRuns() && isArmed() };
   }
 
+  /** Takes the reads of one live frame. */
   function onReads(reads) {
-    const sight = sightOf(reads);
-    const { read, objection, wantsStill } = lookout.see(sight);
-    show(sight, objection);
-    if (read) setting.onRead(read);
-    if (wantsStill) lookAtStill();
+    const frame = frameOf(reads);
+    const { read, skipReason, wantsStill } = readPicker.see(frame);
+    showInView(frame, skipReason);
+    if (read) onRead(read);
+    if (wantsStill) readStill();
   }
 
-  async function readsInStill({ aim, camera }) {
-    const picture = await camera.takeStill(searchedArea(aim));
-    const { codes } = await camera.readCodes(picture, { quick: true });
-    return codes.map((code) => ({
-      ...code,
-      captureType: 'camera',
-      box: boxInView(code.box, aim.view, picture),
+  function showInView(frame, skipReason) {
+    const seen = frame.reads.map((read) => ({
+      value: read.value,
+      box: read.isTurned ? null : read.box,
+      wanted: !skipReasonFor(frame.aim, read),
+      seenAt: frame.now,
     }));
+    const { codes } = codesInView.getState();
+    const recent = codes.filter(({ seenAt }) => frame.now - seenAt < OUT_OF_VIEW_MS);
+    const byValue = new Map([...recent, ...seen].map((code) => [code.value, code]));
+    codesInView.setState({ codes: [...byValue.values()], skipReason });
+
+    clearTimeout(clearTimer);
+    clearTimer = setTimeout(() => codesInView.setState(NOTHING_IN_VIEW), OUT_OF_VIEW_MS);
   }
 
-  async function lookAtStill() {
-    if (isTakingStill || !setting.isArmed()) return;
+  async function readStill() {
+    if (isTakingStill || !cameraRuns() || !isArmed()) return;
     isTakingStill = true;
     try {
-      const { read } = lookout.seeStill(sightOf(await readsInStill(setting)));
-      if (lastStillFailed) setting.onProblem(null);
+      const { read } = readPicker.seeStill(frameOf(await readsInStill(camera, currentAim())));
+      if (lastStillFailed) onProblem(null);
       lastStillFailed = false;
-      if (read) setting.onRead(read);
+      if (read) onRead(read);
     } catch (error) {
       lastStillFailed = true;
-      if (isRunning) setting.onProblem(error.message);
+      if (cameraRuns()) onProblem(error.message);
     } finally {
       isTakingStill = false;
     }
@@ -77,19 +77,27 @@ export function createLiveReader(device, { secondary }) {
 
   /** Call when the camera starts. Returns what to call when it stops. */
   function start() {
-    isRunning = true;
-    lookout.resume(device.now());
+    readPicker.resume(now());
+    const stills = setInterval(() => {
+      if (needsStills(namedSymbologies(getAim().service))) readStill();
+    }, STILL_INTERVAL_MS);
     return () => {
-      isRunning = false;
-      clearTimeout(fading);
-      sights.setState(NOTHING_IN_VIEW);
+      readPicker.pause(now());
+      clearInterval(stills);
+      clearTimeout(clearTimer);
+      codesInView.setState(NOTHING_IN_VIEW);
     };
   }
 
-  /** Takes the screen's present `{ aim, camera, isArmed, onRead, onProblem }`. */
-  function follow(newSetting) {
-    setting = newSetting;
-  }
+  return { codesInView, start, onReads };
+}
 
-  return { sights, follow, start, onReads, lookAtStill };
+async function readsInStill(camera, aim) {
+  const picture = await camera.takeStill(searchedArea(aim));
+  const { codes } = await camera.readCodes(picture, aim.service);
+  return codes.map((code) => ({
+    ...code,
+    captureType: 'camera',
+    box: boxInView(code.box, aim.view, picture),
+  }));
 }

@@ -1,105 +1,100 @@
-import { inputOfRun } from '@scanstead/core/runLines.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
+import { inputOfRun } from '@scanstead/core/useCases/runLines.js';
+import pLimit from 'p-limit';
 import { correctedNow } from '../state/clock.js';
-import { findRows } from '../storage/listRows.js';
-import {
-  listCellsOfColumn,
-  listExpectedKeys,
-  listOthersCodes,
-  listOwnCodes,
-} from '../storage/progress.js';
-import { listCountedCodes } from '../storage/runs.js';
-import { isListComplete } from './decideOnPhone.js';
+import { listChangedCodes, startNotingChanges } from '../storage/changedCodes.js';
+import { findRows } from '../storage/databaseRows.js';
+import { listCodesOfRows, listScannedCodes, loadRowsAndScans } from '../storage/progress.js';
+import { isDatabaseComplete } from './decideOnPhone.js';
 
 const MOST_ROWS_LEFT_LISTED = 50;
-const NO_CODES = new Set();
-
-/** Which rows the service's use expects now and which scans count toward them, if it says. */
-function goalOf(phone, service, run) {
-  const { timeZone } = phone.account.getState().organisation;
-  const moment = { service, input: inputOfRun(run), now: correctedNow(phone), timeZone };
-  return findUse(service)?.progress?.(moment);
-}
+/** Scans share the one connection, and can slip between statements. */
+const CODES_A_STATEMENT = 500;
 
 /**
- * Returns `(service, run) => { label, found, expected, left, rowsLeft }`, or null while nothing is due or
- * the list is unfinished. It goes through the list and others' scans again only after a download
- * has changed them, so it is cheap to call after every scan.
+ * Returns `(service, run) => { label, found, expected, left, rowsLeft }`, or null while nothing is due
+ * or the database is unfinished. Where those inside are counted, it also gives `inside`, `capacity`
+ * and the `input` that the next scan must carry.
+ *
+ * It goes through the database once for each run, day or round. After that it looks only at the codes
+ * that have changed, so it is cheap to call after every scan.
  */
 export function createProgressReader(phone) {
-  const { db } = phone;
-  const rememberedKeys = rememberLast();
-  const rememberedOthers = rememberLast();
+  const inTurn = pLimit(1);
+  let tally;
 
-  return async (service, run) => {
+  async function read(service, run) {
     const goal = goalOf(phone, service, run);
-    if (!goal || !service.databaseId || !isListComplete(phone, service)) return null;
+    if (!goal || !service.databaseId || !isDatabaseComplete(phone, service)) return null;
 
-    const list = [goal.rows, feedVersion(phone, service.databaseId)];
-    const expected = await rememberedKeys(list, () =>
-      listExpectedKeys(db, service.databaseId, goal.rows),
-    );
-    const expectedAmong = (codes) => new Set([...codes].filter((code) => expected.has(code)));
+    const key = JSON.stringify([service.id, service.databaseId, run?.id, goal]);
+    if (tally?.key !== key) tally = { key, ...(await countAll(phone.db, service, goal)) };
+    const changed = await listChangedCodes(phone.db, service, tally.seq);
+    await countCodes(phone.db, { service, goal, tally }, changed.codes);
+    tally.seq = changed.seq;
+    return summarise(phone.db, { service, goal, tally });
+  }
 
-    const isOfRun = goal.scans === 'run';
-    const byOthers = isOfRun
-      ? NO_CODES
-      : await rememberedOthers([list, goal.scans, feedVersion(phone, service.id)], () =>
-          listOthersCodes(db, service.id, goal.scans).then(expectedAmong),
-        );
-    const own = expectedAmong(
-      await (isOfRun ? listCountedCodes(db, run.id) : listOwnCodes(db, service.id, goal.scans)),
-    );
-
-    const isLeft = (key) => !own.has(key) && !byOthers.has(key);
-    const found = byOthers.size + [...own].filter((code) => !byOthers.has(code)).length;
-    return {
-      label: goal.label,
-      expected: expected.size,
-      found,
-      left: expected.size - found,
-      rowsLeft: goal.listsLeft
-        ? await findRows(db, service.databaseId, firstKeys(expected, isLeft))
-        : null,
-    };
-  };
+  return (service, run) => inTurn(() => read(service, run));
 }
 
-/** The questions that start a run. One that names a bin or a route suggests those on the list. */
-export function questionsAtRunStart(phone, service) {
-  const column = goalOf(phone, service)?.rows.column;
-  const withSuggestions = async (question) =>
-    question.id === column && service.databaseId
-      ? { ...question, suggestions: await listCellsOfColumn(phone.db, service.databaseId, column) }
-      : question;
-  return Promise.all(
-    service.questions.filter(({ askAt }) => askAt === 'runStart').map(withSuggestions),
-  );
+function goalOf(phone, service, run) {
+  const { timeZone } = phone.account.getState().organisation;
+  const now = correctedNow(phone);
+  return findUseCase(service)?.progress?.({
+    service,
+    runId: run?.id,
+    input: inputOfRun(run),
+    now,
+    timeZone,
+  });
 }
 
-function feedVersion({ status }, id) {
-  const { generation, loaded, loading } = status.getState().feeds[id] ?? {};
-  return [id, generation, loaded, loading];
+/** A tally holds the codes in each state, and the `seq` of the last change that it has seen. */
+async function countAll(db, service, goal) {
+  const seq = await startNotingChanges(db);
+  const tally = { seq, codes: { left: new Set(), found: new Set(), inside: new Set() } };
+  const listed = await listCodesOfRows(db, service.databaseId, goal.rowsWith);
+  const scanned = goal.rowsWith ? [] : await listScannedCodes(db, service.id, goal.since);
+  await countCodes(db, { service, goal, tally }, [...new Set([...listed, ...scanned])]);
+  return tally;
 }
 
-/** Returns `(key, load) => promise`, which loads again only when the key differs from the last. */
-function rememberLast() {
-  let last = {};
-  return (parts, load) => {
-    const key = JSON.stringify(parts);
-    if (key !== last.key) {
-      last = { key, loading: load() };
-      last.loading.catch(() => (last = {}));
+async function countCodes(db, { service, goal, tally }, codes) {
+  const sets = Object.values(tally.codes);
+  for (let start = 0; start < codes.length; start += CODES_A_STATEMENT) {
+    const some = codes.slice(start, start + CODES_A_STATEMENT);
+    const loaded = await loadRowsAndScans(db, service, some, goal.since ?? '');
+    for (const [code, { columns, scans }] of loaded) {
+      for (const set of sets) set.delete(code);
+      tally.codes[goal.stateOf(columns, scans)]?.add(code);
     }
-    return last.loading;
+  }
+}
+
+async function summarise(db, { service, goal, tally }) {
+  const { left, found, inside } = tally.codes;
+  const progress = {
+    label: goal.label,
+    expected: left.size + found.size + inside.size,
+    found: found.size + inside.size,
+    left: left.size,
+    rowsLeft: goal.listsLeft ? await findRows(db, service.databaseId, firstOf(left)) : null,
+  };
+  if (goal.capacity === undefined) return progress;
+  return {
+    ...progress,
+    inside: inside.size,
+    capacity: goal.capacity,
+    input: { inside: inside.size },
   };
 }
 
-function firstKeys(keys, isWanted) {
+function firstOf(codes) {
   const first = [];
-  for (const key of keys) {
-    if (isWanted(key)) first.push(key);
+  for (const code of codes) {
     if (first.length === MOST_ROWS_LEFT_LISTED) break;
+    first.push(code);
   }
   return first;
 }

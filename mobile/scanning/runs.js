@@ -1,5 +1,10 @@
-import { countsAsUse } from '@scanstead/core/results.js';
-import { inputOfRun, summariseRun } from '@scanstead/core/runLines.js';
+import {
+  inputOfRun,
+  keyOfLine,
+  linesByLot,
+  summariseRun,
+} from '@scanstead/core/useCases/runLines.js';
+import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { queueMedia } from '../storage/media.js';
@@ -7,17 +12,18 @@ import {
   countRunScans,
   deleteDraftRun,
   insertDraftRun,
-  loadCountedScans,
+  loadAcceptedScans,
   loadOpenRun,
   queueDraftRun,
   saveClosedRun,
 } from '../storage/runs.js';
 import { workSaved } from '../sync/triggers.js';
-import { undoScan } from './changeScans.js';
+import { voidScans } from './changeScans.js';
 import { saveReads } from './saveReads.js';
 
 const REMOVED = 'Line removed on the phone';
 const CORRECTED = 'Line corrected on the phone';
+const CANCELLED = 'Cancelled on the phone';
 const NAMING_TYPES = ['text', 'choice', 'dropdown', 'secondaryScan'];
 
 /** The signed-in user's open run of this service, or null. */
@@ -27,21 +33,15 @@ export function findOpenRun(phone, service) {
 
 /**
  * Starts a run, named by the answers to its start questions. If one is open, that is the run. The
- * server hears of it with its first scan or its close, so until then it can be discarded.
+ * server hears of it with its first scan or its close.
  */
 export async function startRun(phone, service, answers = []) {
-  const run = await phone.saveTurns(async () => {
+  const run = await phone.saveQueue(async () => {
     const open = await findOpenRun(phone, service);
     return open ?? store(phone, newRun(phone, service, answers), insertDraftRun);
   });
   await storageChanged(phone);
   return run;
-}
-
-/** Forgets a run that was started by mistake. One that has a scan can only be closed. */
-export async function discardRun(phone, run) {
-  await deleteDraftRun(phone.db, run.id);
-  await storageChanged(phone);
 }
 
 /** As `saveReads`, for scans that belong to this run. */
@@ -51,54 +51,68 @@ export async function saveInRun(phone, run, capture, reads) {
   return saveReads(phone, { ...capture, runId: run.id, input }, reads);
 }
 
-/** The run's `lines` and `total`, and whether it `hasScans` of any result. */
+/** The run's `lines` and `total`. */
 export async function contentsOfRun({ db }, service, run) {
-  const scans = await loadCountedScans(db, run.id);
-  const hasScans = scans.length > 0 || (await countRunScans(db, run.id)) > 0;
-  return { ...summariseRun(service, scans), hasScans };
+  const scans = await loadAcceptedScans(db, run.id);
+  return { lines: linesByLot(scans), total: summariseRun(service, scans).total };
 }
 
-/** Voids the run's accepted scans of this code, at this `price` if one is given. */
-export async function removeLine(phone, run, code, price) {
-  const scans = await scansOfLine(phone, run, code, price);
-  for (const { id } of scans) await undoScan(phone, id, REMOVED);
+/** Voids the scans of one of the run's lines. */
+export async function removeLine(phone, run, line) {
+  await voidScans(phone, await scansOfLine(phone, run, line), REMOVED);
 }
 
 /**
- * Replaces a line by one scan with this `input`, and returns that scan's outcome. The line is voided
- * only once its replacement is accepted, so a refusal leaves it as it was.
+ * Replaces a line by one scan of this many `units`, at the line's price and of its lot, and returns
+ * that scan's outcome. The line is voided only once its replacement is accepted, so a refusal leaves
+ * it as it was. For an item that has no line yet, `line` needs only its `code`.
  */
-export async function correctLine(phone, { service, run, code, price }, input) {
-  const replaced = await scansOfLine(phone, run, code, price);
+export async function correctLine(phone, { service, run, line }, units) {
+  const replaced = await scansOfLine(phone, run, line);
+  const input = line.price ? { units, linePrice: line.price } : { units };
+  const read = { value: line.code, gs1: line.lot, captureType: 'manual' };
   const capture = { service, mode: 'single', note: CORRECTED, input };
-  const [outcome] = await saveInRun(phone, run, capture, [{ value: code, captureType: 'manual' }]);
-  if (outcome.scan && countsAsUse(outcome.scan)) {
-    for (const { id } of replaced) await undoScan(phone, id, CORRECTED);
-  }
+  const [outcome] = await saveInRun(phone, run, capture, [read]);
+  if (outcome.scan && isStillAccepted(outcome.scan)) await voidScans(phone, replaced, CORRECTED);
   return outcome;
 }
 
 /** Closes the run with the answers to its end questions. */
-export async function closeRun(phone, run, answers = []) {
-  // The server waits for `scanCount` scans, and one that is being confirmed may yet be deleted.
-  await phone.saveTurns(() => {});
-  const closed = await phone.confirmTurns(async () => {
-    const ending = {
-      answers: [...run.answers, ...answers],
-      closedAt: correctedNow(phone),
-      scanCount: await countRunScans(phone.db, run.id),
-    };
-    return store(phone, { ...run, ...ending }, saveClosedRun);
-  });
-  await workSaved(phone);
-  return closed;
+export function closeRun(phone, run, answers = []) {
+  return endRun(phone, { ...run, answers: [...run.answers, ...answers] });
 }
 
-async function scansOfLine({ db }, run, code, price) {
-  const scans = (await loadCountedScans(db, run.id)).filter((scan) => scan.code === code);
-  return price === undefined
-    ? scans
-    : scans.filter(({ details }) => (details.price ?? null) === price);
+/** Ends an open run so that it counts for nothing. One that the server never heard of is forgotten. */
+export async function cancelRun(phone, run) {
+  await scansSettled(phone);
+  await deleteDraftRun(phone.db, run.id);
+  const open = await findOpenRun(phone, { id: run.serviceId });
+  if (open?.id !== run.id) return storageChanged(phone);
+
+  await voidScans(phone, await loadAcceptedScans(phone.db, run.id), CANCELLED);
+  await endRun(phone, { ...run, cancelled: { at: correctedNow(phone), reason: CANCELLED } });
+}
+
+async function endRun(phone, run) {
+  // The server waits for `scanCount` scans, and one that is being confirmed may yet be deleted.
+  await scansSettled(phone);
+  const ending = {
+    closedAt: correctedNow(phone),
+    scanCount: await countRunScans(phone.db, run.id),
+  };
+  const ended = await store(phone, { ...run, ...ending }, saveClosedRun);
+  await workSaved(phone);
+  return ended;
+}
+
+/** Resolves when the scans that are being saved or confirmed have their verdicts. */
+async function scansSettled({ saveQueue, confirmQueue }) {
+  await saveQueue(() => {});
+  await confirmQueue(() => {});
+}
+
+async function scansOfLine({ db }, run, line) {
+  return (await loadAcceptedScans(db, run.id)).filter((scan) => keyOfLine(scan) === line.key);
 }
 
 async function store({ db }, run, save) {
@@ -120,6 +134,7 @@ function newRun(phone, service, answers) {
     closedAt: null,
     answers,
     scanCount: 0,
+    cancelled: null,
   };
 }
 

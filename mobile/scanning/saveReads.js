@@ -1,11 +1,23 @@
-import { MAX_VALUE_LENGTH } from '@scanstead/core/limits.js';
-import { isQuotaSpent, QUOTA_REFUSAL, scansUsed } from '@scanstead/core/quota.js';
-import { formatCount, storableText } from '@scanstead/core/text.js';
-import { correctedNow } from '../state/clock.js';
-import { insertScans } from '../storage/scans.js';
+import { MAX_VALUE_LENGTH } from '@scanstead/core/common/limits.js';
+import { formatCount } from '@scanstead/core/common/text.js';
+import { QUOTA_REFUSAL } from '@scanstead/core/intake/quota.js';
+import { timeOfScan } from '../state/clock.js';
+import { findScans, insertScans, reviseScans } from '../storage/scans.js';
 import { workSaved } from '../sync/triggers.js';
-import { asShownAlone, confirmScans, wantsConfirming } from './confirmScans.js';
-import { decideOnPhone, identifyOnPhone, needsServer } from './decideOnPhone.js';
+import { confirmScans } from './confirmScans.js';
+import { decideOnPhone } from './decideOnPhone.js';
+import { newScan } from './newScan.js';
+import { mayExceedQuota, scansLeftNow } from './quota.js';
+
+/**
+ * What became of one read, and so what its card shows. It has either `scan` or `refusal`.
+ *
+ * @typedef {object} Outcome
+ * @property {import('./types.js').Read} read as it was handed in
+ * @property {object} [scan] the saved scan, with its verdict
+ * @property {boolean} [canRetry] whether `retryScan` may get an answer that the network did not give
+ * @property {{ code: string, message: string }} [refusal] why nothing was saved
+ */
 
 const TOO_LONG = {
   code: 'too_long',
@@ -13,113 +25,74 @@ const TOO_LONG = {
 };
 
 /**
- * Turns the reads of one moment into saved, decided scans. Each is in SQLite before any request is
- * made, online or not.
+ * Turns the reads of one moment into saved, decided scans. Each is in SQLite, with the phone's own
+ * verdict, before any request is made. The network is then asked wherever it may know better.
  *
- * @param {object} capture `service`, `mode`, and optionally `place` (`{ lat, lng, accuracyM }`),
- *   `runId`, `input` and `note`
- * @param {Array<{ value, symbology, gs1, captureType }>} reads
- * @returns for each read, in order, `{ read, scan, canRetry }`, or `{ read, refusal }` if not saved
+ * @param {import('../state/openPhone.js').Phone} phone
+ * @param {object} capture what the reads share: `service`, `mode`, and optionally `runId`, `input`,
+ *   `note` and `place` (`{ lat, lng, accuracyM }`)
+ * @param {import('./types.js').Read[]} reads
+ * @returns {Promise<Outcome[]>} in the order of `reads`
  */
 export async function saveReads(phone, capture, reads) {
-  const { organisation } = phone.account.getState();
-  const scannedAt = correctedNow(phone);
-  if (isQuotaSpent(organisation.plan, scansUsed(organisation, scannedAt))) {
-    return reads.map((read) => ({ read, refusal: QUOTA_REFUSAL }));
-  }
+  if (scansLeftNow(phone) <= 0) return reads.map((read) => ({ read, refusal: QUOTA_REFUSAL }));
 
-  phone.awaitingRetry.clear();
-  const fitting = reads.filter(({ value }) => value.length <= MAX_VALUE_LENGTH);
-  const scans = fitting.map((read) => newScan(phone, capture, read, scannedAt));
-  const setting = { service: capture.service, timeZone: organisation.timeZone };
-  const outcomes = scans.length > 0 ? await saveAndConfirm(phone, setting, scans) : [];
+  phone.heldScans.giveUpRetry();
+  const shortEnough = reads.filter(({ value }) => value.length <= MAX_VALUE_LENGTH);
+  const outcomes = shortEnough.length > 0 ? await saveAndConfirm(phone, capture, shortEnough) : [];
   return reads.map((read) => ({
     read,
-    ...(outcomes[fitting.indexOf(read)] ?? { refusal: TOO_LONG }),
+    ...(outcomes[shortEnough.indexOf(read)] ?? { refusal: TOO_LONG }),
   }));
 }
 
-/** Asks the server again, under the same id, about an outcome that has `canRetry`. */
-export async function retryScan(phone, service, { read, scan }) {
-  const setting = { service, timeZone: phone.account.getState().organisation.timeZone };
-  const [{ row }] = await identifyOnPhone(phone, service, [scan.value]);
-  phone.unconfirmed.add(scan.id);
-  phone.awaitingRetry.delete(scan.id);
-  const [outcome] = await confirmInTurn(phone, setting, [{ scan, row }]);
-  await workSaved(phone);
-  return { read, ...outcome };
-}
-
-/** The operator has left a card with `canRetry`, so its refusal is what goes on record. */
-export function giveUpRetry(phone) {
-  phone.awaitingRetry.clear();
-  return workSaved(phone);
-}
-
-async function saveAndConfirm(phone, setting, scans) {
-  const { entries, confirms } = await phone.saveTurns(() => decideAndSave(phone, setting, scans));
-  const outcomes = confirms
-    ? await confirmInTurn(phone, setting, entries)
-    : entries.map(({ scan }) => ({ scan }));
+async function saveAndConfirm(phone, capture, reads) {
+  const time = await timeOfScan(phone);
+  const scans = reads.map((read) => newScan(phone, capture, read, time));
+  const { context, entries } = await phone.saveQueue(() =>
+    decideAndSave(phone, capture.service, scans, insertScans),
+  );
+  const outcomes = await confirmScans(phone, context, entries);
   await workSaved(phone);
   return outcomes;
 }
 
-async function decideAndSave(phone, setting, scans) {
-  const { service } = setting;
-  const decided = await decideOnPhone(phone, setting, scans);
-  const entries = decided.map((entry) => ({ ...entry, scan: asShownAlone(service, entry) }));
-  const confirms = phone.status.getState().connected
-    ? decided.some((entry) => wantsConfirming(service, entry))
-    : decided.some(({ scan }) => needsServer(service, scan));
-
-  if (confirms) for (const { id } of scans) phone.unconfirmed.add(id);
-  await insertScans(
-    phone.db,
-    entries.map(({ scan }) => scan),
-  );
-  return { entries, confirms };
+async function decideAndSave(phone, service, scans, save) {
+  const { timeZone } = phone.account.getState().organisation;
+  const context = { service, timeZone, mayExceedQuota: await mayExceedQuota(phone, scans.length) };
+  const entries = await decideOnPhone(phone, context, scans);
+  if (entries.some(({ asksNetwork }) => asksNetwork)) {
+    for (const { id } of scans) phone.heldScans.holdUntilConfirmed(id);
+  }
+  const decided = entries.map(({ scan }) => scan);
+  await save(phone.db, decided);
+  return { context, entries };
 }
 
-function confirmInTurn(phone, setting, entries) {
-  return phone.confirmTurns(async () => {
-    try {
-      const outcomes = await confirmScans(phone, setting, entries);
-      for (const { scan, canRetry } of outcomes) if (canRetry) phone.awaitingRetry.add(scan.id);
-      return outcomes;
-    } finally {
-      for (const { scan } of entries) phone.unconfirmed.delete(scan.id);
-    }
-  });
+/**
+ * Asks again, under the same id, about an outcome that has `canRetry`.
+ *
+ * @returns {Promise<Outcome>}
+ */
+export async function retryScan(phone, service, { read, scan }) {
+  try {
+    const { context, entries } = await phone.saveQueue(async () =>
+      decideAndSave(phone, service, await findScans(phone.db, [scan.id]), reviseScans),
+    );
+    // An unchecked scan may have let someone in, so no refusal can take it back.
+    const [outcome] = await confirmScans(
+      phone,
+      { ...context, keepIfRefused: scan.unchecked },
+      entries,
+    );
+    return { read, ...outcome };
+  } finally {
+    phone.heldScans.endConfirming(scan.id);
+    await workSaved(phone);
+  }
 }
 
-function newScan(phone, { service, mode, place, runId, input, note }, read, scannedAt) {
-  const { user } = phone.account.getState();
-  const { deviceId, station } = phone.preferences.getState();
-  return {
-    id: phone.device.newId(),
-    orgId: user.orgId,
-    serviceId: service.id,
-    userId: user.id,
-    username: user.username,
-    value: storableText(read.value),
-    symbology: read.symbology ?? 'unknown',
-    gs1: read.gs1 ?? null,
-    captureType: read.captureType,
-    mode,
-    scannedAt,
-    deviceId,
-    station,
-    lat: place?.lat ?? null,
-    lng: place?.lng ?? null,
-    accuracyM: place?.accuracyM ?? null,
-    runId: runId ?? null,
-    input: input ?? {},
-    note: note ?? '',
-    offline: true,
-    answers: [],
-    answeredAt: null,
-    recordedAnyway: false,
-    voided: null,
-  };
+/** Call when a card is closed. A scan that still waited for Retry goes on record as refused. */
+export async function giveUpRetry(phone) {
+  if (phone.heldScans.giveUpRetry()) await workSaved(phone);
 }

@@ -1,7 +1,16 @@
-import { MINUTE_MS } from '@scanstead/core/days.js';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
 
 const PIN_TRIES = 5;
 const PIN_PAUSE_MS = 5 * MINUTE_MS;
+
+/** The phone keeps its own copy of the PIN's hash, so that the lock outlasts an archived service. */
+export function lockKiosk({ preferences }, { id, kioskPin }) {
+  return preferences.setState({ kioskServiceId: id, kioskPin });
+}
+
+export function releaseKiosk({ preferences }) {
+  return preferences.setState({ kioskServiceId: null, kioskPin: null });
+}
 
 export function pinTriesLeft({ count }) {
   return PIN_TRIES - (count % PIN_TRIES);
@@ -14,18 +23,15 @@ export function pinPauseLeft({ count, lastAt }, now) {
   return Math.max(PIN_PAUSE_MS - Math.abs(now - lastAt), 0);
 }
 
-/** Ends the kiosk if this is its PIN, and says whether it did. Needs no connection. */
-export async function unlockKiosk({ device, preferences }, service, pin) {
-  const { wrongPins } = preferences.getState();
+/** Whether this is the kiosk's PIN. A wrong one is counted. Needs no connection. */
+export async function tryKioskPin({ device, preferences }, pin) {
+  const { wrongPins, kioskPin } = preferences.getState();
   if (pinPauseLeft(wrongPins, device.now()) > 0) return false;
 
-  const [salt, hash] = service.kioskPin.split(':');
-  if ((await device.sha256(salt + pin)) === hash) {
-    await preferences.setState({ kioskServiceId: null, wrongPins: { count: 0, lastAt: 0 } });
-    return true;
-  }
+  const [salt, hash] = kioskPin.split(':');
+  const isRight = (await device.sha256(salt + pin)) === hash;
   await preferences.setState((latest) => ({
-    wrongPins: { count: latest.wrongPins.count + 1, lastAt: device.now() },
+    wrongPins: { count: isRight ? 0 : latest.wrongPins.count + 1, lastAt: device.now() },
   }));
-  return false;
+  return isRight;
 }

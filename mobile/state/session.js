@@ -1,16 +1,21 @@
-import { keepOnlyFeeds } from '../storage/feeds.js';
-import { storageChanged } from './storageChanged.js';
+import { dropDownloads, markOutdated } from './feeds.js';
+import { rememberOrganisation, rememberServices } from './known.js';
+import { countWaitingAuthors, storageChanged } from './storageChanged.js';
 import { SIGNED_OUT } from './stores.js';
 
 /** Takes the `{ token, user, organisation }` that any way of signing in ends with. */
 export function startSession(phone, session) {
   // A sync of the last user's may still be running, and must never carry the new token.
-  return phone.syncTurns(async () => {
-    await wipeDownloads(phone);
+  return phone.syncQueue(async () => {
+    await dropDownloads(phone);
+    await markOutdated(phone);
+    await rememberOrganisation(phone, session.organisation);
     phone.backoff.reset();
+    phone.accountIsOutdated = true;
     phone.status.setState({ sessionEnded: false, syncProblem: null, reachable: true });
     await phone.account.setState({ ...SIGNED_OUT, ...session });
     await storageChanged(phone);
+    await countWaitingAuthors(phone);
   });
 }
 
@@ -20,16 +25,13 @@ export async function signOut(phone) {
   await Promise.all([Promise.allSettled([revoking]), endSession(phone)]);
 }
 
-/** Forgets the account and its downloaded lists. Unsent work stays until its author is back. */
+/** Forgets the account and its downloads. Unsent work stays until its author is back. */
 export async function endSession(phone) {
-  phone.awaitingRetry.clear();
+  phone.heldScans.giveUpRetry();
   await phone.account.setState(SIGNED_OUT);
+  await rememberServices(phone, []);
   await phone.preferences.setState({ kioskServiceId: null });
-  await phone.syncTurns(() => wipeDownloads(phone));
+  await phone.syncQueue(() => dropDownloads(phone));
   await storageChanged(phone);
-}
-
-async function wipeDownloads({ db, status }) {
-  await keepOnlyFeeds(db, []);
-  status.setState({ feeds: {} });
+  await countWaitingAuthors(phone);
 }

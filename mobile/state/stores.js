@@ -1,5 +1,7 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import { PREFERENCES } from './preferences.js';
+import { upgradeAccount } from './upgradeAccount.js';
 
 export const SIGNED_OUT = {
   token: null,
@@ -7,23 +9,16 @@ export const SIGNED_OUT = {
   organisation: null,
   /** Null until the first download. */
   services: null,
+  /** The `{ id, name }` of each assigned service that needs a newer version of the app. */
+  unsupportedServices: [],
   lastSyncAt: null,
 };
 
-const PREFERENCES = {
-  deviceId: null,
-  /** What to add to this phone's clock to get the server's. */
-  clockOffsetMs: 0,
-  /** The gate, store or desk that this phone stands at. */
-  station: '',
-  sound: true,
-  haptics: true,
-  /** The character that a keyboard scanner types in place of GS1's separator. */
-  separatorCharacter: '',
-  kioskServiceId: null,
-  /** Wrong kiosk PINs in a row, and when the last was tried. */
-  wrongPins: { count: 0, lastAt: 0 },
-  answerDrafts: [],
+/** What the phone still knows after a sign-out, or after a service has been taken away. */
+const KNOWN = {
+  /** The last one that was signed in to: `{ id, name, isDeleted }`. */
+  organisation: null,
+  services: [],
 };
 
 export const NOTHING_UNSENT = { scans: 0, runs: 0, media: 0, failed: 0 };
@@ -39,24 +34,30 @@ const STATUS = {
   /** Whether the server ended the last session, and not the user. */
   sessionEnded: false,
   unsent: NOTHING_UNSENT,
-  /** By database or service id: `{ complete, loading, loaded, total, refreshedAt }`. */
+  /** The `{ userId, username, unsent }` of others whose scans wait for them to sign in here. */
+  waitingAuthors: [],
+  /** By database or service id: `{ complete, loading, loaded, total, isCurrent }`. */
   feeds: {},
-  /** Grows whenever stored scans, runs or lists change, so that screens know to read them again. */
+  /** The service whose Scan screen is open. */
+  openServiceId: null,
+  /** Grows whenever stored scans, runs or rows change, so that screens know to read them again. */
   storageVersion: 0,
 };
 
 /** A store that AsyncStorage keeps across restarts. */
-async function openSavedStore(name, defaults, keyValues) {
+async function openSavedStore(keyValues, defaults, options) {
   const storage = createJSONStorage(() => keyValues);
-  const store = createStore(persist(() => defaults, { name, storage, skipHydration: true }));
+  const store = createStore(persist(() => defaults, { ...options, storage, skipHydration: true }));
   await store.persist.rehydrate();
   return store;
 }
 
 export async function openStores(keyValues) {
+  const accountOptions = { name: 'account', version: 1, migrate: upgradeAccount };
   return {
-    account: await openSavedStore('account', SIGNED_OUT, keyValues),
-    preferences: await openSavedStore('preferences', PREFERENCES, keyValues),
+    account: await openSavedStore(keyValues, SIGNED_OUT, accountOptions),
+    preferences: await openSavedStore(keyValues, PREFERENCES, { name: 'preferences' }),
+    known: await openSavedStore(keyValues, KNOWN, { name: 'known' }),
     status: createStore(() => STATUS),
   };
 }

@@ -1,7 +1,8 @@
 const ROWS_A_STATEMENT = 500;
 
 /** A `from` for the rows of the database `$id`. */
-export const LIST = 'select key, body from list_rows where database_id = $id and key > $after';
+export const DATABASE_ROWS =
+  'select key, body from list_rows where database_id = $id and key > $after';
 
 /**
  * Goes through many rows and returns a Set of what is selected. Scans share the one connection, so

@@ -4,16 +4,24 @@ export async function loadFeeds(db) {
   return Object.fromEntries(rows.map(({ id, body }) => [id, JSON.parse(body)]));
 }
 
-export async function saveFeed(db, id, feed) {
+export async function writeFeed(db, id, feed) {
   await db.runAsync(
     'insert into feeds (id, body) values (?, ?) on conflict (id) do update set body = excluded.body',
     [id, JSON.stringify(feed)],
   );
 }
 
-/** Deletes the other feeds together with all that they downloaded. */
-export async function keepOnlyFeeds(db, ids) {
-  await db.runAsync('delete from feeds where id not in (select value from json_each(?))', [
+export async function writeFeedsOutdated(db, ids) {
+  await db.runAsync(
+    `update feeds set body = json_remove(body, '$.isCurrent')
+     where id in (select value from json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+}
+
+/** Deletes the feeds together with all that they downloaded. */
+export async function deleteFeeds(db, ids) {
+  await db.runAsync('delete from feeds where id in (select value from json_each(?))', [
     JSON.stringify(ids),
   ]);
 }

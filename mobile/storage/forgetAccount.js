@@ -5,6 +5,7 @@ const PLACES_OF_A_NAME = [
   ['scans', '$.username'],
   ['scans', '$.voided.by'],
   ['scans', '$.lastUse.username'],
+  ['scans', '$.conflictWith.username'],
 ];
 
 /** Takes a deleted user's name off the work that administrators can still see on this phone. */
@@ -17,8 +18,18 @@ export async function renameDeletedUser(db, user) {
   }
 }
 
-export async function deleteOrganisationWork(db, orgId) {
-  for (const table of ['scans', 'runs', 'media']) {
-    await db.runAsync(`delete from ${table} where org_id = ?`, [orgId]);
-  }
+export async function listOrganisationsWithWork(db) {
+  const rows = await db.getAllAsync(
+    'select org_id as id from scan_counts where scans > 0 union select org_id from runs',
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** The ids of the organisation's scans and runs. */
+export async function listWorkOf(db, orgId) {
+  const rows = await db.getAllAsync(
+    'select id from scans where org_id = $orgId union all select id from runs where org_id = $orgId',
+    { $orgId: orgId },
+  );
+  return rows.map(({ id }) => id);
 }

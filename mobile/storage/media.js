@@ -46,14 +46,37 @@ export async function setMediaState(db, { fileName, ownerIds }, syncState, syncE
 
 export function listMediaOf(db, ownerId) {
   return db.getAllAsync(
-    `select question_id as questionId, sync_state as syncState, sync_error as syncError
+    `select question_id as questionId, sync_state as syncState, sync_error as syncError,
+            on_phone as onPhone
      from media where owner_id = ?`,
     [ownerId],
   );
 }
 
-/** The files of everyone's stored answers, sent or not. */
-export async function listMediaNames(db) {
-  const rows = await db.getAllAsync('select distinct file_name as name from media');
-  return rows.map(({ name }) => name);
+/** The files of everyone's stored answers that the phone still keeps, sent or not. */
+export function listMediaNames(db) {
+  return listNames(db, 'select distinct file_name from media where on_phone');
+}
+
+export function listMediaNamesOf(db, ownerIds) {
+  const sql = 'select file_name from media where owner_id in (select value from json_each(?))';
+  return listNames(db, sql, [JSON.stringify(ownerIds)]);
+}
+
+/** Gives the pictures that have been sent since the last call their time to go. */
+export async function keepSentMediaUntil(db, until) {
+  await db.runAsync(
+    "update media set kept_until = ? where on_phone and kept_until is null and sync_state = 'synced'",
+    [until],
+  );
+}
+
+/** Marks the pictures whose time is up as no longer on the phone, and returns their files' names. */
+export function markExpiredMedia(db, now) {
+  const sql = 'update media set on_phone = 0 where on_phone and kept_until < ? returning file_name';
+  return listNames(db, sql, [now]);
+}
+
+async function listNames(db, sql, params = []) {
+  return (await db.getAllAsync(sql, params)).map((row) => row.file_name);
 }

@@ -1,4 +1,6 @@
-/** One entry for each version of the phone's database. A released entry is never edited. */
+import { recode } from './recode.js';
+
+/** One entry for each version of the phone's database: SQL, or a function. A released one is never edited. */
 export const MIGRATIONS = [
   `
   -- This phone's own work. Each table is also its upload queue: "body" is the record as it stands,
@@ -106,4 +108,34 @@ export const MIGRATIONS = [
     delete from others_scans where service_id = old.id;
   end;
   `,
+  `
+  -- One for each scan, run or picture that the server has lately acknowledged: see receipts.js.
+  create table receipts (
+    seq integer primary key autoincrement,
+    id text not null,
+    org_id text not null,
+    in_doubt integer not null default 0
+  );
+  create trigger scan_receipt after update of sync_state on scans when new.sync_state = 'synced' begin
+    insert into receipts (id, org_id) values (new.id, new.org_id);
+  end;
+  create trigger run_receipt after update of sync_state on runs when new.sync_state = 'synced' begin
+    insert into receipts (id, org_id) values (new.id, new.org_id);
+  end;
+  create trigger media_receipt after update of sync_state on media when new.sync_state = 'synced' begin
+    insert into receipts (id, org_id) values (new.owner_id, new.org_id);
+  end;
+
+  -- A sent picture's file is removed after "kept_until". Its row stays.
+  alter table media add kept_until text;
+  alter table media add on_phone integer not null default 1;
+  create index media_on_phone on media (kept_until) where on_phone;
+
+  create index conflicts on scans (org_id, user_id, service_id) where body ->> 'conflict';
+  create unique index others_scans_by_id on others_scans (id);
+
+  -- Rows and scans have new fields, so they are downloaded again. The old ones serve until then.
+  update feeds set body = json_remove(body, '$.cursor');
+  `,
+  recode,
 ];

@@ -1,3 +1,4 @@
+import { mayActFor } from '@scanstead/core/common/roles.js';
 import { userParams, VISIBLE_TO_USER } from './authors.js';
 
 // SQLite uses a partial index only when the query repeats its condition.
@@ -22,16 +23,33 @@ export function countUnsent(db, user) {
   );
 }
 
+/**
+ * The `{ userId, username, unsent }` of those whose unsent scans this user cannot send: their colleagues,
+ * unless they are an administrator. With nobody signed in, that is everyone.
+ */
+export async function listWaitingAuthors(db, user) {
+  const authors = await db.getAllAsync(
+    `select org_id as orgId, user_id as userId, sum(scans) as unsent,
+            (select body ->> 'username' from scans where ${UNSENT} and user_id = counts.user_id)
+              as username
+     from scan_counts as counts where ${UNSENT} and scans > 0
+     group by org_id, user_id order by username`,
+  );
+  if (!user) return authors;
+  return authors.filter(({ orgId, userId }) => orgId === user.orgId && !mayActFor(user, userId));
+}
+
 function asQueued({ body, revision }) {
   return { record: JSON.parse(body), revision, size: body.length };
 }
 
 /** The oldest pending `{ record, revision, size }` of `scans` or `runs` that the user may send. */
-export async function listPending(db, table, user, limit) {
+export async function listPending(db, table, user, { limit, skippedIds }) {
   const rows = await db.getAllAsync(
     `select body, revision from ${table} where ${PENDING} and ${VISIBLE_TO_USER}
+       and id not in (select value from json_each($skipped))
      order by seq limit $limit`,
-    { ...userParams(user), $limit: limit },
+    { ...userParams(user), $limit: limit, $skipped: JSON.stringify(skippedIds) },
   );
   return rows.map(asQueued);
 }

@@ -22,7 +22,7 @@ export async function deleteDraftRun(db, id) {
   await db.runAsync("delete from runs where id = ? and sync_state = 'draft'", [id]);
 }
 
-/** Stores a run as closed and queues it for upload. One that is closed already stays as it is. */
+/** Stores a run as closed or cancelled, and queues it for upload. One that is closed already stays as it is. */
 export async function saveClosedRun(db, run) {
   await db.runAsync(
     `update runs
@@ -52,11 +52,11 @@ export async function loadOpenRun(db, userId, serviceId) {
 }
 
 /** As much of a run's accepted, unvoided scans as its lines need, oldest first. */
-export async function loadCountedScans(db, runId) {
+export async function loadAcceptedScans(db, runId) {
   const { scans } = await db.getFirstAsync(
     `select json_group_array(json_object(
        'id', id, 'code', code, 'response', body -> 'response', 'warning', body -> 'warning',
-       'details', body -> 'details')) as scans
+       'details', body -> 'details', 'gs1', body -> 'gs1')) as scans
      from (select id, code, body from scans where run_id = ? and counts_as_use order by seq)`,
     [runId],
   );
@@ -70,10 +70,17 @@ export async function countRunScans(db, runId) {
   return count;
 }
 
-export async function listCountedCodes(db, runId) {
-  const { codes } = await db.getFirstAsync(
-    'select json_group_array(distinct code) as codes from scans where run_id = ? and counts_as_use',
-    [runId],
+/**
+ * How this phone's closed runs of a service answered a question, oldest first.
+ *
+ * @returns {Promise<Array<{ answer: string, startedAt: string, isSynced: number }>>}
+ */
+export function listOwnAnswers(db, serviceId, questionId) {
+  return db.getAllAsync(
+    `select coalesce((select value ->> 'value' from json_each(body, '$.answers')
+                      where value ->> 'questionId' = ?), '') as answer,
+            body ->> 'startedAt' as startedAt, sync_state = 'synced' as isSynced
+     from runs where service_id = ? and not is_open and body ->> 'cancelled' is null order by seq`,
+    [questionId, serviceId],
   );
-  return JSON.parse(codes);
 }

@@ -1,6 +1,10 @@
-import { countsAsUse } from '@scanstead/core/results.js';
+import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 
 export const SCAN_COLUMNS = 'seq, body, sync_state, sync_error, synced_at';
+
+/** Sets a scan's body, and the columns that repeat part of it, from an `asEntry` in `given.value`. */
+const FROM_GIVEN_SCAN = `body = given.value -> 'scan', code = given.value ->> '$.scan.code',
+  scanned_at = given.value ->> '$.scan.scannedAt', counts_as_use = given.value ->> 'isStillAccepted'`;
 
 export function scanFromRow(row) {
   const { seq, sync_state: syncState, sync_error: syncError, synced_at: syncedAt } = row;
@@ -8,7 +12,7 @@ export function scanFromRow(row) {
 }
 
 function asEntry({ seq, syncState, syncError, syncedAt, ...scan }) {
-  return { scan, countsAsUse: countsAsUse(scan) };
+  return { scan, isStillAccepted: isStillAccepted(scan) };
 }
 
 export async function insertScans(db, scans) {
@@ -17,7 +21,7 @@ export async function insertScans(db, scans) {
                         counts_as_use, body)
      select value ->> '$.scan.id', value ->> '$.scan.orgId', value ->> '$.scan.userId',
             value ->> '$.scan.serviceId', value ->> '$.scan.runId', value ->> '$.scan.code',
-            value ->> '$.scan.value', value ->> '$.scan.scannedAt', value ->> 'countsAsUse',
+            value ->> '$.scan.value', value ->> '$.scan.scannedAt', value ->> 'isStillAccepted',
             value -> 'scan'
      from json_each(?)`,
     [JSON.stringify(scans.map(asEntry))],
@@ -29,9 +33,7 @@ export async function reviseScans(db, scans) {
   if (scans.length === 0) return;
   await db.runAsync(
     `update scans
-     set body = given.value -> 'scan', code = given.value ->> '$.scan.code',
-         counts_as_use = given.value ->> 'countsAsUse',
-         revision = revision + 1, sync_state = 'pending', sync_error = ''
+     set ${FROM_GIVEN_SCAN}, revision = revision + 1, sync_state = 'pending', sync_error = ''
      from json_each(?) as given where scans.id = given.value ->> '$.scan.id'`,
     [JSON.stringify(scans.map(asEntry))],
   );
@@ -42,13 +44,19 @@ export async function acknowledgeScans(db, replies, syncedAt) {
   if (replies.length === 0) return;
   const entries = replies.map(({ scan, revision }) => ({ ...asEntry(scan), revision }));
   await db.runAsync(
-    `update scans
-     set body = given.value -> 'scan', code = given.value ->> '$.scan.code',
-         counts_as_use = given.value ->> 'countsAsUse',
-         sync_state = 'synced', sync_error = '', synced_at = ?
+    `update scans set ${FROM_GIVEN_SCAN}, sync_state = 'synced', sync_error = '', synced_at = ?
      from json_each(?) as given
      where scans.id = given.value ->> '$.scan.id' and revision = given.value ->> 'revision'`,
     [syncedAt, JSON.stringify(entries)],
+  );
+}
+
+/** Takes the server's copies. A scan with an unsent change gets its copy in reply to that upload. */
+export async function replaceSyncedScans(db, scans) {
+  await db.runAsync(
+    `update scans set ${FROM_GIVEN_SCAN} from json_each(?) as given
+     where scans.id = given.value ->> '$.scan.id' and sync_state = 'synced'`,
+    [JSON.stringify(scans.map(asEntry))],
   );
 }
 
@@ -65,4 +73,10 @@ export async function findScans(db, ids) {
     [JSON.stringify(ids)],
   );
   return rows.map(scanFromRow);
+}
+
+/** When this phone's last scan was made, in milliseconds, or 0 if there is none. */
+export async function findLastScanTime(db) {
+  const last = await db.getFirstAsync('select scanned_at from scans order by seq desc limit 1');
+  return last ? Date.parse(last.scanned_at) : 0;
 }

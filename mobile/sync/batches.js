@@ -1,9 +1,9 @@
-import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/limits.js';
+import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/common/limits.js';
 
-/** iOS opens four connections to a host, and one must stay free for a live scan. */
-export const LANES = 3;
+/** iOS opens four connections to a host. One waits for changes, and one must stay free for a live scan. */
+export const LANES = 2;
 /** How much of the queue is read at a time. */
-export const BATCHES_PER_ROUND = 15;
+export const BATCHES_PER_ROUND = 16;
 
 /** Keeps a request far below the server's limit, however long its values and answers are. */
 const MAX_BATCH_CHARACTERS = 1_000_000;

@@ -1,9 +1,8 @@
 import { requestDeletion } from '@scanstead/client/account/requestDeletion.js';
 import { strings } from '../locales/index.js';
-import { dropDraftsOfDeletedScans } from '../scanning/answerDrafts.js';
-import { removeUnusedPictures } from '../scanning/removeUnusedPictures.js';
 import { endSession } from '../state/session.js';
-import { deleteOrganisationWork, renameDeletedUser } from '../storage/forgetAccount.js';
+import { renameDeletedUser } from '../storage/forgetAccount.js';
+import { forgetOrganisation } from './deletedOrganisations.js';
 import { syncNow } from './triggers.js';
 
 /** Sends what is waiting, deletes the account on the server, and then forgets it on this phone. */
@@ -15,14 +14,8 @@ export async function deleteAccount(phone, confirmation) {
 
   const { deletesOrganisation } = await requestDeletion(phone.api, confirmation);
   await endSession(phone);
-  // A sync that met the revoked token first would have Sign-in blame the server.
+  // A sync may have met the revoked token first. Sign-in must not say that the server ended the session.
   phone.status.setState({ sessionEnded: false });
   if (deletesOrganisation) await forgetOrganisation(phone, user.orgId);
   else await renameDeletedUser(phone.db, user);
-}
-
-async function forgetOrganisation(phone, orgId) {
-  await deleteOrganisationWork(phone.db, orgId);
-  await dropDraftsOfDeletedScans(phone);
-  await removeUnusedPictures(phone);
 }

@@ -1,29 +1,41 @@
 import { scansReplySchema } from '@scanstead/core/schemas/scan.js';
-import { correctedNow } from '../state/clock.js';
+import { correctedNow, learnClockOffset } from '../state/clock.js';
 import { acknowledgeScans } from '../storage/scans.js';
 
 /**
- * Posts `{ record, revision }` items and stores the server's copy of each scan that it took.
+ * Posts `{ record, revision }` items and stores the server's copy of each scan that it took. The
+ * server decides an item that `isLive`, and keeps the result of any other.
  *
  * @returns the server's answer for each, in order: the scan, or `{ id, error }`
  */
 export async function postScans(phone, items, options) {
-  const body = { scans: items.map(({ record }) => record) };
-  const { scans, usage } = await phone.api.post('/scans', body, {
-    ...options,
-    schema: scansReplySchema,
-  });
+  const reply = await sendScans(phone, items, options);
+  await storeReply(phone, items, reply);
+  return reply.scans;
+}
 
-  const replies = items.map(({ revision }, index) => ({ scan: scans[index], revision }));
-  await acknowledgeScans(
-    phone.db,
-    replies.filter(({ scan }) => !scan.error),
-    correctedNow(phone),
-  );
+export async function sendScans({ api, device }, items, options) {
+  const sentAt = device.now();
+  const body = { scans: items.map((item) => asUpload(item, sentAt)) };
+  const reply = await api.post('/scans', body, { ...options, schema: scansReplySchema });
+  return { ...reply, sentAt };
+}
 
+export async function storeReply(phone, items, { scans, usage, sentAt, serverTime }) {
+  await learnClockOffset(phone, sentAt, serverTime);
+
+  // The count goes up before the scans stop being unsent, so `mayExceedQuota` never misses them.
   const { organisation } = phone.account.getState();
   if (usage && organisation) {
     await phone.account.setState({ organisation: { ...organisation, ...usage } });
   }
-  return scans;
+
+  const replies = items.map(({ revision }, index) => ({ scan: scans[index], revision }));
+  const taken = replies.filter(({ scan }) => !scan.error);
+  await acknowledgeScans(phone.db, taken, correctedNow(phone));
+}
+
+function asUpload({ record, isLive = false }, sentAt) {
+  if (isLive) return { ...record, offline: false, clock: null };
+  return { ...record, shown: true, clock: record.clock && { ...record.clock, atUpload: sentAt } };
 }

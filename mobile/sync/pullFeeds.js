@@ -1,23 +1,24 @@
-import { historyScope } from '@scanstead/core/history.js';
-import { MAX_FEED_PAGE } from '@scanstead/core/limits.js';
-import { valuesPageSchema } from '@scanstead/core/schemas/database.js';
+import { MAX_FEED_PAGE } from '@scanstead/core/common/limits.js';
+import { needsOthersScans } from '@scanstead/core/intake/changes.js';
+import { rowsPageSchema } from '@scanstead/core/schemas/database.js';
+import { revisedScansPageSchema } from '@scanstead/core/schemas/device.js';
 import { acceptedScansPageSchema } from '@scanstead/core/schemas/scan.js';
-import { correctedNow } from '../state/clock.js';
+import { saveFeed } from '../state/feeds.js';
 import { storageChanged } from '../state/storageChanged.js';
-import { applyAcceptedScans, deleteAcceptedScansBefore } from '../storage/earlierUses.js';
-import { keepOnlyFeeds, loadFeeds, saveFeed } from '../storage/feeds.js';
-import { applyValues, deleteValuesBefore } from '../storage/listRows.js';
+import { applyRows, deleteRowsBefore } from '../storage/databaseRows.js';
+import { applyAcceptedScans, deleteAcceptedScansBefore } from '../storage/earlierScans.js';
 import { pushWork } from './push.js';
+import { applyRevisedScans } from './revisedScans.js';
 
-const VALUES = {
+const ROWS = {
   path: (id) => `/databases/${id}/values`,
-  schema: valuesPageSchema,
+  schema: rowsPageSchema,
   rowsOf: (page) => page.values,
-  apply: applyValues,
-  deleteBefore: deleteValuesBefore,
+  apply: applyRows,
+  deleteBefore: deleteRowsBefore,
 };
 
-const ACCEPTED_SCANS = {
+const OTHERS_SCANS = {
   path: (id) => `/services/${id}/accepted-scans`,
   schema: acceptedScansPageSchema,
   rowsOf: (page) => page.scans,
@@ -26,77 +27,92 @@ const ACCEPTED_SCANS = {
 };
 
 const NOT_STARTED = { generation: 0, complete: false, loading: true, loaded: 0 };
+/** These are whole scans, each many times the size of a row. */
+const REVISED_SCANS_A_PAGE = 500;
 
-/** What a service needs on the phone. Others' scans come first, so a complete list implies them. */
+/** What a service needs on the phone. Others' scans come first, so they are there once the database is. */
 export function feedsOf(service) {
   const feeds = [];
-  if (historyScope(service) !== 'none') feeds.push({ id: service.id, kind: ACCEPTED_SCANS });
-  if (service.databaseId) feeds.push({ id: service.databaseId, kind: VALUES });
+  if (needsOthersScans(service)) feeds.push({ id: service.id, kind: OTHERS_SCANS });
+  if (service.databaseId) feeds.push({ id: service.databaseId, kind: ROWS });
   return feeds;
 }
 
-export function openServices({ account, openServiceId }) {
-  return (account.getState().services ?? []).filter(({ id }) => id === openServiceId);
-}
+/**
+ * Reads the feeds that are not current. The open service goes first, also one that is opened meanwhile,
+ * and scans made meanwhile go up between pages.
+ */
+export async function pullFeeds(phone, user, { includesClosedServices }) {
+  const takenAway = new Set();
 
-/** A service that is opened meanwhile goes first, and scans made meanwhile go up between pages. */
-export async function pullFeeds(phone, user, services) {
-  const finished = new Set();
-  const nextFeed = () =>
-    [...openServices(phone), ...services].flatMap(feedsOf).find(({ id }) => !finished.has(id));
+  function nextFeed() {
+    const { feeds, openServiceId } = phone.status.getState();
+    const services = phone.account.getState().services ?? [];
+    const open = services.filter(({ id }) => id === openServiceId);
+    const wanted = includesClosedServices || open.length === 0 ? [...open, ...services] : open;
+    return wanted.flatMap(feedsOf).find(({ id }) => !feeds[id]?.isCurrent && !takenAway.has(id));
+  }
 
   for (let feed = nextFeed(); feed; feed = nextFeed()) {
-    const more = await pullPage(phone, feed.id, feed.kind).catch(skipIfTakenAway);
-    if (more) await pushWork(phone, user);
-    else finished.add(feed.id);
+    try {
+      await pullPage(phone, feed);
+    } catch (error) {
+      // The service was unassigned just now, which the server is about to report.
+      if (error.code !== 'not_found') throw error;
+      takenAway.add(feed.id);
+    }
+    await pushWork(phone, user);
   }
-}
-
-/** The next full sync drops a service that was taken away just now. */
-function skipIfTakenAway(error) {
-  if (error.code !== 'not_found') throw error;
-  return false;
-}
-
-export async function dropUnusedFeeds({ db, status }, services) {
-  const usedIds = services.flatMap(feedsOf).map(({ id }) => id);
-  if (Object.keys(status.getState().feeds).every((id) => usedIds.includes(id))) return;
-  await keepOnlyFeeds(db, usedIds);
-  status.setState({ feeds: await loadFeeds(db) });
+  await pullRevisedScans(phone, user);
 }
 
 /**
- * Stores one page and says whether there are more. The cursor is saved last, so a download that is
- * cut off repeats a page at most. A download from the start writes a new generation of rows, and the
- * old one stays in use until it has finished.
+ * The cursor is saved last, so a download that is cut off repeats a page at most. A download from the
+ * start writes a new generation of rows, and the old one stays in use until it has finished.
  */
-async function pullPage(phone, id, kind) {
-  const before = phone.status.getState().feeds[id] ?? (await record(phone, id, NOT_STARTED));
+async function pullPage(phone, { id, kind }) {
+  const before = phone.status.getState().feeds[id] ?? (await saveFeed(phone, id, NOT_STARTED));
   const params = { cursor: before.cursor, limit: Math.ceil(MAX_FEED_PAGE * phone.pace) };
   const page = await phone.api.get(kind.path(id), { params, schema: kind.schema });
   const rows = kind.rowsOf(page);
 
   const fresh = { generation: before.generation + 1, loading: true, loaded: 0 };
   const { generation, loading, loaded } = page.fromStart ? fresh : before;
-  if (page.fromStart) await record(phone, id, { ...before, ...fresh });
+  if (page.fromStart) await saveFeed(phone, id, { ...before, ...fresh });
   if (rows.length > 0) await kind.apply(phone.db, id, generation, rows);
   if (loading && !page.more && generation > 1) await kind.deleteBefore(phone.db, id, generation);
 
-  await record(phone, id, {
-    cursor: page.cursor,
+  await saveFeed(phone, id, {
+    ...positionAfter(before, page),
     generation,
     complete: before.complete || !page.more,
     loading: loading && page.more,
     loaded: loaded + rows.length,
     total: page.rowCount,
-    refreshedAt: page.more ? before.refreshedAt : correctedNow(phone),
   });
-  if (rows.length > 0) await storageChanged(phone);
-  return page.more;
+  if (rows.length > 0 || loading) await storageChanged(phone);
 }
 
-async function record({ db, status }, id, feed) {
-  await saveFeed(db, id, feed);
-  status.setState(({ feeds }) => ({ feeds: { ...feeds, [id]: feed } }));
-  return feed;
+/** This feed has the user's id. It downloads nothing that a sign-out must wipe, so it is permanent. */
+async function pullRevisedScans(phone, user) {
+  const { deviceId } = phone.preferences.getState();
+  const limit = Math.ceil(REVISED_SCANS_A_PAGE * phone.pace);
+  let feed = phone.status.getState().feeds[user.id] ?? {};
+
+  while (!feed.isCurrent) {
+    const page = await phone.api.get('/devices/revised-scans', {
+      params: { deviceId, cursor: feed.cursor, limit },
+      schema: revisedScansPageSchema,
+    });
+    if (page.scans.length > 0) {
+      await applyRevisedScans(phone, page.scans);
+      await storageChanged(phone);
+    }
+    feed = await saveFeed(phone, user.id, { ...positionAfter(feed, page), isPermanent: true });
+  }
+}
+
+/** Further pages leave out what has changed since the first, so one more request follows the last. */
+function positionAfter(feed, { cursor, more }) {
+  return { cursor, more, isCurrent: !more && !feed.more };
 }

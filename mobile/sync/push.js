@@ -1,27 +1,31 @@
-import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/limits.js';
-import { isAdmin } from '@scanstead/core/roles.js';
+import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/common/limits.js';
+import { isAdmin } from '@scanstead/core/common/roles.js';
 import { accountSchema } from '@scanstead/core/schemas/auth.js';
-import { runsReplySchema } from '@scanstead/core/schemas/run.js';
-import { correctedNow } from '../state/clock.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { listPending, markFailed } from '../storage/outbox.js';
-import { acknowledgeRuns } from '../storage/runs.js';
 import { BATCHES_PER_ROUND, intoLanes } from './batches.js';
-import { postScans } from './postScans.js';
+import { sendRuns, storeRunsReply } from './postRuns.js';
+import { sendScans, storeReply } from './postScans.js';
+import { listSentButUnsaved, retryUnsavedReplies, saveOrKeep } from './unsavedReplies.js';
+
+/** `name` is that of the queue's table, and of the list of answers in the server's reply. */
+const SCANS = { name: 'scans', send: sendScans, store: storeReply };
+const RUNS = { name: 'runs', send: sendRuns, store: storeRunsReply };
 
 /** Uploads the user's pending scans, oldest first, and then their runs. */
 export async function pushWork(phone, user) {
-  await pushQueue(phone, user, 'scans', postScans);
-  await pushQueue(phone, user, 'runs', postRuns);
+  await retryUnsavedReplies(phone);
+  await pushQueue(phone, user, SCANS);
+  await pushQueue(phone, user, RUNS);
 }
 
-async function pushQueue(phone, user, table, post) {
-  while (phone.status.getState().unsent[table] > 0) {
-    const items = await nextItems(phone, user, table);
+async function pushQueue(phone, user, queue) {
+  while (phone.status.getState().unsent[queue.name] > 0) {
+    const items = await nextItems(phone, user, queue);
     if (items.length === 0 || !(await maySend(phone, user, items))) return;
 
     const uploads = intoLanes(items).map(async (batches) => {
-      for (const batch of batches) await pushBatch(phone, table, post, batch);
+      for (const batch of batches) await pushBatch(phone, queue, batch);
     });
     // One lane's failure ends the sync only when the others have ended too.
     await Promise.allSettled(uploads);
@@ -29,45 +33,45 @@ async function pushQueue(phone, user, table, post) {
   }
 }
 
-async function pushBatch(phone, table, post, batch) {
-  const answers = await post(phone, batch).catch((error) => refuseAll(batch, error));
+async function pushBatch(phone, queue, batch) {
+  const { reply, answers } = await sendBatch(phone, queue, batch);
   const refusals = batch
     .map(({ record, revision }, index) => ({ id: record.id, revision, ...answers[index].error }))
     .filter(({ message }) => message);
-  await markFailed(phone.db, table, refusals);
-  await storageChanged(phone);
+
+  await saveOrKeep(phone, {
+    ids: batch.map(({ record }) => record.id),
+    scansTaken: queue === SCANS ? batch.length - refusals.length : 0,
+    async save() {
+      if (reply) await queue.store(phone, batch, reply);
+      await markFailed(phone.db, queue.name, refusals);
+      await storageChanged(phone);
+    },
+  });
 }
 
-async function nextItems(phone, user, table) {
-  // Scans that are confirmed while this reads are skipped too: what was read of them is out of date.
-  const skipped = heldIds(phone);
+/** A request that is refused as a whole has no `reply`, and counts as a refusal of each item. */
+async function sendBatch(phone, queue, batch) {
+  try {
+    const reply = await queue.send(phone, batch);
+    return { reply, answers: reply[queue.name] };
+  } catch (error) {
+    if (error.kind !== 'refused') throw error;
+    return { answers: batch.map(() => ({ error: { message: error.message } })) };
+  }
+}
+
+async function nextItems(phone, user, queue) {
   const limit = Math.ceil(BATCHES_PER_ROUND * MAX_SCANS_PER_REQUEST * phone.pace);
-  const pending = await listPending(phone.db, table, user, limit);
-  skipped.push(...heldIds(phone));
-  return pending.filter(({ record }) => !skipped.includes(record.id));
+  const skippedIds = [...phone.heldScans.ids(), ...listSentButUnsaved(phone)];
+  const pending = await listPending(phone.db, queue.name, user, { limit, skippedIds });
+  // A scan may have been saved, and held, while that was read.
+  const heldIds = phone.heldScans.ids();
+  return pending.filter(({ record }) => !heldIds.includes(record.id));
 }
 
 /** An admin demoted since the last sync would have colleagues' work stored as their own. */
-async function maySend({ api }, user, batch) {
-  if (batch.every(({ record }) => record.userId === user.id)) return true;
+async function maySend({ api }, user, items) {
+  if (items.every(({ record }) => record.userId === user.id)) return true;
   return isAdmin((await api.get('/account', { schema: accountSchema })).user);
-}
-
-function heldIds({ unconfirmed, awaitingRetry }) {
-  return [...unconfirmed, ...awaitingRetry];
-}
-
-function refuseAll(batch, error) {
-  if (error.kind !== 'refused') throw error;
-  return batch.map(() => ({ error: { message: error.message } }));
-}
-
-async function postRuns(phone, items) {
-  const body = { runs: items.map(({ record }) => record) };
-  const { runs } = await phone.api.post('/runs', body, { schema: runsReplySchema });
-  const taken = items
-    .filter((item, index) => !runs[index].error)
-    .map(({ record, revision }) => ({ id: record.id, revision }));
-  await acknowledgeRuns(phone.db, taken, correctedNow(phone));
-  return runs;
 }

@@ -1,10 +1,11 @@
-import { MINUTE_MS } from '@scanstead/core/days.js';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
 import { z } from 'zod';
+import { reportError } from '../state/reportError.js';
 import { storageChanged } from '../state/storageChanged.js';
 import { listSendableMedia, setMediaState } from '../storage/media.js';
 
 /** A photo is a few hundred kilobytes, which a weak signal does not carry in the usual 10 s. */
-const MEDIA_TIMEOUT_MS = MINUTE_MS;
+export const MEDIA_TIMEOUT_MS = MINUTE_MS;
 const OWNER_FIELDS = { scan: 'scanId', run: 'runId' };
 const replySchema = z.object({ url: z.string() });
 
@@ -16,13 +17,10 @@ export async function pushMedia(phone, user) {
   if (phone.status.getState().unsent.media === 0 || phone.mediaBackoff.isWaiting()) return;
 
   for (const media of await listSendableMedia(phone.db, user)) {
-    try {
-      await postMedia(phone, media);
-      await setMediaState(phone.db, media, 'synced');
-    } catch (error) {
-      if (['unavailable', 'signedOut'].includes(error.kind)) return phone.mediaBackoff.fail();
-      await setMediaState(phone.db, media, 'failed', error.message);
-    }
+    const [{ reason: error }] = await Promise.allSettled([postMedia(phone, media)]);
+    if (['unavailable', 'signedOut'].includes(error?.kind)) return phone.mediaBackoff.fail();
+    if (error && !error.kind) reportError(phone, error);
+    await setMediaState(phone.db, media, error ? 'failed' : 'synced', error?.message);
     phone.mediaBackoff.reset();
     await storageChanged(phone);
     if (phone.nextSync) return;

@@ -1,69 +1,61 @@
-import { correctedNow } from '../state/clock.js';
-import { storageChanged } from '../state/storageChanged.js';
-import { pullAccount } from './pullAccount.js';
-import { dropUnusedFeeds, openServices, pullFeeds } from './pullFeeds.js';
-import { pushWork } from './push.js';
-import { pushMedia } from './pushMedia.js';
-
-/** How far a sync goes. Each depth includes those before it. */
-export const DEPTH = { upload: 1, openService: 2, everything: 3 };
+import { strings } from '../locales/index.js';
+import { reportError } from '../state/reportError.js';
+import { forgetDeletedOrganisations } from './deletedOrganisations.js';
+import { syncOnce } from './syncOnce.js';
 
 const SLOWDOWN = 8;
 const SLOWEST_PACE = 1 / 1024;
 
-/**
- * One sync runs at a time, and requests made meanwhile share the next one. Never rejects.
- *
- * @returns {Promise<boolean>} whether that sync succeeded
- */
-export function requestSync(phone, depth) {
-  if (!phone.nextSync) {
-    const next = { depth };
-    next.done = phone.syncTurns(() => {
-      phone.nextSync = null;
-      return attempt(phone, next.depth);
-    });
-    phone.nextSync = next;
-  }
-  phone.nextSync.depth = Math.max(phone.nextSync.depth, depth);
-  return phone.nextSync.done;
+/** Uploads, and fetches what is known to have changed. With nothing to do, it makes no request. */
+export function quickSync(phone) {
+  return nextSync(phone).succeeded;
 }
 
-async function attempt(phone, depth) {
+/** As `quickSync`, but it also checks in and asks the server what has changed. */
+export function fullSync(phone) {
+  const next = nextSync(phone);
+  next.isFull = true;
+  return next.succeeded;
+}
+
+/** One sync runs at a time, and those asked for meanwhile become one. `succeeded` never rejects. */
+function nextSync(phone) {
+  phone.nextSync ??= {
+    isFull: false,
+    succeeded: phone.syncQueue(() => {
+      const { isFull } = phone.nextSync;
+      phone.nextSync = null;
+      // A quick sync may make no request, so it could not tell that an earlier failure is over.
+      return attempt(phone, isFull || phone.backoff.hasFailed());
+    }),
+  };
+  return phone.nextSync;
+}
+
+async function attempt(phone, isFull) {
   const { user } = phone.account.getState();
-  if (!user) return true;
+  if (isFull) phone.fullSyncStartedAt = phone.device.now();
   try {
-    phone.status.setState({ syncing: depth === DEPTH.everything });
-    await sync(phone, user, depth);
+    phone.status.setState({ syncing: isFull });
+    await (user ? syncOnce(phone, user, isFull) : forgetDeletedOrganisations(phone));
     phone.backoff.reset();
     phone.pace = Math.min(phone.pace * 2, 1);
     phone.status.setState({ syncing: false, syncProblem: null });
     return true;
   } catch (error) {
-    phone.backoff.fail();
-    // A full batch may never fit through a slow network in time, so the next one is smaller.
-    if (error.code === 'timed_out') phone.pace = Math.max(phone.pace / SLOWDOWN, SLOWEST_PACE);
-    const reachable = error.kind !== 'unavailable';
-    phone.status.setState({ syncing: false, syncProblem: error.message, reachable });
+    noteFailure(phone, error);
+    // A deleted organisation shows first as a lost session.
+    if (user && !phone.account.getState().user) await attempt(phone, isFull);
     return false;
   }
 }
 
-async function sync(phone, user, depth) {
-  // Uploads go by the count of unsent work, so a full sync makes sure of it.
-  if (depth === DEPTH.everything) await storageChanged(phone);
-  await pushWork(phone, user);
-  if (depth === DEPTH.openService) await pullFeeds(phone, user, openServices(phone));
-  if (depth === DEPTH.everything) await pullEverything(phone, user);
-  await pushMedia(phone, user);
-}
-
-async function pullEverything(phone, user) {
-  await pullAccount(phone);
-  phone.status.setState({ reachable: true });
-  const { services } = phone.account.getState();
-  if (!services) return;
-  await dropUnusedFeeds(phone, services);
-  await pullFeeds(phone, user, services);
-  await phone.account.setState({ lastSyncAt: correctedNow(phone) });
+function noteFailure(phone, error) {
+  phone.backoff.fail();
+  // A full batch may never fit through a slow network in time, so the next one is smaller.
+  if (error.code === 'timed_out') phone.pace = Math.max(phone.pace / SLOWDOWN, SLOWEST_PACE);
+  // Only a failed request has a kind. Anything else is a fault of the app or of its storage.
+  if (!error.kind) reportError(phone, error);
+  const syncProblem = error.kind ? error.message : strings.settings.syncFault;
+  phone.status.setState({ syncing: false, syncProblem });
 }

@@ -1,4 +1,5 @@
 import { sessionSchema } from '@scanstead/core/schemas/auth.js';
+import { joinedSessionSchema } from '@scanstead/core/schemas/joinCode.js';
 import { scanSchema } from '@scanstead/core/schemas/scan.js';
 import { describe, expect, test } from 'vitest';
 import { createFakeServer } from '../fakeApi/index.js';
@@ -29,6 +30,26 @@ describe.each([
       user: { role: 'admin', isEmail: true },
       organisation: { plan: 'free', scansThisMonth: 0 },
     });
+  });
+
+  test("signs a phone in as a join code's operator, at its station", async () => {
+    const admin = await newAdmin(server);
+    const { user } = await newOperator(server, admin, []);
+    const { code } = await admin.post('/join-codes', { userId: user.id, station: 'North gate' });
+
+    const session = await callerFor(server).post('/auth/join', { code });
+
+    expect(joinedSessionSchema.parse(session)).toMatchObject({ user, station: 'North gate' });
+  });
+
+  test('signs one phone out', async () => {
+    const admin = await newAdmin(server);
+    const operator = await newOperator(server, admin, []);
+    const { phones } = await admin.get('/phones');
+
+    await admin.delete(`/phones/${phones.find(({ userId }) => userId === operator.user.id).id}`);
+
+    await expect(operator.get('/account')).rejects.toMatchObject({ kind: 'signedOut' });
   });
 
   test('refuses a username that is taken in another letter case', async () => {
@@ -156,6 +177,61 @@ describe.each([
       values: [{ value: 'B200', deleted: true }],
       rowCount: 1,
       more: false,
+    });
+  });
+
+  describe('says what has changed for a phone:', () => {
+    const NOTHING = {
+      fromStart: false,
+      account: false,
+      ownScans: false,
+      serviceIds: [],
+      databaseIds: [],
+    };
+
+    async function phoneInSync() {
+      const gate = await gateWith(['A100', 'B200']);
+      const { admin, service } = gate;
+      const deviceId = 'north';
+      const scan = await admin.scan(service, 'A100', { deviceId });
+      const { cursor } = await admin.get('/changes', { params: { deviceId } });
+      return {
+        ...gate,
+        scan,
+        changes: () => admin.get('/changes', { params: { deviceId, cursor } }),
+      };
+    }
+
+    test('a service', async () => {
+      const { admin, service, changes } = await phoneInSync();
+
+      await admin.patch(`/services/${service.id}`, { name: 'Side gate' });
+
+      expect(await changes()).toMatchObject({ ...NOTHING, account: true });
+    });
+
+    test('a row', async () => {
+      const { admin, service, valuesPath, changes } = await phoneInSync();
+
+      await admin.post(valuesPath, { values: [{ value: 'C300' }] });
+
+      expect(await changes()).toMatchObject({ ...NOTHING, databaseIds: [service.databaseId] });
+    });
+
+    test("another phone's scan", async () => {
+      const { admin, service, changes } = await phoneInSync();
+
+      await admin.scan(service, 'B200', { deviceId: 'south' });
+
+      expect(await changes()).toMatchObject({ ...NOTHING, serviceIds: [service.id] });
+    });
+
+    test('a void on its own scan', async () => {
+      const { admin, scan, changes } = await phoneInSync();
+
+      await admin.postScans([{ ...scan, voided: { at: scan.scannedAt } }]);
+
+      expect(await changes()).toMatchObject({ ...NOTHING, ownScans: true });
     });
   });
 });

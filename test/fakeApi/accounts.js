@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { monthStartOf } from '@scanstead/core/quota.js';
+import { monthStartOf } from '@scanstead/core/intake/quota.js';
 import { registrationSchema } from '@scanstead/core/schemas/auth.js';
 import {
   isEmailAddress,
@@ -19,7 +19,7 @@ function accountOf(data, user) {
   return { user: userSchema.parse(user), organisation: organisationOf(data, user) };
 }
 
-function sessionFor(data, user) {
+export function sessionFor(data, user) {
   const token = randomUUID();
   data.tokens.set(token, user);
   return { token, ...accountOf(data, user) };
@@ -76,4 +76,9 @@ export const accountCalls = {
   'POST /users': ({ data, user, body }) => userSchema.parse(addUser(data, user.orgId, body)),
   'PATCH /users/:id': ({ data, user, id, body }) =>
     userSchema.parse(Object.assign(own(data.users, user, id), userChangesSchema.parse(body))),
+  'DELETE /users/:id': ({ data, user, id }) => {
+    const deleted = Object.assign(own(data.users, user, id), { status: 'disabled' });
+    data.users = data.users.filter((other) => other !== deleted);
+    return { deletesOrganisation: false };
+  },
 };

@@ -1,5 +1,7 @@
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 import { accountCalls, openCalls } from './accounts.js';
+import { changeCalls } from './changes.js';
+import { crewCalls } from './crew.js';
 import { listCalls } from './lists.js';
 import { refuse } from './refuse.js';
 import { scanCalls } from './scans.js';
@@ -15,25 +17,34 @@ export function createFakeServer() {
     organisations: [],
     users: [],
     tokens: new Map(),
+    joinCodes: [],
     services: [],
     databases: [],
     values: [],
     scans: [],
+    deletedOrganisationIds: [],
   };
-  const calls = { ...openCalls, ...accountCalls, ...listCalls, ...scanCalls };
+  const calls = {
+    ...openCalls,
+    ...accountCalls,
+    ...crewCalls,
+    ...listCalls,
+    ...scanCalls,
+    ...changeCalls,
+  };
 
-  async function answer({ method, url, headers, params, data: sent }) {
+  async function answer({ method, url, headers, params, signal, data: sent }) {
     const id = url.match(/[0-9a-f-]{36}/)?.[0];
     const name = `${method.toUpperCase()} ${url.replace(id, ':id')}`;
     if (!calls[name]) refuse(404, 'not_found', `The fake API has no ${name}.`);
 
     const token = headers.get('authorization')?.replace('Bearer ', '');
     const user = data.tokens.get(token);
-    const isOpen = url.startsWith('/auth/') || url === '/diagnostics';
+    const isOpen = /^\/(auth|diagnostics|deleted-organisations)\b/.test(url);
     if (!isOpen && user?.status !== 'active') refuse(401, 'signed_out', 'Sign in to continue.');
 
     const body = typeof sent === 'string' ? JSON.parse(sent) : sent;
-    return calls[name]({ data, user, token, id, body, query: params ?? {} });
+    return calls[name]({ data, user, token, id, body, query: params ?? {}, signal });
   }
 
   async function adapter(request) {

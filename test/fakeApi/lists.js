@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { rowKey } from '@scanstead/core/matching.js';
-import { mayUseService } from '@scanstead/core/roles.js';
-import { valuesInputSchema } from '@scanstead/core/schemas/database.js';
-import { serviceInputSchema } from '@scanstead/core/schemas/service.js';
+import { mayUseService } from '@scanstead/core/common/roles.js';
+import { rowsInputSchema } from '@scanstead/core/schemas/database.js';
+import { NEW_DATABASE, serviceInputSchema } from '@scanstead/core/schemas/service.js';
+import { canonicalCode } from '@scanstead/core/verdict/matching.js';
 import { forStorage } from '../../server/services/forStorage.js';
 import { own } from './refuse.js';
 
@@ -20,7 +20,7 @@ function serviceFrom(input) {
 /** `data.values` is a log of every write, so a place in it serves as a cursor. */
 function latestRows(writes, databaseId) {
   const rows = writes.filter((write) => write.databaseId === databaseId).map(({ row }) => row);
-  return [...new Map(rows.map((row) => [rowKey(row.value), row])).values()];
+  return [...new Map(rows.map((row) => [canonicalCode(row.value), row])).values()];
 }
 
 export function rowsOf(data, databaseId) {
@@ -28,9 +28,9 @@ export function rowsOf(data, databaseId) {
 }
 
 function writeRows(data, database, changes) {
-  const before = new Map(rowsOf(data, database.id).map((row) => [rowKey(row.value), row]));
+  const before = new Map(rowsOf(data, database.id).map((row) => [canonicalCode(row.value), row]));
   for (const change of changes) {
-    const old = before.get(rowKey(change.value)) ?? {
+    const old = before.get(canonicalCode(change.value)) ?? {
       response: '',
       status: 'valid',
       deleted: false,
@@ -52,6 +52,9 @@ export const listCalls = {
   }),
   'GET /services/:id': ({ data, user, id }) => own(data.services, user, id),
   'POST /services': ({ data, user, body }) => {
+    if (body.databaseId === NEW_DATABASE) {
+      body.databaseId = listCalls['POST /databases']({ data, user, body: { name: body.name } }).id;
+    }
     data.services.push({ ...serviceFrom(body), id: randomUUID(), orgId: user.orgId });
     return data.services.at(-1);
   },
@@ -75,7 +78,7 @@ export const listCalls = {
     return data.databases.at(-1);
   },
   'POST /databases/:id/values': ({ data, user, id, body }) => {
-    const { values } = valuesInputSchema.parse(body);
+    const { values } = rowsInputSchema.parse(body);
     const added = writeRows(data, own(data.databases, user, id), values);
     return { added, updated: values.length - added };
   },

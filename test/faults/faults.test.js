@@ -4,18 +4,23 @@ import { simulate } from './simulate.js';
 let outcome;
 
 beforeAll(async () => {
-  outcome = await simulate({ scans: 1000, seed: 1, serverRestarts: 2 });
+  outcome = await simulate({ scans: 1000, seed: 1, serverRestarts: 4 });
 });
 
 test('the evening had every kind of misfortune', () => {
   expect(Object.keys(outcome.misfortunes).sort()).toEqual([
     '5xx replies',
     'app restarts',
+    'changed clocks',
     'dropped requests',
+    'edited rows',
     'late requests',
     'lost replies',
     'portal pages',
+    'restores from a dump',
+    'restores from files',
     'server restarts',
+    'unassigned operators',
   ]);
 });
 
@@ -31,7 +36,11 @@ test('every Undo reached the server', () => {
   expect(outcome.breaches.undoLost).toEqual([]);
 });
 
-test('every ticket that got in twice is flagged', () => {
+test('every second entry of a ticket is flagged', () => {
   expect(outcome.figures.ticketsLetInTwice).toBeGreaterThan(0);
   expect(outcome.breaches.unnoticed).toEqual([]);
+});
+
+test('every flag has reached the phone that made the scan', () => {
+  expect(outcome.breaches.flagNotOnPhone).toEqual([]);
 });

@@ -1,6 +1,8 @@
+import { DAY_MS, HOUR_MS } from '@scanstead/core/common/days.js';
 import axios from 'axios';
 import { openPhone } from '../../mobile/state/openPhone.js';
 import { startSession } from '../../mobile/state/session.js';
+import { SCAN_COLUMNS, scanFromRow } from '../../mobile/storage/scans.js';
 import { syncNow } from '../../mobile/sync/triggers.js';
 import { memoryDevice } from '../support/memoryDevice.js';
 import { dropped, portalPage, replyLost, serverError } from '../support/networks.js';
@@ -9,6 +11,8 @@ import { timeoutError } from '../support/phone.js';
 const FAULT_CHANCE = 0.15;
 const KILL_CHANCE_PER_STEP = 0.002;
 const LATE_DELIVERY_CHANCE = 0.2;
+/** Right, slow, a day ahead, a year back, and reset to 1970. */
+const CLOCK_ERRORS_MS = [0, -2 * HOUR_MS, DAY_MS, -365 * DAY_MS, -Date.now()];
 const never = () => new Promise(() => {});
 
 /**
@@ -16,7 +20,8 @@ const never = () => new Promise(() => {});
  * before or after any request or SQLite call. `count(name)` is told of each misfortune.
  */
 export async function unluckyPhone({ serverUrl, session, random, count }) {
-  const device = await memoryDevice({ serverUrl });
+  let clockError = 0;
+  const device = await memoryDevice({ serverUrl, now: () => Date.now() + clockError });
   const db = await device.openDatabase();
   const send = axios.getAdapter('http');
   const lateRequests = [];
@@ -85,13 +90,23 @@ export async function unluckyPhone({ serverUrl, session, random, count }) {
   hasBadLuck = true;
 
   return {
-    db,
     withApp,
+
+    changeClock() {
+      clockError = random.pick(CLOCK_ERRORS_MS);
+      count('changed clocks');
+    },
+
     /** Ends the bad luck, sends everything, and only then lets the last late requests arrive. */
     async recover() {
       hasBadLuck = false;
       await withApp(syncNow);
       await deliver(lateRequests);
+    },
+
+    async scansAfterSync() {
+      await withApp(syncNow);
+      return (await db.getAllAsync(`select ${SCAN_COLUMNS} from scans`)).map(scanFromRow);
     },
   };
 }
