@@ -3,7 +3,7 @@ import { readConfig } from '../server/config.js';
 import { createPool } from '../server/db/pool.js';
 import { openServer } from '../server/openServer.js';
 import { updatePlan } from '../server/organisations/queries.js';
-import { realWorld } from '../server/realWorld.js';
+import { realExternals } from '../server/realExternals.js';
 import { ADDRESSES, PORTS } from './addresses.js';
 import { allowPreview } from './allowPreview.js';
 import { devDatabaseUrl } from './database/postgres.js';
@@ -21,8 +21,8 @@ const config = readConfig({
   DATABASE_URL: devDatabaseUrl(),
   PORT: PORTS.server,
 });
-const world = { ...realWorld(config), ...standIns.world, plugins: [allowPreview] };
-const app = await openServer(config, world);
+const externals = { ...realExternals(config), ...standIns.externals, plugins: [allowPreview] };
+const app = await openServer(config, externals);
 await app.listen({ port: config.PORT, host: config.HOST });
 
 const pool = createPool(config.DATABASE_URL);

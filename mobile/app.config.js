@@ -6,11 +6,15 @@ const PURPOSES = {
   camera: `${brand.name} uses the camera to read barcodes and printed text, and to take the photos that a scan asks for.`,
   location: `${brand.name} saves where each scan was made, so that your organisation can see it.`,
   nfc: `${brand.name} reads the NFC tags and cards that you hold to the phone.`,
+  // The app asks for neither, but libraries link the code, and Apple refuses it without a sentence.
+  motion: `${brand.name} can use motion data to tell which way up the phone is held while you scan. It does not track your activity.`,
+  photos: `${brand.name} uses a photo only when you attach it to a scan as an answer.`,
 };
 
 /** Expo's template and libraries' own manifests ask for these, and the app uses none. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
@@ -35,6 +39,9 @@ const plugins = [
   ['expo-router', { sitemap: false }],
   'expo-background-task',
   './plugins/withKeyboardScanners.cjs',
+  './plugins/withoutDeviceTransfer.cjs',
+  // Built with Xcode 27, an app without a scene manifest dies at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
   [
     'expo-splash-screen',
@@ -48,7 +55,7 @@ const plugins = [
     'expo-image-picker',
     {
       cameraPermission: PURPOSES.camera,
-      photosPermission: false,
+      photosPermission: PURPOSES.photos,
       microphonePermission: false,
     },
   ],
@@ -62,7 +69,7 @@ const plugins = [
       locationWhenInUsePermission: PURPOSES.location,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      motionUsagePermission: PURPOSES.motion,
     },
   ],
   [
@@ -82,15 +89,17 @@ export default ({ config }) => ({
   version: config.version,
   icon: './brand/icon.png',
   platforms: ['ios', 'android'],
+  // For phones. An iPad turns all four ways, and RootLayout lets an Android tablet do so.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: brand.iosBundleIdentifier,
+    supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: brand.androidPackage,
-    // A backup would carry the token and the downloaded lists off the phone.
+    // A backup would carry the token and the downloaded databases off the phone.
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {

@@ -1,4 +1,11 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+/** These ship only as ES modules, so Babel must convert them as it does Expo's packages. */
+const ES_MODULES = ['p-limit', 'p-timeout', 'yocto-queue'];
+const [otherPackages, ...babelPlugins] = expoPreset.transformIgnorePatterns;
+
 const shared = {
+  transformIgnorePatterns: [`${otherPackages}(?!${ES_MODULES.join('|')})`, ...babelPlugins],
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@scanstead/core/days.js';
-import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/limits.js';
+import { MINUTE_MS } from '@scanstead/core/common/days.js';
+import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/common/limits.js';
 import sharp from 'sharp';
 import { PICTURE } from './sampleData.js';
 

@@ -1,4 +1,10 @@
-import { addDays, dayOf, instantOn, MINUTE_MS, sinceMidnight } from '@scanstead/core/days.js';
+import {
+  addDays,
+  dayOf,
+  instantOn,
+  MINUTE_MS,
+  sinceMidnight,
+} from '@scanstead/core/common/days.js';
 
 const FIRST_NAMES = [
   'Mia',

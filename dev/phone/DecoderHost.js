@@ -1,6 +1,4 @@
-import decoderPage from '@scanstead/mobile/decoder/dist/decoder.html';
-import { hearPage } from '@scanstead/mobile/device/decoderLink.js';
-import { DecoderSlot } from '@scanstead/mobile/device/DecoderSlot.js';
+import { DecoderPages } from '@scanstead/mobile/device/DecoderPages.js';
 import { Asset } from 'expo-asset';
 import { useEffect, useRef, useState } from 'react';
 
@@ -10,22 +8,22 @@ const BRIDGE = `<script>
 </script>`;
 
 /** An iframe stands in for the WebView, and runs the phone's own page. */
-function DecoderFrame() {
+function DecoderFrame({ link, file }) {
   const frame = useRef(null);
   const [html, setHtml] = useState(null);
 
   useEffect(() => {
-    fetch(Asset.fromModule(decoderPage).uri)
+    fetch(Asset.fromModule(file).uri)
       .then((reply) => reply.text())
       .then(setHtml);
 
     function onMessage({ source, data }) {
       if (source !== frame.current?.contentWindow) return;
-      hearPage(data, (text) => source.postMessage(text, '*'));
+      link.hearPage(data, (text) => source.postMessage(text, '*'));
     }
     window.addEventListener('message', onMessage);
     return () => window.removeEventListener('message', onMessage);
-  }, []);
+  }, [link, file]);
 
   if (!html) return null;
   return (
@@ -33,10 +31,6 @@ function DecoderFrame() {
   );
 }
 
-export function DecoderHost() {
-  return (
-    <DecoderSlot>
-      <DecoderFrame />
-    </DecoderSlot>
-  );
+export function DecoderHost({ withText }) {
+  return <DecoderPages Page={DecoderFrame} withText={withText} />;
 }

@@ -3,6 +3,7 @@ import { otherApps } from '@scanstead/mobile/device/otherApps.js';
 import { photos } from '@scanstead/mobile/device/photos.js';
 import { stillDecoder } from '@scanstead/mobile/device/stillDecoder.js';
 import { textReader } from '@scanstead/mobile/device/textReader.js';
+import { printDocument } from '../../web/components/printDocument.js';
 import app from './app.json';
 import { StandInCamera } from './camera/StandInCamera.js';
 import { DecoderHost } from './DecoderHost.js';
@@ -22,11 +23,13 @@ const realParts = { ...basics, ...otherApps, photos, stillDecoder, textReader };
 export const device = {
   ...realParts,
   serverUrl: localStorage.getItem('serverUrl') ?? process.env.EXPO_PUBLIC_SERVER_URL,
+  platform: 'web',
   appVersion: app.expo.version,
   hasFocusedField: () => document.activeElement.matches('input:not([type=file]), textarea, select'),
   openSystemSettings() {},
   stayAwake: () => () => {},
   Camera: StandInCamera,
+  cutStill: photos.cutOut,
   DecoderHost,
   feedback,
   files,
@@ -34,6 +37,7 @@ export const device = {
   mediaFiles,
   network,
   nfc,
+  printDocument,
   signInBrowser,
   watchErrors,
 };

@@ -4,7 +4,7 @@ import { saveFile } from '../../web/components/saveFile.js';
 
 /** A browser's download stands in for the share sheet. */
 export const files = {
-  async pickCsv() {
+  async pickTable() {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0].file;
     return file ? { name: file.name, size: file.size, body: file } : null;

@@ -10,7 +10,7 @@ const EMAILS = [DEMO_LOGINS.admin.username, 'stranger@example.com'];
 
 /**
  * Starts stand-ins for mail, Google, a SAML identity provider and DNS on loopback. `settings` go to
- * `readConfig`, `world` goes over `realWorld`, and `notes` are lines to print.
+ * `readConfig`, `externals` goes over `realExternals`, and `notes` are lines to print.
  */
 export async function startStandIns({ publicUrl, returnUrls = [] }) {
   const standIns = await Promise.all([
@@ -29,7 +29,7 @@ export async function startStandIns({ publicUrl, returnUrls = [] }) {
       ...mailbox.settings,
       ...openId.settings,
     },
-    world: { google: openId.google, resolveTxt: dns.resolveTxt },
+    externals: { google: openId.google, resolveTxt: dns.resolveTxt },
     notes: [
       `Mailbox:          ${mailbox.url}`,
       `SAML metadata:    ${saml.metadataUrl}`,

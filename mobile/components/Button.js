@@ -5,6 +5,9 @@ import { Icon } from './Icon.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
 
+/** Any larger, and two buttons side by side on a small phone would break their words. */
+const LARGEST_LABEL_SCALE = 1.5;
+
 function looksIn({ accent, bad, well, line, text }) {
   return {
     main: { backgroundColor: accent.fill, color: accent.onFill, minHeight: heights.mainButton },
@@ -33,7 +36,11 @@ export function Button({ label, icon, kind = 'main', busy, disabled, onPress, st
     >
       {busy ? <ActivityIndicator color={color} /> : null}
       {icon && !busy ? <Icon name={icon} color={color} /> : null}
-      <Text kind="strong" style={[styles.label, { color }]}>
+      <Text
+        kind="strong"
+        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
     </Tappable>

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { corners, spacing } from '../constants/metrics.js';
+import { columns, corners, spacing } from '../constants/metrics.js';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
 import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
@@ -26,6 +26,7 @@ export function ConfirmDialog(props) {
           visible
           onDismiss={onCancel}
           overlayAccessibilityLabel={strings.common.dismiss}
+          style={styles.around}
           contentContainerStyle={styles.dialog}
         >
           <Card role="alertdialog">
@@ -53,6 +54,7 @@ export function ConfirmDialog(props) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { marginHorizontal: spacing.inCard, borderRadius: corners.card },
+  around: { paddingHorizontal: spacing.inCard },
+  dialog: { ...columns.dialog, borderRadius: corners.card },
   words: { gap: spacing.betweenSections, paddingBottom: spacing.gap },
 });

@@ -1,4 +1,4 @@
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
@@ -56,7 +56,7 @@ export function Loaded({ query: { data, error, isRefetchError, refetch }, childr
   return (
     <>
       <Banner
-        tone="caution"
+        tone="warning"
         message={isRefetchError && listWords.outOfDate(error)}
         action={retry}
       />

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { heights, spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
+import { useHasRoomInRow } from '../hooks/useRoom.js';
 import { Icon, IconTile } from './Icon.js';
 import { Tappable } from './Tappable.js';
 import { Text } from './Text.js';
@@ -13,13 +14,15 @@ import { Text } from './Text.js';
 export function ListRow(props) {
   const { icon, tone, label, labelKind, description, value, trailing, onPress, children, ...rest } =
     props;
+  const hasRoom = useHasRoomInRow();
   const Row = onPress ? Tappable : View;
   const chevron = onPress ? <Icon name="chevron-forward" size={18} /> : null;
   return (
     <Row onPress={onPress} style={[styles.row, description && styles.twoLines]} {...rest}>
-      {icon ? <IconTile name={icon} tone={tone} /> : null}
+      {icon && hasRoom ? <IconTile name={icon} tone={tone} /> : null}
       <View style={styles.words}>
-        <Text kind={labelKind} numberOfLines={3}>
+        {/* A code can be pages long. A name is shown whole, since its end may tell two apart. */}
+        <Text kind={labelKind} numberOfLines={labelKind === 'code' ? 3 : undefined}>
           {label}
         </Text>
         {description ? (

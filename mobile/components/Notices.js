@@ -20,6 +20,10 @@ export function showNotice(message, tone = 'good') {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function showFailure({ message }) {
+  showNotice(message, 'bad');
+}
+
 /**
  * Where notices appear: over the title, between the bar's buttons and above any verdict. Taps go
  * through them. The root layout holds the only one.

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { heights, spacing } from '../constants/metrics.js';
+import { columns, heights, spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { strings } from '../locales/index.js';
 import { IconButton } from './Button.js';
@@ -15,8 +15,8 @@ export function goBack() {
 
 /**
  * The frame of every screen but Scan: title, scrolling content and a `footer` that stays above the
- * keyboard. A `tab` has the large title and no back button. A screen that brings its own list sets
- * `scrolls` to false and gives the list `contentStyle`.
+ * keyboard. A `tab` has the large title and no back button, which an `onBack` of null also leaves
+ * out. A screen that brings its own list sets `scrolls` to false and gives the list `contentStyle`.
  */
 export function Screen({ title, tab, action, onBack = goBack, scrolls = true, footer, children }) {
   const { ground, line } = usePalette();
@@ -34,7 +34,7 @@ export function Screen({ title, tab, action, onBack = goBack, scrolls = true, fo
       keyboardVerticalOffset={-frame.paddingBottom}
       style={[styles.fill, { backgroundColor: ground }]}
     >
-      <View style={[styles.fill, frame]}>
+      <View style={[styles.fill, columns.page, frame]}>
         {title && tab ? <TabHeading title={title} action={action} /> : null}
         {title && !tab ? <TitleBar title={title} action={action} onBack={onBack} /> : null}
         {scrolls ? (
@@ -64,8 +64,12 @@ function TabHeading({ title, action }) {
 function TitleBar({ title, action, onBack }) {
   return (
     <View style={styles.titleBar}>
-      <IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} />
-      <Text kind="title" role="heading" numberOfLines={1} style={styles.title}>
+      <View style={styles.action}>
+        {onBack ? (
+          <IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} />
+        ) : null}
+      </View>
+      <Text inBar kind="title" role="heading" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       <View style={styles.action}>{action}</View>

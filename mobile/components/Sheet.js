@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corners, heights, spacing } from '../constants/metrics.js';
+import { columns, corners, heights, spacing } from '../constants/metrics.js';
 import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
 import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
@@ -33,7 +33,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               contentContainerStyle={[styles.panel, panel]}
             >
               <View style={styles.heading}>
-                <Text kind="title" role="heading" style={styles.fill}>
+                <Text inBar kind="title" role="heading" style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={strings.common.close} onPress={onClose} />
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   atBottom: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: heights.touch },
   panel: {
+    ...columns.overCamera,
     // On iOS, Paper keeps flex styles from the view that holds the content.
     maxHeight: '100%',
     borderTopLeftRadius: corners.card,

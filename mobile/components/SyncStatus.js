@@ -6,9 +6,9 @@ import { TagRow } from './TagRow.js';
 const words = strings.services;
 
 const UNSENT_KINDS = [
-  { id: 'scans', tone: 'caution', icon: 'cloud-upload-outline' },
-  { id: 'runs', tone: 'caution', icon: 'list-outline' },
-  { id: 'media', tone: 'caution', icon: 'image-outline' },
+  { id: 'scans', tone: 'warning', icon: 'cloud-upload-outline' },
+  { id: 'runs', tone: 'warning', icon: 'list-outline' },
+  { id: 'media', tone: 'warning', icon: 'image-outline' },
   { id: 'failed', tone: 'bad', icon: 'alert-circle' },
 ];
 
@@ -28,5 +28,5 @@ export function OfflineNote() {
   const reachable = useStatus((status) => status.reachable);
   if (connected && reachable) return null;
   const message = connected ? words.unreachable : words.offline;
-  return <Banner tone="caution" icon="cloud-offline" message={message} />;
+  return <Banner tone="warning" icon="cloud-offline" message={message} />;
 }

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fonts, spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
+import { useKioskField } from '../hooks/kiosk/useKioskField.js';
 import { strings } from '../locales/index.js';
 import { IconButton } from './Button.js';
 import { Field, useInputBox } from './Field.js';
@@ -92,13 +93,36 @@ export function SearchField({ label, value, onChangeText, ...input }) {
 
 function BareInput({ style, ...input }) {
   const { text, textMuted } = usePalette();
+  const ownText = useOwnText(input);
+  const inKiosk = useKioskField({ ...input, ...ownText });
   return (
     <TextInput
       placeholderTextColor={textMuted}
       style={[styles.input, { color: text }, style]}
       {...input}
+      {...ownText}
+      {...inKiosk}
     />
   );
+}
+
+/**
+ * Keeps the text in the field itself, and follows `value` when that changes. In a sheet, a `value` kept
+ * outside arrives one render late, and React Native would put the old text back after every key.
+ */
+function useOwnText({ value, onChangeText }) {
+  const [text, setText] = useState(value);
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    setText(value);
+  }
+
+  function change(typed) {
+    setText(typed);
+    onChangeText(typed);
+  }
+  return { value: text, onChangeText: change };
 }
 
 const styles = StyleSheet.create({

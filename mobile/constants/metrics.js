@@ -14,6 +14,18 @@ export const spacing = { gutter: 16, inCard: 20, gap: 8, betweenSections: 12 };
 
 export const heights = { mainButton: 52, button: 48, row: 56, twoLineRow: 64, chip: 36, touch: 44 };
 
+const centredColumn = (maxWidth) => ({ width: '100%', maxWidth, alignSelf: 'center' });
+
+/** Styles that keep content from stretching across a tablet. On a phone they change nothing. */
+export const columns = {
+  page: centredColumn(680),
+  overCamera: centredColumn(560),
+  dialog: centredColumn(400),
+};
+
+/** Android calls a screen a tablet's from this many points on its shorter side. */
+export const TABLET_SIDE = 600;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

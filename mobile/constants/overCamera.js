@@ -3,7 +3,7 @@ export const overCamera = {
   ground: '#000000',
   ink: '#FFFFFF',
   onInk: '#0C0D12',
-  smoke: 'rgba(12, 13, 18, 0.84)',
+  backdrop: 'rgba(12, 13, 18, 0.84)',
   edge: 'rgba(255, 255, 255, 0.16)',
   shade: 'rgba(0, 0, 0, 0.55)',
   wanted: '#8F88FF',
@@ -13,7 +13,7 @@ export const overCamera = {
 /** Solid fills by tone, to be told apart at arm's length in sunlight. */
 export const verdictColours = {
   good: { fill: '#3DDC8C', onFill: '#052614' },
-  caution: { fill: '#FFC043', onFill: '#2E1D00' },
+  warning: { fill: '#FFC043', onFill: '#2E1D00' },
   bad: { fill: '#D62B2B', onFill: '#FFFFFF' },
   neutral: { fill: '#E8EAF1', onFill: '#12131A' },
 };

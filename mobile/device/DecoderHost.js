@@ -1,22 +1,16 @@
 import { useAssets } from 'expo-asset';
 import { useRef } from 'react';
 import { WebView } from 'react-native-webview';
-import decoderPage from '../decoder/dist/decoder.html';
-import { hearPage, restartPage } from './decoderLink.js';
-import { DecoderSlot } from './DecoderSlot.js';
+import { DecoderPages } from './DecoderPages.js';
 
-/** Keeps the decoder page warm. `stillDecoder` and `textReader` work while it is mounted. */
-export function DecoderHost() {
-  return (
-    <DecoderSlot>
-      <DecoderWebView />
-    </DecoderSlot>
-  );
+/** Runs the decoder's pages in hidden WebViews. */
+export function DecoderHost({ withText }) {
+  return <DecoderPages Page={DecoderWebView} withText={withText} />;
 }
 
-function DecoderWebView() {
+function DecoderWebView({ link, file }) {
   const webView = useRef(null);
-  const [assets] = useAssets(decoderPage);
+  const [assets] = useAssets(file);
   if (!assets) return null;
 
   const reply = (text) => webView.current?.postMessage(text);
@@ -26,9 +20,9 @@ function DecoderWebView() {
       source={{ uri: assets[0].localUri }}
       originWhitelist={['file://*']}
       allowFileAccess
-      onMessage={({ nativeEvent }) => hearPage(nativeEvent.data, reply)}
-      onRenderProcessGone={restartPage}
-      onContentProcessDidTerminate={restartPage}
+      onMessage={({ nativeEvent }) => link.hearPage(nativeEvent.data, reply)}
+      onRenderProcessGone={link.restartPage}
+      onContentProcessDidTerminate={link.restartPage}
     />
   );
 }

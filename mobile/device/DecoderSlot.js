@@ -1,13 +1,12 @@
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { addHost, decoderStore } from './decoderLink.js';
 
-/** Hides the decoder page. However many slots are mounted, one page runs. */
-export function DecoderSlot({ children }) {
+/** Hides a decoder page. However many slots are mounted for one `link`, one page runs. */
+export function DecoderSlot({ link, children }) {
   const host = useId();
-  const { hosts, restarts } = useStore(decoderStore);
-  useEffect(() => addHost(host), [host]);
+  const { hosts, restarts } = useStore(link.store);
+  useEffect(() => link.addHost(host), [link, host]);
 
   if (hosts[0] !== host) return null;
   return (

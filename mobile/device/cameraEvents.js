@@ -1,13 +1,23 @@
-import { boxAround } from '@scanstead/core/boxes.js';
-import { spellCameraRead } from '@scanstead/core/reads.js';
+import { spellCameraRead } from '@scanstead/core/barcodes/reads.js';
 import { Platform } from 'react-native';
+import { boxAround } from '../scanning/boxes.js';
 
-/** Android turns positions with the phone, though the screen stays upright, and does not say so. */
-const mayBeTurned = Platform.OS === 'android';
-
-/** An event of expo-camera holds one code. iOS gives no corners for PDF417, Code 39 and Codabar. */
-export function readsOfEvent(event, symbologies) {
-  const read = spellCameraRead(event, symbologies);
+/**
+ * An event of expo-camera holds one code. iOS gives no corners for PDF417, Code 39 and Codabar.
+ *
+ * @returns {import('../scanning/types.js').Read[]}
+ */
+export function readsOfEvent(event, { symbologies, view, facing, isTurned }) {
+  const read = { ...spellCameraRead(event, symbologies), captureType: 'camera' };
   if (!read.value) return [];
-  return [{ ...read, captureType: 'camera', box: boxAround(event.cornerPoints), mayBeTurned }];
+  const box = boxAround(event.cornerPoints);
+  if (Platform.OS !== 'android') return [{ ...read, box }];
+
+  // Android mirrors the front camera's picture, but not the positions in it.
+  const placed = box && facing === 'front' ? mirrored(box, view) : box;
+  return [{ ...read, box: placed, mayBeTurned: true, isTurned }];
+}
+
+function mirrored(box, view) {
+  return { ...box, x: view.width - box.x - box.width };
 }

@@ -12,7 +12,7 @@ const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' 
 
 const HAPTICS = {
   good: () => notificationAsync(NotificationFeedbackType.Success),
-  caution: () => notificationAsync(NotificationFeedbackType.Warning),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   bad: () => notificationAsync(NotificationFeedbackType.Error),
   neutral: () => impactAsync(ImpactFeedbackStyle.Medium),
 };
@@ -29,8 +29,8 @@ async function play(tone) {
   players.get(tone).play();
 }
 
-/** By the tone of a result. Neither may fail a scan, as a sound would during a phone call. */
+/** By the tone of a result. */
 export const feedback = {
-  sound: (tone) => Promise.allSettled([play(tone)]),
-  haptic: (tone) => Promise.allSettled([HAPTICS[tone]()]),
+  sound: play,
+  haptic: (tone) => HAPTICS[tone](),
 };

@@ -12,9 +12,9 @@ const OPTIONS = {
 export const location = {
   /**
    * Gives `listener` each `{ lat, lng, accuracyM }`, and null when location is denied, is off or has
-   * gone stale. Returns a function that stops it.
+   * gone stale. `onError` gets the reason if watching cannot start. Returns a function that stops it.
    */
-  watch(listener) {
+  watch(listener, onError) {
     let isStopped = false;
     let isFirstFix = true;
     let staleness = null;
@@ -34,7 +34,7 @@ export const location = {
       report({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy });
     }
 
-    const subscribing = subscribe(onFix, () => report(null));
+    const subscribing = subscribe(onFix, () => report(null), onError);
     return () => {
       isStopped = true;
       clearTimeout(staleness);
@@ -43,13 +43,14 @@ export const location = {
   },
 };
 
-async function subscribe(onFix, onNone) {
+async function subscribe(onFix, onNone, onError) {
   try {
     const { granted } = await requestForegroundPermissionsAsync();
     if (granted) return await watchPositionAsync(OPTIONS, onFix, onNone);
     onNone();
-  } catch {
+  } catch (error) {
     onNone();
+    onError?.(error);
   }
   return null;
 }

@@ -1,7 +1,7 @@
-import { spellTagId } from '@scanstead/core/reads.js';
-import { createTurns } from '@scanstead/core/turns.js';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
-import NfcManager, { Ndef, NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
+import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
+import { resultOfTag } from './nfcTags.js';
 
 const TECHNOLOGIES = [NfcTech.Ndef, NfcTech.NfcA, NfcTech.NfcB, NfcTech.NfcV, NfcTech.IsoDep];
 /** Outside reader mode, Android pauses the app at each tag and plays a sound of its own. */
@@ -13,79 +13,75 @@ const READER_MODE = {
     NfcAdapter.FLAG_READER_NFC_V |
     NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
 };
-/** The parts of a text record's first byte. */
-const UTF_16_FLAG = 0x80;
-const LANGUAGE_LENGTH_MASK = 0x3f;
 
-// A request made before the last one is cancelled is refused.
-const inTurn = createTurns();
+// A request must have ended before the next begins.
+const oneAtATime = pLimit(1);
 let isStarted = false;
 
+/** Android reads tags for as long as an app listens. iOS reads one for each sheet that it shows. */
 export const nfc = {
   isSupported: () => NfcManager.isSupported(),
-
-  /** Waits for one tag. Gives `{ text }`, or a `{ problem }`: cancelled, off or failed. */
-  readTag({ prompt, signal }) {
-    const reading = inTurn(() => read(prompt, signal).catch(asProblem));
-    // Cancelling takes Android a second, which the scan need not wait for.
-    inTurn(cancel);
-    return reading;
-  },
+  ...(Platform.OS === 'android' ? { watchTags } : { readTag }),
 };
 
-function cancel() {
-  return NfcManager.cancelTechnologyRequest();
-}
-
-async function read(alertMessage, signal) {
+async function startOnce() {
   if (!isStarted) await NfcManager.start();
   isStarted = true;
-  if (!(await NfcManager.isEnabled())) return { problem: 'off' };
+}
+
+/** Holds reader mode until the returned function is called. */
+function watchTags({ onTag, onSwitched }) {
+  const inTurn = (step) => oneAtATime(step).catch((cause) => onTag({ problem: 'failed', cause }));
+
+  async function holdReaderMode() {
+    await startOnce();
+    await NfcManager.registerTagEvent(READER_MODE);
+    onSwitched(await NfcManager.isEnabled());
+  }
+
+  NfcManager.setEventListener(NfcEvents.DiscoverTag, (tag) => onTag(resultOfTag(tag)));
+  NfcManager.setEventListener(NfcEvents.StateChanged, () => inTurn(holdReaderMode));
+  inTurn(holdReaderMode);
+  return () => {
+    NfcManager.setEventListener(NfcEvents.DiscoverTag, null);
+    NfcManager.setEventListener(NfcEvents.StateChanged, null);
+    inTurn(() => NfcManager.unregisterTagEvent());
+  };
+}
+
+function readTag({ prompt, signal }) {
+  const reading = oneAtATime(() => readBehindSheet(prompt, signal).catch(asProblem));
+  oneAtATime(() => NfcManager.cancelTechnologyRequest());
+  return reading;
+}
+
+async function readBehindSheet(alertMessage, signal) {
+  await startOnce();
   if (signal.aborted) return { problem: 'cancelled' };
 
   await Promise.race([
-    NfcManager.requestTechnology(TECHNOLOGIES, { alertMessage, ...READER_MODE }),
+    NfcManager.requestTechnology(TECHNOLOGIES, { alertMessage }),
     new Promise((resolve) => signal.addEventListener('abort', resolve)),
   ]);
   if (signal.aborted) return { problem: 'cancelled' };
 
   const tag = await NfcManager.getTag();
-  if (!tag.ndefMessage && Platform.OS === 'ios') await checkStillThere();
-  const text = tag.ndefMessage?.map(textOfRecord).find(Boolean) ?? (tag.id && spellTagId(tag));
-  return text ? { text } : { problem: 'failed' };
+  if (!tag.ndefMessage) await checkTagIsNear();
+  return resultOfTag(tag);
 }
 
 /** iOS gives a tag that was pulled away too soon as one without records, whose id would be scanned. */
-async function checkStillThere() {
+async function checkTagIsNear() {
   try {
     await NfcManager.ndefHandler.getNdefStatus();
   } catch (error) {
+    // Any other error only says that this tag cannot hold records.
     const { TagConnectionLost, TagNotConnected } = NfcError;
     if (error instanceof TagConnectionLost || error instanceof TagNotConnected) throw error;
   }
 }
 
-function asProblem(error) {
-  const wasLeft = error instanceof NfcError.UserCancel || error instanceof NfcError.Timeout;
-  return { problem: wasLeft ? 'cancelled' : 'failed' };
-}
-
-function textOfRecord(record) {
-  const isA = (type) => Ndef.isType(record, Ndef.TNF_WELL_KNOWN, type);
-  if (isA(Ndef.RTD_URI)) return Ndef.uri.decodePayload(record.payload);
-  if (!isA(Ndef.RTD_TEXT)) return null;
-
-  const [status, ...rest] = record.payload;
-  if (status & UTF_16_FLAG) return fromUtf16(rest.slice(status & LANGUAGE_LENGTH_MASK));
-  return Ndef.text.decodePayload(record.payload);
-}
-
-/** The library takes every text record for UTF-8. */
-function fromUtf16(bytes) {
-  const view = new DataView(Uint8Array.from(bytes).buffer);
-  const isLittleEndian = bytes[0] === 0xff && bytes[1] === 0xfe;
-  const units = Array.from({ length: bytes.length / 2 }, (_, index) =>
-    view.getUint16(2 * index, isLittleEndian),
-  );
-  return String.fromCharCode(...units).replace(/^\uFEFF/, '');
+function asProblem(cause) {
+  const wasLeft = cause instanceof NfcError.UserCancel || cause instanceof NfcError.Timeout;
+  return wasLeft ? { problem: 'cancelled' } : { problem: 'failed', cause };
 }

@@ -1,9 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
 export const otherApps = {
   copyText: setStringAsync,
   openSystemSettings: () => Linking.openSettings(),
+
+  /** Shows the page over the app. Rejects on an Android phone with no browser. */
+  openWebPage: (url) => openBrowserAsync(url),
 
   /** Rejects on a phone with no maps app. */
   showOnMap({ lat, lng }) {

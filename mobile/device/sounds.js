@@ -1,7 +1,7 @@
 import bad from '../assets/sounds/bad.wav';
-import caution from '../assets/sounds/caution.wav';
 import good from '../assets/sounds/good.wav';
 import neutral from '../assets/sounds/neutral.wav';
+import warning from '../assets/sounds/warning.wav';
 
 /** By the tone of a result. */
-export const SOUNDS = { good, caution, bad, neutral };
+export const SOUNDS = { good, warning, bad, neutral };

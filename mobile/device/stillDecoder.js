@@ -1,33 +1,33 @@
-import { MAX_CODES_PER_BATCH } from '@scanstead/core/limits.js';
-import { spellRead } from '@scanstead/core/reads.js';
-import { askPage } from './decoderLink.js';
+import { spellRead } from '@scanstead/core/barcodes/reads.js';
+import { MAX_CODES_PER_BATCH } from '@scanstead/core/common/limits.js';
+import { codesLink } from './decoderLink.js';
 
 export const stillDecoder = {
   /**
    * Reads every code in a picture. `crop` and each code's `box` are in fractions of the whole
-   * picture. `onProgress` gets all codes so far after each pass, and later passes only add to them.
-   * `quick` runs the first pass alone, and `signal` ends the search early.
+   * picture. `onProgress` gets all codes so far after each step, and later steps only add to them.
+   * `signal` ends the search early. `unread` has the boxes of codes that were found and not read.
    *
-   * @returns {Promise<{ codes: object[], tooMany: boolean, width: number, height: number }>}
+   * @returns `{ codes, unread, tooMany, width, height }`
    */
-  async readCodes({ base64 }, { crop, symbologies, quick, thumbnails, onProgress, signal } = {}) {
+  async readCodes({ base64 }, { crop, symbologies, thumbnails, onProgress, signal } = {}) {
     const byValue = new Map();
 
-    function addCodes({ codes, width, height }) {
+    function addCodes({ codes, ...rest }) {
       for (const { content, ...place } of codes) {
         const read = spellRead(content, symbologies);
         if (!byValue.has(read.value)) byValue.set(read.value, { ...read, ...place });
       }
       const tooMany = byValue.size > MAX_CODES_PER_BATCH;
-      return { codes: [...byValue.values()].slice(0, MAX_CODES_PER_BATCH), tooMany, width, height };
+      return { codes: [...byValue.values()].slice(0, MAX_CODES_PER_BATCH), tooMany, ...rest };
     }
 
     function onUpdate(update) {
       const found = addCodes(update);
-      onProgress?.({ ...found, progress: update.progress });
+      onProgress?.(found);
     }
 
-    const input = { base64, crop, quick, thumbnails };
-    return addCodes(await askPage('readCodes', input, { onUpdate, signal }));
+    const input = { base64, crop, thumbnails };
+    return addCodes(await codesLink.askPage('readCodes', input, { onUpdate, signal }));
   },
 };

@@ -1,30 +1,30 @@
-import { createTurns } from '@scanstead/core/turns.js';
 import { File } from 'expo-file-system';
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+import { Dimensions } from 'react-native';
 
 const OPTIONS = { base64: true, quality: 0.8, shutterSound: false };
 /** On Android a picture asked for while the camera restarts never comes. */
-const TIMEOUT_MS = 8_000;
+const TIMEOUT = { milliseconds: 8_000, message: 'The camera gave no picture.' };
 
 // iOS refuses a picture while another is being taken.
-const inTurn = createTurns();
+const oneAtATime = pLimit(1);
 let lastFile = null;
 
 /**
- * One full-size, upright picture from a CameraView: `{ uri, base64, width, height }`. Its file
- * lasts until the next, so that paced stills do not fill the phone.
+ * One full-size picture from a CameraView: `{ uri, base64, width, height, isSideways }`. A picture
+ * turns with the phone even when the screen does not. Its file lasts until the next, so that a still
+ * every second does not fill the phone.
  */
 export function takeStill(cameraView) {
-  return inTurn(async () => {
-    const picture = await withinTime(cameraView.takePictureAsync({ ...OPTIONS }));
+  return oneAtATime(async () => {
+    const picture = await pTimeout(cameraView.takePictureAsync({ ...OPTIONS }), TIMEOUT);
     if (lastFile?.exists) lastFile.delete();
     lastFile = new File(picture.uri);
-    return picture;
+    return { ...picture, isSideways: isWide(picture) !== isWide(Dimensions.get('screen')) };
   });
 }
 
-function withinTime(taking) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The camera gave no picture.')), TIMEOUT_MS);
-    taking.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+function isWide({ width, height }) {
+  return width > height;
 }

@@ -1,4 +1,4 @@
-import { askPage } from './decoderLink.js';
+import { textLink } from './decoderLink.js';
 
 export const textReader = {
   /**
@@ -6,5 +6,5 @@ export const textReader = {
    *
    * @returns {Promise<{ text: string, confidence: number }>} empty text when there is none
    */
-  readText: ({ base64 }, { crop } = {}) => askPage('readText', { base64, crop }),
+  readText: ({ base64 }, { crop } = {}) => textLink.askPage('readText', { base64, crop }),
 };

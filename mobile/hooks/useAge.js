@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanstead/core/days.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@scanstead/core/common/days.js';
 import { usePreferences } from '../contexts/PhoneContext.js';
 import { strings } from '../locales/index.js';
 import { useNow } from './useNow.js';

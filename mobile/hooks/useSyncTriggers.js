@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAccount, usePhone } from '../contexts/PhoneContext.js';
-import { connectionChanged, SYNC_TICK_MS, syncIfDue, syncNow } from '../sync/triggers.js';
+import { connectionChanged, keepInSync, syncNow } from '../sync/triggers.js';
 
-/** Keeps the phone in sync for as long as the app has views. The background task does the rest. */
+/** Keeps the phone in sync for as long as the app is in front. The background task does the rest. */
 export function useSyncTriggers() {
   const phone = usePhone();
   const token = useAccount((account) => account.token);
@@ -14,15 +14,23 @@ export function useSyncTriggers() {
   );
 
   useEffect(() => {
-    if (!token) return undefined;
-    syncNow(phone);
-    const ticks = setInterval(() => syncIfDue(phone), SYNC_TICK_MS);
-    const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') syncNow(phone);
+    let stop;
+    function start() {
+      // A phone that is signed out syncs too, to learn whether its organisation was deleted.
+      syncNow(phone);
+      if (token) stop = keepInSync(phone);
+    }
+
+    start();
+    const changes = AppState.addEventListener('change', (state) => {
+      // iOS is "inactive" under its own sheets, such as the one that reads tags.
+      if (state === 'inactive') return;
+      stop?.();
+      if (state === 'active') start();
     });
     return () => {
-      clearInterval(ticks);
-      returns.remove();
+      stop?.();
+      changes.remove();
     };
   }, [phone, token]);
 }

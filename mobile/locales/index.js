@@ -8,7 +8,7 @@ import reports from './en/reports.js';
 import scan from './en/scan.js';
 import services from './en/services.js';
 import settings from './en/settings.js';
-import uses from './en/uses.js';
+import useCases from './en/useCases.js';
 
 /** The phone's own words, by area. Those that the console shares are in client/labels.js. */
 export const strings = {
@@ -22,5 +22,5 @@ export const strings = {
   scan,
   services,
   settings,
-  uses,
+  useCases,
 };

@@ -1,4 +1,4 @@
-import { isAdmin } from '@scanstead/core/roles.js';
+import { isAdmin } from '@scanstead/core/common/roles.js';
 import { Tabs } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -2,10 +2,11 @@ import { day, dayAt, minutesAgo, personName, pick, row, times } from '../sampleD
 
 const ticketCode = (index) => `T-${1001 + index}`;
 const badgeCode = (index) => `B${10 + index}`;
+const atGate = (gate, by) => ({ station: gate, input: { gate }, by });
 const GATES = [
-  { station: 'North gate', by: 'sam' },
-  { station: 'North gate', by: 'sam' },
-  { station: 'South gate', by: 'robin' },
+  atGate('North gate', 'sam'),
+  atGate('North gate', 'sam'),
+  atGate('South gate', 'robin'),
 ];
 
 export const guestList = {
@@ -24,10 +25,19 @@ export const guestList = {
 };
 
 export const festivalGates = {
-  service: { name: 'Festival gates', use: 'tickets' },
+  service: {
+    name: 'Festival gates',
+    use: 'tickets',
+    settings: {
+      gates: 'North gate\nSouth gate\nStage door: Backstage',
+      passOuts: true,
+      capacity: 800,
+      emptyAt: '',
+    },
+  },
   rows: [
     row('T1', 'Ada Lindgren', { type: 'Weekend' }),
-    { ...row('T2', 'Refunded', { type: 'Weekend' }), status: 'invalid' },
+    { ...row('T2', 'Tom Berg', { type: 'Weekend' }), status: 'invalid', reason: 'Refunded' },
     row('T3', 'Omar Haddad', { type: 'Day ticket', validFrom: day(30), validUntil: day(30) }),
     row('T4', 'Priya Nair', { type: 'Backstage' }),
     ...times(898, (index) =>
@@ -47,6 +57,12 @@ export const festivalGates = {
       value: ticketCode(index * 7),
       scannedAt: minutesAgo(100 - index * 9),
       ...pick(GATES, index),
+    })),
+    ...times(14, (index) => ({
+      value: ticketCode(100 + index),
+      scannedAt: minutesAgo(70 - index * 4),
+      station: 'North gate',
+      input: { gate: 'North gate', direction: 'Out' },
     })),
     ...['T2', 'T3', 'T-9999'].map((value, index) => ({
       value,

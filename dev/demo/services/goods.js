@@ -12,10 +12,10 @@ export const warehouseCount = {
     row('19520000000018', 'Pack of bolts', { sameAs: '9520000000011', pack: '12' }),
     stock('9520000000028', 'Nuts', 'A1', '10', '0.20'),
     stock('9520000000035', 'Washers', 'B2', '5', '0.10'),
-    stock('SKU-301', 'Hinges', 'C3', '40', '2.40'),
+    stock('SKU-301', 'Hinges', 'C3 = 40; D4 = 8', '48', '2.40'),
     stock('SKU-302', 'Door handles', 'C3', '12', '8.90'),
     stock('SKU-303', 'Padlocks', 'C3', '6', '11.50'),
-    stock('SKU-401', 'Wood glue', 'D4', '18', '4.20'),
+    stock('9520000000059', 'Wood glue', 'D4', '18', '4.20'),
     stock('SKU-402', 'Sandpaper', 'D4', '150', '0.35'),
   ],
   runs: [
@@ -27,7 +27,12 @@ export const warehouseCount = {
     {
       startedAt: minutesAgo(90),
       start: { bin: 'D4' },
-      scans: withQuantities({ 'SKU-401': 18, 'SKU-402': 160 }),
+      scans: withQuantities({
+        '(01)09520000000059(17)280331(10)G41': 12,
+        '(01)09520000000059(17)281130(10)G58': 6,
+        'SKU-402': 160,
+        'SKU-301': 11,
+      }),
     },
   ],
 };

@@ -1,8 +1,8 @@
-import { boxInView, cornersOf, cropFor } from '@scanstead/core/boxes.js';
-import { GROUP_SEPARATOR } from '@scanstead/core/gs1.js';
-import { liveTypesFor, SYMBOLOGIES } from '@scanstead/core/symbologies.js';
+import { GROUP_SEPARATOR } from '@scanstead/core/barcodes/gs1.js';
+import { liveTypesFor, SYMBOLOGIES } from '@scanstead/core/barcodes/symbologies.js';
 import { readsOfEvent } from '@scanstead/mobile/device/cameraEvents.js';
 import { stillDecoder } from '@scanstead/mobile/device/stillDecoder.js';
+import { boxInView, cornersOf, cropFor } from '@scanstead/mobile/scanning/boxes.js';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import { scene, showLabels } from './scene.js';
@@ -13,7 +13,7 @@ const ANDROID_GS1_MARKS = { code128: ']C1', datamatrix: GROUP_SEPARATOR };
 
 /** Shows the scene, really decodes it, and like Android reports only its first code in each frame. */
 export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
-  const { picture, isDrawn } = useStore(scene);
+  const { picture } = useStore(scene);
   const imageRef = useRef(null);
 
   const sendFrame = useEffectEvent((codes) => {
@@ -21,7 +21,7 @@ export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
     const event = codes
       .map((code) => androidEvent(code, boxInView(code.box, view, picture)))
       .find(({ type }) => liveTypesFor(symbologies).includes(type));
-    if (event) onReads(readsOfEvent(event, symbologies));
+    if (event) onReads(readsOfEvent(event, { symbologies }));
   });
 
   useEffect(() => {
@@ -37,13 +37,13 @@ export function StandInCamera({ symbologies, torch, onStatus, onReads }) {
     if (!picture) return undefined;
     let codes = [];
     const view = sizeOf(imageRef.current);
-    const options = { crop: cropFor(view, view, picture), quick: isDrawn };
+    const options = { crop: cropFor(view, view, picture) };
     stillDecoder.readCodes(picture, options).then((found) => {
       codes = found.codes;
     }, console.debug);
     const frames = setInterval(() => sendFrame(codes), FRAME_MS);
     return () => clearInterval(frames);
-  }, [picture, isDrawn]);
+  }, [picture]);
 
   const filter = torch ? 'brightness(1.3)' : 'none';
   return (

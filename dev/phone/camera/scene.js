@@ -10,7 +10,7 @@ const BAR_HEIGHT_MM = 12;
 const BWIP_NAMES = { qr: 'qrcode', aztec: 'azteccode', itf: 'interleaved2of5', upc_a: 'upca' };
 const TALL_TYPES = ['itf', 'code128'];
 
-/** What the stand-in camera sees: a `picture` as `takeStill` gives it, and whether it `isDrawn` here. */
+/** What the stand-in camera sees: a `picture` as `takeStill` gives it. */
 export const scene = createStore(() => ({ picture: null }));
 
 /** Lays out labels, each `{ value, symbology }`. One without a symbology is printed as text. */
@@ -26,7 +26,7 @@ export function showLabels(labels) {
       else drawText(context, label.value, { x, y });
     });
   });
-  scene.setState({ picture, isDrawn: true });
+  scene.setState({ picture });
 }
 
 export async function showFile(file) {
@@ -36,7 +36,7 @@ export async function showFile(file) {
   const picture = paint((context) =>
     context.drawImage(image, -width / 2, -height / 2, width, height),
   );
-  scene.setState({ picture, isDrawn: false });
+  scene.setState({ picture });
 }
 
 /** `draw` gets a desk whose middle is at 0, 0. */

@@ -22,6 +22,13 @@
         margin: auto;
         overflow: hidden;
       }
+      /* A touch screen, or the browser's emulation of one, is filled as a tablet's would be. */
+      @media (pointer: coarse) {
+        #root {
+          max-width: none;
+          max-height: none;
+        }
+      }
       input:focus,
       textarea:focus {
         outline: none;

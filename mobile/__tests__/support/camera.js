@@ -1,9 +1,10 @@
-import { centreOf, distanceToBox } from '@scanstead/core/boxes.js';
 import { act, screen } from '@testing-library/react-native';
 import { Camera } from '../../device/Camera.js';
+import { centreOf, distanceToBox } from '../../scanning/boxes.js';
 import { boxInStill, frameEvents, IN_THE_MIDDLE, resetHardware } from './expoCamera.js';
 
 jest.mock('expo-camera', () => jest.requireActual('./expoCamera.js'));
+jest.mock('expo-sensors', () => jest.requireActual('./expoSensors.js'));
 
 const FRAME_MS = 100;
 
@@ -17,6 +18,7 @@ export function cameraAndDecoders() {
     Camera,
     DecoderHost: () => null,
     stillDecoder: { readCodes: jest.fn(async (_, { crop }) => ({ codes: codesIn(crop) })) },
+    cutStill: jest.fn(async () => ({ base64: 'cGFydA==' })),
     textReader: { readText: jest.fn(async () => ({ text: '' })) },
   };
 }
@@ -40,8 +42,8 @@ export async function showToCamera(codes, milliseconds = FRAME_MS) {
   }));
   const camera = await screen.findByTestId('camera');
   for (let elapsed = 0; elapsed < milliseconds; elapsed += FRAME_MS) {
-    const { barcodeScannerSettings, onBarcodeScanned } = camera.props;
-    const events = frameEvents(codesInView, barcodeScannerSettings.barcodeTypes);
+    const { barcodeScannerSettings, facing, onBarcodeScanned } = camera.props;
+    const events = frameEvents(codesInView, barcodeScannerSettings.barcodeTypes, facing);
     await act(async () => {
       events.forEach((event) => onBarcodeScanned(event));
       await jest.advanceTimersByTimeAsync(FRAME_MS);

@@ -1,9 +1,10 @@
 /** Stands in for the expo-camera package, so that tests drive the app's real camera part. */
 
-import { centreOf, cornersOf } from '@scanstead/core/boxes.js';
 import { createPermissionHook } from 'expo';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Platform, View } from 'react-native';
+import { centreOf, cornersOf } from '../../scanning/boxes.js';
+import { Accelerometer } from './expoSensors.js';
 
 /** Jest's window, which the camera's view fills. */
 const VIEW = { width: 750, height: 1334 };
@@ -28,6 +29,11 @@ export function resetHardware() {
   }));
 }
 
+export function holdSideways() {
+  hardware.isHeldSideways = true;
+  Accelerometer.send({ x: 1, y: 0, z: 0 });
+}
+
 const answer = async () => ({ status: hardware.permission });
 export const useCameraPermissions = createPermissionHook({
   getMethod: answer,
@@ -44,13 +50,17 @@ export function CameraView({ ref, ...props }) {
 }
 
 /** The events that this platform sends for one frame holding `codes`. */
-export function frameEvents(codes, barcodeTypes) {
+export function frameEvents(codes, barcodeTypes, facing) {
   const readable = codes.filter(({ symbology }) => barcodeTypes.includes(symbology));
-  if (Platform.OS === 'android') return readable.slice(0, 1).map(androidEvent);
+  if (Platform.OS === 'android') {
+    return readable.slice(0, 1).map((code) => androidEvent(code, facing));
+  }
   return readable.slice(0, readable[0]?.symbology === 'qr' ? 4 : 1).map(iosEvent);
 }
 
-function androidEvent({ value, symbology, box, summary = value }) {
+function androidEvent({ value, symbology, box: shown, summary = value }, facing) {
+  // Positions are the sensor's, though the front camera's picture is shown mirrored.
+  const box = facing === 'front' ? { ...shown, x: VIEW.width - shown.x - shown.width } : shown;
   const cornerPoints = hardware.isHeldSideways ? cornersOf(box).map(turned) : cornersOf(box);
   return { type: symbology, data: summary, raw: value, cornerPoints, bounds: bounds(box) };
 }

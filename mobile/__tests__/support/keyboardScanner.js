@@ -21,6 +21,16 @@ export function pasteFromScanner(text) {
   return inScannerField((field) => append(field, text));
 }
 
+/** Types a code and Enter after the text of a visible field that has the focus. */
+export async function scanIntoField(label, value) {
+  const field = screen.getByLabelText(label);
+  for (const key of value) {
+    await act(async () => fireEvent.changeText(field, field.props.value + key));
+  }
+  await act(async () => fireEvent(field, 'submitEditing'));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
 function append(field, text) {
   fieldTexts.set(field, (fieldTexts.get(field) ?? '') + text);
   fireEvent.changeText(field, fieldTexts.get(field));

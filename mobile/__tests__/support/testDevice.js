@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { memoryDevice } from '../../../test/support/memoryDevice.js';
 import { networkError } from '../../../test/support/phone.js';
 import { cameraAndDecoders } from './camera.js';
@@ -10,7 +11,7 @@ export function testDevice(server, parts) {
     adapter: (request) =>
       network.connected ? server.adapter(request) : Promise.reject(networkError()),
     network,
-    appVersion: '1.0.0',
+    platform: Platform.OS,
     ...cameraAndDecoders(),
     nfc: { isSupported: async () => false },
     location: testLocation(),
@@ -22,13 +23,14 @@ export function testDevice(server, parts) {
     },
     mediaFiles: testMediaFiles(),
     files: {
-      pickCsv: jest.fn(async () => null),
+      pickTable: jest.fn(async () => null),
       shareDownload: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
     signInBrowser: { returnUrl: 'scanstead://signed-in', open: jest.fn(async () => null) },
     copyText: jest.fn(async () => true),
     showOnMap: jest.fn(async () => {}),
+    openWebPage: jest.fn(async () => ({})),
     openSystemSettings: jest.fn(),
     hasFocusedField: () => true,
     stayAwake: () => () => {},

@@ -1,3 +1,3 @@
-import { NewOrganisationScreen } from '../../screens/NewOrganisationScreen.js';
+import { NewOrganisationScreen } from '../../screens/account/NewOrganisationScreen.js';
 
 export default NewOrganisationScreen;

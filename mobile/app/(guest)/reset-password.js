@@ -1,3 +1,3 @@
-import { PasswordResetScreen } from '../../screens/PasswordResetScreen.js';
+import { PasswordResetScreen } from '../../screens/account/PasswordResetScreen.js';
 
 export default PasswordResetScreen;

@@ -1,3 +1,3 @@
-import { SignInScreen } from '../../screens/SignInScreen.js';
+import { SignInScreen } from '../../screens/account/SignInScreen.js';
 
 export default SignInScreen;

@@ -1,3 +1,3 @@
-import { SsoSignInScreen } from '../../screens/SsoSignInScreen.js';
+import { SsoSignInScreen } from '../../screens/account/SsoSignInScreen.js';
 
 export default SsoSignInScreen;

@@ -1,3 +1,3 @@
-import { ContactScreen } from '../../screens/uses/ContactScreen.js';
+import { ContactScreen } from '../../screens/useCases/ContactScreen.js';
 
 export default ContactScreen;

@@ -1,3 +1,3 @@
-import { AccountDeletionScreen } from '../../screens/AccountDeletionScreen.js';
+import { AccountDeletionScreen } from '../../screens/account/AccountDeletionScreen.js';
 
 export default AccountDeletionScreen;

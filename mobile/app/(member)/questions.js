@@ -1,3 +1,3 @@
-import { QuestionsScreen } from '../../screens/QuestionsScreen.js';
+import { QuestionsScreen } from '../../screens/questions/QuestionsScreen.js';
 
 export default QuestionsScreen;

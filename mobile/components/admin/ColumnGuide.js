@@ -1,15 +1,14 @@
 import { templateFile } from '@scanstead/client/admin/databases.js';
-import { databaseWords as words } from '@scanstead/client/admin/words.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
-import { showNotice } from '../Notices.js';
+import { showFailure } from '../Notices.js';
 
 /** Explains a database's columns, and shares a CSV file that has them. */
 export function ColumnGuide({ columns, note }) {
   const { files } = useDevice();
-  const share = () =>
-    files.shareText(templateFile(columns)).catch(({ message }) => showNotice(message, 'bad'));
+  const share = () => files.shareText(templateFile(columns)).catch(showFailure);
   return (
     <ListSection title={words.columns} note={note}>
       <ListRow icon="download-outline" label={words.template} onPress={share} />

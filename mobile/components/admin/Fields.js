@@ -17,6 +17,7 @@ const TEXT_INPUTS = {
   digits: { inputMode: 'numeric' },
   number: WITH_PUNCTUATION,
   day: { ...WITH_PUNCTUATION, placeholder: strings.admin.dayFormat },
+  time: { ...WITH_PUNCTUATION, placeholder: 'HH:MM' },
   password: { password: true },
   pin: { password: true, inputMode: 'numeric' },
 };

@@ -1,4 +1,4 @@
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 

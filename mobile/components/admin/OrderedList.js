@@ -1,5 +1,5 @@
 import { useOrderedList } from '@scanstead/client/admin/useOrderedList.js';
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { StyleSheet, View } from 'react-native';
 import { strings } from '../../locales/index.js';
 import { IconButton } from '../Button.js';
@@ -8,9 +8,9 @@ import { ListSection } from '../ListSection.js';
 import { Text } from '../Text.js';
 import { FormSheet } from './FormSheet.js';
 
-/** The questions or the rules in a service's form. */
+/** The checks, questions or rules in a service's form. */
 export function OrderedList({ form, kind }) {
-  const { rows, add, editing } = useOrderedList(form.control, kind);
+  const { rows, add, editing } = useOrderedList(form, kind);
   return (
     <>
       <ListSection note={kind.words.about}>
@@ -19,7 +19,7 @@ export function OrderedList({ form, kind }) {
         ))}
         {add ? <ListRow icon="add" label={kind.words.add} onPress={add} trailing={null} /> : null}
       </ListSection>
-      {editing ? <ItemSheet {...kind} editing={editing} service={form.typed} /> : null}
+      {editing ? <ItemSheet {...kind} editing={editing} editor={form} /> : null}
     </>
   );
 }
@@ -53,8 +53,8 @@ function Item({ label, description, problem, open, moveUp, moveDown, remove }) {
   );
 }
 
-function ItemSheet({ words, useItemForm, editing, service }) {
-  const form = useItemForm(editing, service);
+function ItemSheet({ words, useItemForm, editing, editor }) {
+  const form = useItemForm(editing, editor);
   return (
     <FormSheet
       title={editing.item ? words.edit : words.add}

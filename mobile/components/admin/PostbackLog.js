@@ -1,6 +1,12 @@
-import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
-import { developerWords } from '@scanstead/client/admin/words.js';
+import {
+  describePostback,
+  STATE_OPTIONS,
+  usePostbackLog,
+} from '@scanstead/client/admin/developer.js';
+import { developerWords } from '@scanstead/client/admin/words/developer.js';
+import { useState } from 'react';
 import { Button } from '../Button.js';
+import { ChipRow } from '../ChipRow.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
@@ -13,10 +19,11 @@ const words = developerWords.log;
 const ICONS = { pending: 'time', delivered: 'checkmark-circle', failed: 'close-circle' };
 
 export function PostbackLog({ timeZone }) {
-  const log = usePostbackLog(showNotice);
+  const [filters, onFilter] = useState({ state: '' });
+  const log = usePostbackLog({ filters, onFilter, notify: showNotice });
 
   function list({ items }) {
-    if (items.length === 0) return <EmptyState icon="paper-plane-outline" {...words.empty} />;
+    if (items.length === 0) return <EmptyState icon="paper-plane-outline" {...log.emptyWords} />;
     return (
       <>
         <ListSection title={words.title}>
@@ -50,14 +57,23 @@ export function PostbackLog({ timeZone }) {
           ))}
         </ListSection>
       ) : null}
+      <ChipRow options={STATE_OPTIONS} value={filters.state} onChange={log.showState} />
+      {log.canResendAll ? (
+        <Button
+          kind="secondary"
+          label={words.resendAll}
+          busy={log.isResendingAll}
+          onPress={log.resendAll}
+        />
+      ) : null}
       <Loaded query={log.query}>{list}</Loaded>
     </>
   );
 }
 
 function Entry({ postback, timeZone, log }) {
-  const { id, value, problem } = postback;
-  const { title, when, state, attempts } = describePostback(postback, timeZone);
+  const { id, problem } = postback;
+  const { title, value, when, state, attempts } = describePostback(postback, timeZone);
   return (
     <ListRow
       label={title}
@@ -71,11 +87,7 @@ function Entry({ postback, timeZone, log }) {
         />
       }
     >
-      {value ? (
-        <Text kind="code" numberOfLines={1}>
-          {value}
-        </Text>
-      ) : null}
+      {value ? <Text kind="code">{value}</Text> : null}
       {problem ? (
         <Text kind="detail" tone="bad">
           {problem}

@@ -1,58 +1,72 @@
-import { QUESTION_LIST } from '@scanstead/client/admin/questionList.js';
-import { RULE_LIST } from '@scanstead/client/admin/ruleList.js';
-import { SAMPLE_FIELD, trySample } from '@scanstead/client/admin/trySample.js';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useFold } from '@scanstead/client/admin/serviceParts.js';
+import { useSample } from '@scanstead/client/admin/useSample.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { Banner } from '../Banner.js';
-import { Text } from '../Text.js';
+import { Icon } from '../Icon.js';
+import { ListRow } from '../ListRow.js';
+import { ListSection } from '../ListSection.js';
 import { TextField } from '../TextField.js';
 import { Fields } from './Fields.js';
 import { OrderedList } from './OrderedList.js';
 
 /** Every field of a form from `useServiceForm`. */
 export function ServiceEditor({ form }) {
-  const { control, sections, typed } = form;
+  const { control } = form;
   return (
     <>
-      {sections.map(({ title, fields }) => (
-        <Part key={title} title={title}>
+      <Fields control={control} fields={form.fields} />
+      <Banner tone="warning" message={form.warning} />
+      {form.parts.map(({ fields, list, ...part }) => (
+        <FoldedPart key={part.title} {...part}>
           <Fields control={control} fields={fields} />
-          {fields.some(({ name }) => name === 'maskPattern') ? <Sample service={typed} /> : null}
-        </Part>
+          {list ? <OrderedList form={form} kind={list} /> : null}
+        </FoldedPart>
       ))}
-      <Part title={QUESTION_LIST.words.title}>
-        <OrderedList form={form} kind={QUESTION_LIST} />
-      </Part>
-      <Part title={RULE_LIST.words.title}>
-        <OrderedList form={form} kind={RULE_LIST} />
-        {typed.rules.length > 0 ? <Sample service={typed} /> : null}
-      </Part>
+      <FoldedPart {...words.sample}>
+        <Sample form={form} />
+      </FoldedPart>
     </>
   );
 }
 
-function Part({ title, children }) {
+function FoldedPart({ title, summary, hasError, children }) {
+  const { isOpen, toggle } = useFold(hasError);
   return (
     <>
-      <Text kind="heading" role="heading" style={styles.title}>
-        {title}
-      </Text>
-      {children}
+      <ListSection>
+        <ListRow
+          label={title}
+          labelKind="strong"
+          description={summary}
+          aria-expanded={isOpen}
+          onPress={toggle}
+          trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
+        />
+      </ListSection>
+      {isOpen ? <View style={styles.unfolded}>{children}</View> : null}
     </>
   );
 }
 
-function Sample({ service }) {
-  const [sample, setSample] = useState('');
+function Sample({ form }) {
+  const { inputs, banner } = useSample(form);
+  // The outcome stands above the fields, where the keyboard cannot cover it.
   return (
     <>
-      <TextField {...SAMPLE_FIELD} code value={sample} onChangeText={setSample} />
-      <Banner {...trySample(service, sample)} />
+      <Banner {...banner} />
+      {inputs.map(({ onChange, ...input }) => (
+        <TextField key={input.label} {...input} code onChangeText={onChange} />
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.betweenSections, paddingHorizontal: 4 },
+  unfolded: {
+    gap: spacing.betweenSections,
+    paddingHorizontal: spacing.gap,
+    paddingBottom: spacing.gutter,
+  },
 });

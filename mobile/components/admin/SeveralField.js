@@ -7,23 +7,37 @@ import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
 import { SheetField } from '../SheetField.js';
 
-/** A form's field that opens a sheet of options to tick. */
-export function SeveralField({ control, name, label, hint, placeholder, options }) {
+/** `SeveralChoices` for one field of a react-hook-form. */
+export function SeveralField({ control, name, ...rest }) {
   const { field, fieldState } = useController({ control, name });
+  return (
+    <SeveralChoices
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}
+
+/** A field that opens a sheet of options to tick. `value` lists them in the order of ticking. */
+export function SeveralChoices({ label, hint, error, placeholder, options, value, onChange }) {
   const [open, setOpen] = useState(false);
-  const isTicked = ({ value }) => field.value.includes(value);
-  const tickedLabels = options.filter(isTicked).map((option) => option.label);
+  const isTicked = (option) => value.includes(option.value);
+  const tickedLabels = value.flatMap(
+    (ticked) => options.find((option) => option.value === ticked)?.label ?? [],
+  );
 
   function toggle(option) {
-    const others = field.value.filter((value) => value !== option.value);
-    field.onChange(isTicked(option) ? others : [...others, option.value]);
+    const others = value.filter((ticked) => ticked !== option.value);
+    onChange(isTicked(option) ? others : [...others, option.value]);
   }
 
   return (
     <SheetField
       label={label}
       hint={hint}
-      error={fieldState.error?.message}
+      error={error}
       chosen={tickedLabels.join(', ')}
       placeholder={placeholder}
       disabled={options.length === 0}
@@ -36,6 +50,7 @@ export function SeveralField({ control, name, label, hint, placeholder, options 
           <ListRow
             key={option.value}
             label={option.label}
+            description={option.description}
             role="checkbox"
             aria-checked={isTicked(option)}
             onPress={() => toggle(option)}

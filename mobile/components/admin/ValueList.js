@@ -1,7 +1,9 @@
-import { STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/values.js';
-import { databaseWords as words, listWords } from '@scanstead/client/admin/words.js';
+import { describeRow, STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/rows.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
 import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
+import { View } from 'react-native';
 import { ChipRow } from '../ChipRow.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
 import { ListRow } from '../ListRow.js';
@@ -9,10 +11,11 @@ import { ListSection } from '../ListSection.js';
 import { Tag } from '../Tag.js';
 import { SearchField } from '../TextField.js';
 import { MoreButton } from './MoreButton.js';
-import { View } from 'react-native';
+import { PrintLabelsButton } from './PrintLabelsButton.js';
 
 export function ValueList({ databaseId, onOpen }) {
-  const { query, search, setSearch, status, setStatus } = useValueSearch(databaseId);
+  const valueSearch = useValueSearch(databaseId);
+  const { query, search, setSearch, status, setStatus } = valueSearch;
 
   function list({ items, total }) {
     if (items.length === 0) return <EmptyState icon="search-outline" {...listWords.noMatches} />;
@@ -24,8 +27,8 @@ export function ValueList({ databaseId, onOpen }) {
               key={row.value}
               label={row.value}
               labelKind="code"
-              description={row.response}
-              trailing={<Status result={row.status} />}
+              description={describeRow(row)}
+              trailing={<StatusTag result={row.status} />}
               onPress={() => onOpen(row)}
             />
           ))}
@@ -39,12 +42,13 @@ export function ValueList({ databaseId, onOpen }) {
     <>
       <SearchField label={words.search} value={search} onChangeText={setSearch} />
       <ChipRow options={STATUS_FILTERS} value={status} onChange={setStatus} />
+      <PrintLabelsButton databaseId={databaseId} valueSearch={valueSearch} />
       <Loaded query={query}>{list}</Loaded>
     </>
   );
 }
 
-function Status({ result }) {
+export function StatusTag({ result }) {
   return (
     <View>
       <Tag

@@ -3,15 +3,15 @@ import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
 import { Text } from '../Text.js';
 
-const LONGEST_BESIDE_LABEL = 21;
+/** A value has about half the row, and a character is about 9 points wide. */
+const SCREEN_POINTS_PER_CHARACTER = 18;
 
-/** A section of those `{ label, value }` that have a value. With none, nothing. */
+/** A section of `{ label, value }`. With none, nothing. */
 export function FactList({ title, facts }) {
-  const known = facts.filter(({ value }) => value);
-  if (known.length === 0) return null;
+  if (facts.length === 0) return null;
   return (
     <ListSection title={title}>
-      {known.map(({ label, value }, index) => (
+      {facts.map(({ label, value }, index) => (
         <Fact key={index} label={label} value={value} />
       ))}
     </ListSection>
@@ -19,7 +19,8 @@ export function FactList({ title, facts }) {
 }
 
 function Fact({ label, value }) {
-  const fitsBeside = value.length * useWindowDimensions().fontScale <= LONGEST_BESIDE_LABEL;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsBeside = value.length * fontScale * SCREEN_POINTS_PER_CHARACTER <= width;
   if (fitsBeside) return <ListRow label={label} value={value} />;
   return (
     <ListRow label={label}>

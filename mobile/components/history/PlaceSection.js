@@ -1,6 +1,8 @@
+import { SECTION_TITLES } from '@scanstead/client/scanDetail.js';
 import { hasPlace, placeText } from '@scanstead/client/scanFacts.js';
-import { useDevice } from '../../contexts/PhoneContext.js';
+import { usePhone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
+import { reportError } from '../../state/reportError.js';
 import { Icon } from '../Icon.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
@@ -9,12 +11,18 @@ import { showNotice } from '../Notices.js';
 const words = strings.history;
 
 export function PlaceSection({ scan }) {
-  const { showOnMap } = useDevice();
+  const phone = usePhone();
   const { lat, lng } = scan;
-  const openMap = () => showOnMap({ lat, lng }).catch(() => showNotice(words.noMapsApp, 'bad'));
+
+  function openMap() {
+    phone.device.showOnMap({ lat, lng }).catch((error) => {
+      reportError(phone, error);
+      showNotice(words.noMapsApp, 'bad');
+    });
+  }
 
   return (
-    <ListSection title={words.place}>
+    <ListSection title={SECTION_TITLES.place}>
       {hasPlace(scan) ? (
         <ListRow
           icon="location"

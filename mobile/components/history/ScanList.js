@@ -1,8 +1,8 @@
-import { addDays, dayOf, describeDay, spanOfDay, weekdayOf } from '@scanstead/core/days.js';
+import { addDays, dayOf, describeDay, spanOfDay, weekdayOf } from '@scanstead/core/common/days.js';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
-import { useAccount, usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
+import { useKnown, usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
 import { correctedNow } from '../../state/clock.js';
 import { SectionTitle } from '../ListSection.js';
@@ -12,7 +12,7 @@ import { ScanRow } from './ScanRow.js';
 /** Scans in one card for each day. Other props go to the list. */
 export function ScanList({ scans, ...list }) {
   const timeZone = useTimeZone();
-  const services = useAccount((account) => account.services);
+  const services = useKnown((known) => known.services);
   const today = dayOf(correctedNow(usePhone()), timeZone);
   const days = useMemo(() => splitIntoDays(scans, timeZone), [scans, timeZone]);
 
@@ -27,7 +27,7 @@ export function ScanList({ scans, ...list }) {
       renderItem={({ item, index, section }) => (
         <ScanRow
           scan={item}
-          serviceName={services?.find(({ id }) => id === item.serviceId)?.name}
+          serviceName={services.find(({ id }) => id === item.serviceId)?.name}
           timeZone={timeZone}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}

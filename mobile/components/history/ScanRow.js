@@ -1,5 +1,5 @@
 import { notableMarksOf } from '@scanstead/client/scanFacts.js';
-import { clockTime } from '@scanstead/core/days.js';
+import { clockTime } from '@scanstead/core/common/days.js';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +36,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
             </Text>
           </View>
           <View style={styles.line}>
-            <Text kind="detail" muted numberOfLines={1} style={styles.fill}>
+            <Text kind="detail" muted numberOfLines={2} style={styles.fill}>
               {[result.label, why || serviceName].filter(Boolean).join(' · ')}
             </Text>
             <Icon name={sync.icon} tone={sync.tone} size={14} />

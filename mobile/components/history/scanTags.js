@@ -3,7 +3,7 @@ import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
 import { strings } from '../../locales/index.js';
 
 const SYNC_LOOKS = {
-  pending: { tone: 'caution', icon: 'cloud-upload-outline' },
+  pending: { tone: 'warning', icon: 'cloud-upload-outline' },
   synced: { tone: 'neutral', icon: 'cloud-done-outline' },
   failed: { tone: 'bad', icon: 'alert-circle' },
 };

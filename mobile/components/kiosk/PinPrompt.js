@@ -1,14 +1,14 @@
-import { MINUTE_MS, SECOND_MS } from '@scanstead/core/days.js';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { MINUTE_MS, SECOND_MS } from '@scanstead/core/common/days.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, textStyles } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { usePhone, usePreferences } from '../../contexts/PhoneContext.js';
+import { useKioskService } from '../../hooks/kiosk/useKiosk.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
-import { returnToKiosk, useKioskIdle } from '../../hooks/useKiosk.js';
 import { useNow } from '../../hooks/useNow.js';
 import { strings } from '../../locales/index.js';
-import { pinPauseLeft, pinTriesLeft, unlockKiosk } from '../../state/kiosk.js';
+import { pinPauseLeft, pinTriesLeft, tryKioskPin } from '../../state/kiosk.js';
 import { IconTile } from '../Icon.js';
 import { Screen } from '../Screen.js';
 import { Text } from '../Text.js';
@@ -17,52 +17,67 @@ import { DigitPad } from './DigitPad.js';
 const words = strings.kiosk;
 const SHORTEST_PIN = 4;
 const LONGEST_PIN = 8;
-const PATIENCE_MS = 20 * SECOND_MS;
+const SHORT_SCREEN = 660;
+const IDLE_MS = 20 * SECOND_MS;
 const PAUSE_TICK_MS = 5 * SECOND_MS;
 
-export function PinPrompt({ service }) {
+/** Asks for the kiosk's PIN. `onLeave`, if there is one, is for Back and for nobody typing. */
+export function PinPrompt({ onRightPin, onLeave }) {
   const phone = usePhone();
+  const service = useKioskService();
   const wrongPins = usePreferences((preferences) => preferences.wrongPins);
   const pauseLeft = pinPauseLeft(wrongPins, useNow(PAUSE_TICK_MS));
   const [pin, setPin] = useState('');
-  const noteActivity = useKioskIdle(PATIENCE_MS);
+  const hasRoomForIcon = useWindowDimensions().height > SHORT_SCREEN;
+  useAndroidBack(onLeave);
 
-  const leave = useCallback(() => returnToKiosk(service.id), [service.id]);
-  useAndroidBack(leave);
+  const mayLeave = Boolean(onLeave);
+  const leave = useEffectEvent(() => onLeave());
+  useEffect(() => {
+    if (!mayLeave) return undefined;
+    const timer = setTimeout(() => leave(), IDLE_MS);
+    return () => clearTimeout(timer);
+  }, [mayLeave, pin]);
 
-  function enter(change) {
-    noteActivity();
-    setPin(change);
-  }
-
-  function submit() {
-    enter('');
-    unlockKiosk(phone, service, pin);
+  async function submit() {
+    setPin('');
+    if (await tryKioskPin(phone, pin)) onRightPin();
   }
 
   return (
-    <Screen title={words.title} onBack={leave}>
-      <View style={styles.prompt}>
-        <IconTile name="lock-closed" size={56} />
-        <Text kind="heading" role="heading" style={styles.centred}>
-          {words.enterPin}
-        </Text>
-        <Text muted numberOfLines={2} style={styles.centred}>
-          {words.lockedTo(service.name)}
-        </Text>
-        <Dots count={pin.length} />
-        <Text tone="bad" role="alert" aria-live="polite" style={[styles.centred, styles.problem]}>
-          {problemText(wrongPins, pauseLeft)}
-        </Text>
+    <Screen title={words.title} onBack={onLeave}>
+      <View style={styles.together}>
+        <View style={styles.prompt}>
+          {hasRoomForIcon ? <IconTile name="lock-closed" size={56} /> : null}
+          <Text kind="heading" role="heading" style={styles.centred}>
+            {words.enterPin}
+          </Text>
+          <Text muted numberOfLines={2} style={styles.centred}>
+            {service ? words.lockedTo(service.name) : words.serviceGone}
+          </Text>
+          <Dots count={pin.length} />
+          <Text tone="bad" role="alert" aria-live="polite" style={[styles.centred, styles.problem]}>
+            {problemText(wrongPins, pauseLeft)}
+          </Text>
+        </View>
+        <DigitPad
+          disabled={pauseLeft > 0}
+          maySubmit={pin.length >= SHORTEST_PIN}
+          onDigit={(digit) => setPin((typed) => (typed + digit).slice(0, LONGEST_PIN))}
+          onErase={() => setPin((typed) => typed.slice(0, -1))}
+          onSubmit={submit}
+        />
       </View>
-      <DigitPad
-        disabled={pauseLeft > 0}
-        maySubmit={pin.length >= SHORTEST_PIN}
-        onDigit={(digit) => enter((typed) => (typed + digit).slice(0, LONGEST_PIN))}
-        onErase={() => enter((typed) => typed.slice(0, -1))}
-        onSubmit={submit}
-      />
     </Screen>
+  );
+}
+
+/** The PIN prompt laid over Scan, for what an admin does without ending the kiosk. */
+export function PinOverScan(props) {
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <PinPrompt {...props} />
+    </View>
   );
 }
 
@@ -85,6 +100,8 @@ function Dots({ count }) {
 }
 
 const styles = StyleSheet.create({
+  // On a tablet the keys stay near the dots.
+  together: { flexGrow: 1, maxHeight: 780, marginVertical: 'auto' },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.gap },
   centred: { textAlign: 'center' },
   problem: { minHeight: textStyles.body.lineHeight },

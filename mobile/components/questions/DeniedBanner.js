@@ -1,5 +1,5 @@
 import { useDevice } from '../../contexts/PhoneContext.js';
-import { useKioskService } from '../../hooks/useKiosk.js';
+import { useKioskService } from '../../hooks/kiosk/useKiosk.js';
 import { strings } from '../../locales/index.js';
 import { Banner } from '../Banner.js';
 
@@ -7,5 +7,5 @@ import { Banner } from '../Banner.js';
 export function DeniedBanner({ message }) {
   const action = { label: strings.questions.openSettings, onPress: useDevice().openSystemSettings };
   const kiosk = useKioskService();
-  return <Banner tone="caution" message={message} action={kiosk ? null : action} />;
+  return <Banner tone="warning" message={message} action={kiosk ? null : action} />;
 }

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
-import { useQuestionSteps } from '../../hooks/useQuestionSteps.js';
+import { useQuestionSteps } from '../../hooks/questions/useQuestionSteps.js';
 import { strings } from '../../locales/index.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
@@ -35,21 +35,23 @@ const TYPED = ['text', 'number'];
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 /**
- * A whole screen that steps through `questions`, of which there is at least one.
+ * A whole screen that steps through `questions`. Their conditions and the service's checks read the
+ * `scans` that they are asked for, which a run's questions do not have.
  *
- * `onSubmit` gets the finished answers, and what it throws is shown. `initialAnswers` are those
- * stored already. `onProgress` gets each `{ answers, questionId }` that can come back as `draft`.
+ * `onSubmit` gets the finished answers and what was entered, and what it throws is shown.
+ * `initialAnswers` are those stored already. `onProgress` gets each `{ answers, questionId }` that can
+ * come back as `draft`.
  */
 export function QuestionFlow(props) {
   const { service, title = words.title, submitLabel = words.submit, header, onLeave } = props;
   const input = useRef(null);
   const steps = useQuestionSteps(props, input);
-  const { question, number, total, problem } = steps;
-  const Input = INPUTS[question.type];
+  const { question, number, total, problem, warning } = steps;
 
   const footer = (
     <>
-      {TYPED.includes(question.type) ? null : <Banner message={problem} />}
+      {TYPED.includes(question?.type) ? null : <Banner message={problem} />}
+      <Banner tone="warning" message={!problem && warning} />
       <View style={styles.row}>
         {number > 1 ? (
           <Button kind="secondary" label={words.previous} onPress={steps.back} />
@@ -68,9 +70,23 @@ export function QuestionFlow(props) {
     <Screen title={title} onBack={onLeave} footer={footer}>
       <Stack.Screen options={NO_SWIPE_BACK} />
       {header}
+      {question ? (
+        <Step inputRef={input} service={service} steps={steps} />
+      ) : (
+        <Text muted>{words.noneApplies}</Text>
+      )}
+    </Screen>
+  );
+}
+
+function Step({ inputRef, service, steps }) {
+  const { question, number, total } = steps;
+  const Input = INPUTS[question.type];
+  return (
+    <>
       <ProgressBar label={words.step(number, total)} done={number} total={total} />
       <View style={[styles.row, styles.centred]}>
-        <Text kind="section" muted style={styles.fill}>
+        <Text inBar kind="section" muted style={styles.fill}>
           {words.step(number, total)}
         </Text>
         {question.required ? (
@@ -84,15 +100,15 @@ export function QuestionFlow(props) {
       </Text>
       <Input
         key={question.id}
-        ref={input}
+        ref={inputRef}
         service={service}
         question={question}
         answer={steps.answer}
-        problem={problem}
+        problem={steps.problem}
         onChange={steps.change}
         onEnter={steps.forward}
       />
-    </Screen>
+    </>
   );
 }
 

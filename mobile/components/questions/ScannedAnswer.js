@@ -4,13 +4,13 @@ import { strings } from '../../locales/index.js';
 import { Button } from '../Button.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
-import { CodeCatcher } from '../scan/CodeCatcher.js';
+import { CodeReader } from '../scan/CodeReader.js';
 
 export function ScannedAnswer({ service, answer, onChange }) {
   if (!answer.value) {
     return (
       <View style={styles.window}>
-        <CodeCatcher service={service} onRead={({ value }) => onChange({ value })} />
+        <CodeReader service={service} onRead={({ value }) => onChange({ value })} />
       </View>
     );
   }

@@ -1,4 +1,12 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -17,24 +25,43 @@ const PEN = {
   strokeLinejoin: 'round',
 };
 
-/** What was drawn becomes a picture when the operator leaves the step. */
+/** A tap or a slip of the finger covers fewer points than this. */
+const SMALLEST_SIGNATURE = 24;
+
+/**
+ * After each stroke the answer holds the `outline`, so that a draft keeps it. It becomes a picture when
+ * the operator leaves the step.
+ */
 export function SignatureAnswer({ ref, question, answer, onChange }) {
   const { photos, mediaFiles } = useDevice();
   const frame = usePictureFrame('signature');
   const paper = useRef(null);
-  const [outline, setOutline] = useState('');
-  const pen = useMemo(() => penGesture((step) => setOutline((drawn) => drawn + step)), []);
+  const [outline, setOutline] = useState(answer.outline ?? '');
+  const [strokes, countStroke] = useReducer((count) => count + 1, 0);
+  const pen = useMemo(
+    () => penGesture((step) => setOutline((drawn) => drawn + step), countStroke),
+    [],
+  );
 
-  async function finish() {
-    if (!outline) return null;
+  const keepOutline = useEffectEvent(() => onChange({ outline }));
+  useEffect(() => {
+    if (strokes > 0) keepOutline();
+  }, [strokes]);
+
+  async function keepPicture() {
     try {
       const { uri } = await photos.ofView(paper.current);
-      const mediaPath = await mediaFiles.keep(uri, 'png');
-      setOutline('');
-      return { mediaPath };
+      return await mediaFiles.keep(uri, 'png');
     } catch (cause) {
       throw new Error(words.failed, { cause });
     }
+  }
+
+  async function finish() {
+    if (!outline) return null;
+    const finished = sizeOf(outline) < SMALLEST_SIGNATURE ? {} : { mediaPath: await keepPicture() };
+    setOutline('');
+    return finished;
   }
   useImperativeHandle(ref, () => ({ finish }));
 
@@ -71,7 +98,7 @@ export function SignatureAnswer({ ref, question, answer, onChange }) {
 }
 
 /** Gives `draw` each step of an SVG path. It starts at once, so the screen does not scroll instead. */
-function penGesture(draw) {
+function penGesture(draw, onLifted) {
   const point = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
   return Gesture.Pan()
     .withTestId('pen')
@@ -79,10 +106,21 @@ function penGesture(draw) {
     .minDistance(0)
     .maxPointers(1)
     .onBegin((touch) => draw(`M${point(touch)}L${point(touch)}`))
-    .onUpdate((touch) => draw(`L${point(touch)}`));
+    .onUpdate((touch) => draw(`L${point(touch)}`))
+    .onFinalize(() => onLifted());
+}
+
+/** The longer side of the box around an outline. */
+function sizeOf(outline) {
+  const points = outline
+    .split(/[ML]/)
+    .slice(1)
+    .map((point) => point.split(' ').map(Number));
+  const span = (numbers) => Math.max(...numbers) - Math.min(...numbers);
+  return Math.max(span(points.map(([x]) => x)), span(points.map(([, y]) => y)));
 }
 
 const styles = StyleSheet.create({
   paper: { flex: 1, justifyContent: 'center', backgroundColor: PAPER.ground },
-  hint: { color: PAPER.hint, textAlign: 'center' },
+  hint: { paddingHorizontal: 12, color: PAPER.hint, textAlign: 'center' },
 });

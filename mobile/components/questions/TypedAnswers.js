@@ -1,4 +1,4 @@
-import { MAX_VALUE_LENGTH } from '@scanstead/core/limits.js';
+import { MAX_VALUE_LENGTH } from '@scanstead/core/common/limits.js';
 import { Platform } from 'react-native';
 import { strings } from '../../locales/index.js';
 import { ChipRow } from '../ChipRow.js';

@@ -1,4 +1,4 @@
-import { formatValue, toneOf } from '@scanstead/client/reports/format.js';
+import { formatValue } from '@scanstead/client/reports/format.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { Card } from '../Card.js';
@@ -20,7 +20,7 @@ export function Figures({ figures, timeZone }) {
             <Text kind="section" muted>
               {figure.label}
             </Text>
-            <Text kind="tabTitle" tone={toneOf(figure)}>
+            <Text kind="tabTitle" tone={figure.tone}>
               {value}
             </Text>
           </Card>

@@ -1,4 +1,3 @@
-import { centredIn, widened } from '@scanstead/core/boxes.js';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -14,9 +13,10 @@ import Animated, {
 import { useStore } from 'zustand';
 import { corners } from '../../constants/metrics.js';
 import { overCamera, verdictColours } from '../../constants/overCamera.js';
-import { verdictOf } from './outcomeFacts.js';
+import { centredIn, widened } from '../../scanning/boxes.js';
+import { verdictOf } from '../../scanning/outcomeFacts.js';
 
-const AT_REST = { width: 190, height: 190 };
+const AT_REST = { smallestSide: 190, shareOfView: 0.4 };
 const ROOM_AROUND_CODE = 14;
 const SPRING = { duration: 220, dampingRatio: 0.8 };
 const BREATH = { scale: 1.05, timing: { duration: 1_100 } };
@@ -24,11 +24,11 @@ const CLOSING = { scale: 0.86, timing: { duration: 130 } };
 const SHAKE = { offsets: [-9, 9, -6, 6, 0], timing: { duration: 55 } };
 
 /** Four corners that breathe, spring onto a code, close on a save and shake on a duplicate. */
-export function AimFrame({ view, sights, outcome }) {
+export function AimFrame({ view, codesInView, outcome }) {
   const isStill = useReducedMotion();
-  const target = useStore(sights, ({ codes }) => codes.find(({ wanted }) => wanted)?.box);
+  const target = useStore(codesInView, ({ codes }) => codes.find(({ wanted }) => wanted)?.box);
   const { x, y, width, height } =
-    target && !isStill ? widened(target, ROOM_AROUND_CODE) : centredIn(view, AT_REST);
+    target && !isStill ? widened(target, ROOM_AROUND_CODE) : atRestIn(view);
   const placement = useAnimatedStyle(() => ({
     left: withSpring(x, SPRING),
     top: withSpring(y, SPRING),
@@ -44,6 +44,12 @@ export function AimFrame({ view, sights, outcome }) {
       <Corners colour={tone === 'neutral' ? aiming : verdictColours[tone].fill} />
     </Animated.View>
   );
+}
+
+function atRestIn(view) {
+  const share = AT_REST.shareOfView * Math.min(view.width, view.height);
+  const side = Math.max(share, AT_REST.smallestSide);
+  return centredIn(view, { width: side, height: side });
 }
 
 function useMotion(outcome, isStill) {

@@ -4,9 +4,9 @@ import { strings } from '../../locales/index.js';
 import { Pill } from './Pill.js';
 
 /** How to aim, or quietly why the code in view is not being scanned. */
-export function AimHint({ sights, hint }) {
-  const objection = useStore(sights, (inView) => strings.scan.objections[inView.objection]);
-  const label = objection ?? hint;
+export function AimHint({ codesInView, hint }) {
+  const skipReason = useStore(codesInView, (inView) => strings.scan.skipReasons[inView.skipReason]);
+  const label = skipReason ?? hint;
   return label ? <Pill label={label} style={styles.hint} /> : null;
 }
 

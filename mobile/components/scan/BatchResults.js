@@ -1,22 +1,26 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { markColours } from '../../constants/overCamera.js';
+import { useScanSession, useScanState } from '../../contexts/ScanSessionContext.js';
 import { strings } from '../../locales/index.js';
+import { countVerdicts, verdictOf } from '../../scanning/outcomeFacts.js';
+import { closeBatch } from '../../scanning/session/batch.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { Tag } from '../Tag.js';
 import { BatchRow } from './BatchRow.js';
 import { NumberedPhoto } from './NumberedPhoto.js';
-import { countVerdicts, verdictOf } from './outcomeFacts.js';
 import { ReadingNotes } from './ReadingNotes.js';
 
 const words = strings.scan.batch;
 const CHECKING = { word: strings.scan.checking, tone: 'neutral', icon: 'hourglass' };
 
 /** The photo with numbered boxes, above each code's result under the same number. */
-export function BatchResults({ scanner: { service, kiosk, many, results }, photoSize }) {
-  const { picture, reads, outcomes, finished } = many.found;
-  const isSaving = results.savesUnderWay > 0;
+export function BatchResults({ batch, photoSize }) {
+  const session = useScanSession();
+  const problem = useScanState((state) => state.problem);
+  const isSaving = useScanState(({ savesUnderWay }) => savesUnderWay > 0);
+  const { picture, reads, outcomes, finished } = batch;
   const rows = reads.map((read) => {
     const outcome = outcomes.find((saved) => saved.read.value === read.value);
     const verdict = !outcome && isSaving ? CHECKING : verdictOf(outcome ?? {});
@@ -27,9 +31,9 @@ export function BatchResults({ scanner: { service, kiosk, many, results }, photo
 
   const header = (
     <View style={styles.header}>
-      <NumberedPhoto picture={picture} marks={rows} size={photoSize} />
-      <ReadingNotes found={many.found} />
-      <Banner message={results.problem} />
+      <NumberedPhoto picture={picture} marks={rows} unread={batch.unread} size={photoSize} />
+      <ReadingNotes found={batch} />
+      <Banner message={problem} />
       {refused.length > 0 ? (
         <Banner message={words.notSaved(refused.length, refused[0].refusal.message)} />
       ) : null}
@@ -52,18 +56,13 @@ export function BatchResults({ scanner: { service, kiosk, many, results }, photo
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
-          <BatchRow
-            service={service}
-            row={item}
-            number={index + 1}
-            onChange={finished && !kiosk ? many.change : null}
-          />
+          <BatchRow row={item} number={index + 1} mayChange={finished} />
         )}
       />
       <Button
         label={hasQuestions ? words.answer : strings.common.done}
         busy={isSaving}
-        onPress={many.close}
+        onPress={() => closeBatch(session)}
         style={styles.done}
       />
     </>

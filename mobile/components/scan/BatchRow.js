@@ -1,26 +1,27 @@
-import { lastUseText } from '@scanstead/client/scanFacts.js';
-import { countsAsUse } from '@scanstead/core/results.js';
+import { earlierScanText } from '@scanstead/client/scanFacts.js';
+import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
-import { usePhone, useTimeZone } from '../../contexts/PhoneContext.js';
-import { offersRecordAnyway } from '../../hooks/useAutoNext.js';
+import { useTimeZone } from '../../contexts/PhoneContext.js';
+import { useScanService, useScanSession } from '../../contexts/ScanSessionContext.js';
 import { strings } from '../../locales/index.js';
-import { recordAnyway, undoScan } from '../../scanning/changeScans.js';
+import { offersRecordAnyway, remarksOn } from '../../scanning/outcomeFacts.js';
+import { recordOutcomeAnyway, undoOutcome } from '../../scanning/session/corrections.js';
 import { Button, IconButton } from '../Button.js';
 import { Card } from '../Card.js';
 import { Tag } from '../Tag.js';
 import { Text } from '../Text.js';
 import { CodeNumber } from './NumberedPhoto.js';
-import { remarksOn } from './outcomeFacts.js';
 
-/** One code of a batch. Its scan can be changed only if there is an `onChange`. */
-export function BatchRow({ service, row: { read, outcome, verdict, colours }, number, onChange }) {
-  const phone = usePhone();
+/** One code of a batch. */
+export function BatchRow({ row: { read, outcome, verdict, colours }, number, mayChange }) {
+  const session = useScanSession();
+  const service = useScanService();
   const timeZone = useTimeZone();
   const scan = outcome?.scan;
   const remarks = [
     ...(outcome ? remarksOn(outcome) : []),
-    scan && lastUseText(scan, timeZone),
+    scan && earlierScanText(scan, timeZone),
     scan?.recordedAnyway && strings.scan.recordedAnyway,
   ].filter(Boolean);
 
@@ -41,20 +42,20 @@ export function BatchRow({ service, row: { read, outcome, verdict, colours }, nu
             </Text>
           ) : null}
         </View>
-        {onChange && scan && countsAsUse(scan) ? (
+        {mayChange && scan && isStillAccepted(scan) ? (
           <IconButton
             icon="arrow-undo-outline"
             label={`${strings.scan.undo} ${read.value}`}
-            onPress={() => onChange(undoScan(phone, scan.id))}
+            onPress={() => undoOutcome(session, outcome)}
             style={styles.undo}
           />
         ) : null}
       </View>
-      {onChange && offersRecordAnyway(service, { scan }) ? (
+      {mayChange && offersRecordAnyway(service, { scan }) ? (
         <Button
           kind="secondary"
           label={strings.scan.recordAnyway}
-          onPress={() => onChange(recordAnyway(phone, service, scan.id))}
+          onPress={() => recordOutcomeAnyway(session, outcome)}
         />
       ) : null}
     </Card>

@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { symbologyLabel } from '@scanstead/core/symbologies.js';
+import { symbologyLabel } from '@scanstead/core/barcodes/symbologies.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { overCamera, markColours } from '../../constants/overCamera.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
+import { useScanSession } from '../../contexts/ScanSessionContext.js';
 import { strings } from '../../locales/index.js';
+import { scanChosen } from '../../scanning/session/batch.js';
 import { Button } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
@@ -17,14 +19,16 @@ const words = strings.scan.selecting;
 const SHEET_HEIGHTS = ['52%', '100%'];
 
 /** Selecting mode: the photo, and a sheet of thumbnails to tick. */
-export function CodeChooser({ scanner: { many }, photoSize }) {
+export function CodeChooser({ batch, photoSize }) {
+  const session = useScanSession();
   const { accent, card } = usePalette();
-  const { picture, reads } = many.found;
+  const { picture, reads } = batch;
   const [ticked, setTicked] = useState([]);
   const rows = reads.map((read) => {
     const isTicked = ticked.includes(read);
     return { read, isTicked, box: read.box, colours: isTicked ? accent : markColours.neutral };
   });
+  const tickedInOrder = reads.filter((read) => ticked.includes(read));
   const hasAll = ticked.length === reads.length;
 
   function toggle(read) {
@@ -35,7 +39,7 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
   return (
     <>
       <View style={styles.stage}>
-        <NumberedPhoto picture={picture} marks={rows} size={photoSize} />
+        <NumberedPhoto picture={picture} marks={rows} unread={batch.unread} size={photoSize} />
         <BottomSheet
           snapPoints={SHEET_HEIGHTS}
           enableDynamicSizing={false}
@@ -56,7 +60,7 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
             keyExtractor={({ read }) => read.value}
             keyboardShouldPersistTaps="always"
             contentContainerStyle={styles.list}
-            ListFooterComponent={<ReadingNotes found={many.found} />}
+            ListFooterComponent={<ReadingNotes found={batch} />}
             ListFooterComponentStyle={styles.notes}
             renderItem={({ item, index }) => (
               <Thumbnail row={item} number={index + 1} onPress={() => toggle(item.read)} />
@@ -68,7 +72,7 @@ export function CodeChooser({ scanner: { many }, photoSize }) {
         <Button
           label={words.confirm(ticked.length)}
           disabled={ticked.length === 0}
-          onPress={() => many.scanChosen(reads.filter((read) => ticked.includes(read)))}
+          onPress={() => scanChosen(session, tickedInOrder)}
         />
       </View>
     </>

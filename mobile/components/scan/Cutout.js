@@ -1,8 +1,8 @@
-import { centredIn } from '@scanstead/core/boxes.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { corners } from '../../constants/metrics.js';
 import { atBox, overCamera } from '../../constants/overCamera.js';
+import { centredIn } from '../../scanning/boxes.js';
 import { Corners } from './AimFrame.js';
 
 /** Dims all but a window of `size` in the middle of the view. */

@@ -1,22 +1,19 @@
-import { centredIn } from '@scanstead/core/boxes.js';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { heights } from '../../constants/metrics.js';
 import { overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
+import { centredIn } from '../../scanning/boxes.js';
+import { WINDOW_SHAPES } from '../../scanning/modes.js';
 import { Icon } from '../Icon.js';
 import { Cutout } from './Cutout.js';
 import { Segments } from './Segments.js';
-
-export const WINDOW_SHAPES = {
-  square: { width: 200, height: 200 },
-  band: { width: 300, height: 90 },
-};
 
 const SMALLEST_SIDE = 64;
 /** Keeps the handle clear of the screen's edge and of the bars above and below. */
 const LARGEST_SHARE = { width: 0.88, height: 0.5 };
 
+/** `onResize` gets a function that gives the new size from the present one. */
 export function FramingWindow({ view, size, onResize }) {
   const { x, y, width } = centredIn(view, size);
   // The window stays in the middle, so it grows on both sides of the finger's move.
@@ -38,7 +35,7 @@ export function FramingWindow({ view, size, onResize }) {
     <>
       <Cutout view={view} size={size} />
       <View style={[styles.shapes, { top: y }]}>
-        <Segments options={shapes} value={size} onChange={onResize} />
+        <Segments options={shapes} value={size} onChange={(shape) => onResize(() => shape)} />
       </View>
       <GestureDetector gesture={drag}>
         <View

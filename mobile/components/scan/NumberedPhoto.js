@@ -1,8 +1,8 @@
-import { boxAround, cornersOf, placedIn } from '@scanstead/core/boxes.js';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners } from '../../constants/metrics.js';
 import { atBox, overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
+import { boxAround, cornersOf, placedIn } from '../../scanning/boxes.js';
 import { Text } from '../Text.js';
 
 /** Leaves room for the numbers of the outermost codes. */
@@ -10,25 +10,39 @@ const MARGIN = 22;
 /** Past this many codes, full-size numbers would hide each other. */
 const CROWDED = 30;
 const MOST_POINTS_PER_PIXEL = 0.5;
+/** In a colour that no verdict has. */
+const UNREAD = {
+  number: '?',
+  colours: { fill: overCamera.wanted, onFill: overCamera.onInk },
+  borderStyle: 'dashed',
+};
 
 /**
  * The part of a still that holds the codes, at `size`, with a numbered box on each of `marks`:
- * `{ box, colours }`.
+ * `{ box, colours }`. Each box in `unread` gets a question mark.
  */
-export function NumberedPhoto({ picture, marks, size }) {
-  const placed = placeToShow(boxAround(marks.flatMap(({ box }) => cornersOf(box))), picture, size);
+export function NumberedPhoto({ picture, marks, unread = [], size }) {
+  const shown = [
+    ...marks.map(({ box, colours }, index) => ({ box, colours, number: index + 1 })),
+    ...unread.map((box) => ({ box, ...UNREAD })),
+  ];
+  const placed = placeToShow(boxAround(shown.flatMap(({ box }) => cornersOf(box))), picture, size);
   return (
     <View accessible role="img" aria-label={strings.scan.batch.photo} style={[styles.frame, size]}>
       <Image source={{ uri: picture.uri }} style={atBox(placed)} />
-      {marks.map(({ box, colours }, index) => (
+      {shown.map(({ box, colours, number, borderStyle }, index) => (
         <View
           key={index}
-          style={[atBox(placedIn(placed, box)), styles.box, { borderColor: colours.fill }]}
+          style={[
+            atBox(placedIn(placed, box)),
+            styles.box,
+            { borderColor: colours.fill, borderStyle },
+          ]}
         >
           <CodeNumber
-            number={index + 1}
+            number={number}
             colours={colours}
-            style={marks.length > CROWDED ? styles.tinyNumber : styles.numberOnPhoto}
+            style={shown.length > CROWDED ? styles.tinyNumber : styles.numberOnPhoto}
           />
         </View>
       ))}

@@ -4,18 +4,18 @@ import { overCamera } from '../../constants/overCamera.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 
-/** The dark glass that keeps words and icons readable over any picture. */
-export const smoked = {
-  backgroundColor: overCamera.smoke,
+/** Keeps words and icons readable over any picture. */
+export const darkBackground = {
+  backgroundColor: overCamera.backdrop,
   borderColor: overCamera.edge,
   borderWidth: 1,
 };
 
-export function Pill({ icon, tone, label, style }) {
+export function Pill({ icon, tone, label, inBar, style }) {
   return (
-    <View style={[styles.pill, smoked, style]}>
+    <View style={[styles.pill, darkBackground, style]}>
       {icon ? <Icon name={icon} tone={tone} size={15} /> : null}
-      <Text kind="section" style={styles.label}>
+      <Text inBar={inBar} kind="section" style={styles.label}>
         {label}
       </Text>
     </View>

@@ -1,47 +1,54 @@
-import { countsAsUse } from '@scanstead/core/results.js';
+import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
 import { verdictColours } from '../../constants/overCamera.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
-import { usePhone } from '../../contexts/PhoneContext.js';
-import { offersRecordAnyway } from '../../hooks/useAutoNext.js';
+import { useScanService, useScanSession, useScanState } from '../../contexts/ScanSessionContext.js';
 import { useStored } from '../../hooks/useStored.js';
 import { strings } from '../../locales/index.js';
-import { recordAnyway, undoScan } from '../../scanning/changeScans.js';
-import { retryScan } from '../../scanning/saveReads.js';
+import { needsChoice, offersRecordAnyway, verdictOf } from '../../scanning/outcomeFacts.js';
+import { clearResult } from '../../scanning/session/card.js';
+import {
+  recordOutcomeAnyway,
+  retryOutcome,
+  undoOutcome,
+} from '../../scanning/session/corrections.js';
+import { PHASE } from '../../scanning/session/state.js';
 import { findScans } from '../../storage/scans.js';
 import { Button, IconButton } from '../Button.js';
 import { Card } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
-import { UseCardBody } from '../uses/UseCardBody.js';
-import { verdictOf } from './outcomeFacts.js';
+import { UseCaseCardBody } from '../useCases/UseCaseCardBody.js';
 import { RefusalDetails, ScanDetails } from './ResultDetails.js';
 
 const words = strings.scan;
 
-/** The outcome in `results`, and what can be done about it. A kiosk's visitor can change nothing. */
-export function ResultCard({ service, workflow, kiosk, results }) {
-  const phone = usePhone();
-  const outcome = useAsStored(results.outcome);
+/** An outcome, and what can be done about it. A kiosk's visitor can change nothing. */
+export function ResultCard({ outcome: asDecided }) {
+  const session = useScanSession();
+  const service = useScanService();
+  const phase = useScanState((state) => state.phase);
+  const outcome = useAsStored(asDecided);
   const { scan, canRetry } = outcome;
-  const busy = results.savesUnderWay > 0;
-  const changeScan = (changing) => results.change(changing.then((changed) => ({ scan: changed })));
-  const mayUndo = !kiosk && scan && countsAsUse(scan);
+  const { kiosk } = service;
+  const busy = phase === PHASE.checking;
+  const close = () => clearResult(session);
+  const mayUndo = !kiosk && scan && isStillAccepted(scan);
 
   return (
     <Card style={styles.card}>
       <Headline
         verdict={verdictOf(outcome)}
-        isFresh={results.holding}
-        onUndo={mayUndo ? () => changeScan(undoScan(phone, scan.id)) : null}
-        onClose={kiosk ? null : results.clear}
+        isFresh={phase !== PHASE.ready}
+        onUndo={mayUndo ? () => undoOutcome(session, outcome) : null}
+        onClose={kiosk ? null : close}
       />
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
         {scan ? (
           <ScanDetails service={service} scan={scan}>
-            <UseCardBody key={scan.id} service={service} scan={scan} workflow={workflow} />
+            <UseCaseCardBody key={scan.id} service={service} scan={scan} />
           </ScanDetails>
         ) : (
           <RefusalDetails read={outcome.read} refusal={outcome.refusal} />
@@ -51,16 +58,16 @@ export function ResultCard({ service, workflow, kiosk, results }) {
         <Choice
           label={words.recordAnyway}
           busy={busy}
-          onPress={() => changeScan(recordAnyway(phone, service, scan.id))}
-          onSkip={results.clear}
+          onPress={() => recordOutcomeAnyway(session, outcome)}
+          onSkip={close}
         />
       ) : null}
       {canRetry ? (
         <Choice
           label={strings.common.retry}
           busy={busy}
-          onPress={() => results.change(retryScan(phone, service, results.outcome))}
-          onSkip={results.clear}
+          onPress={() => retryOutcome(session, asDecided)}
+          onSkip={needsChoice(service, outcome) ? close : null}
         />
       ) : null}
     </Card>
@@ -111,13 +118,15 @@ function Headline({ verdict: { word, tone, icon }, isFresh, onUndo, onClose }) {
 function Choice({ onSkip, ...button }) {
   return (
     <View style={styles.choice}>
-      <Button
-        kind="secondary"
-        label={words.skip}
-        disabled={button.busy}
-        onPress={onSkip}
-        style={styles.skip}
-      />
+      {onSkip ? (
+        <Button
+          kind="secondary"
+          label={words.skip}
+          disabled={button.busy}
+          onPress={onSkip}
+          style={styles.skip}
+        />
+      ) : null}
       <Button {...button} style={styles.wide} />
     </View>
   );

@@ -1,26 +1,28 @@
-import { lastUseText, marksOf } from '@scanstead/client/scanFacts.js';
-import { describeGs1Fields } from '@scanstead/core/gs1Display.js';
-import { QUOTA_REFUSAL } from '@scanstead/core/quota.js';
+import { earlierScanText, marksOf } from '@scanstead/client/scanFacts.js';
+import { describeGs1Fields } from '@scanstead/core/barcodes/gs1Display.js';
+import { QUOTA_REFUSAL } from '@scanstead/core/intake/quota.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
+import { remarksOn } from '../../scanning/outcomeFacts.js';
 import { Tag } from '../Tag.js';
 import { Text } from '../Text.js';
-import { remarksOn } from './outcomeFacts.js';
+import { CardCells } from './CardCells.js';
 
-/** The body of a saved scan's card, with what its use adds as `children`. */
+/** The body of a saved scan's card, with what its use case adds as `children`. */
 export function ScanDetails({ service, scan, children }) {
   const timeZone = useTimeZone();
-  // A use shows the response itself, as the name of what was scanned.
+  // A use case shows the response itself, as the name of what was scanned.
   const remarks = remarksOn({ scan: service.use ? { ...scan, response: '' } : scan });
-  const [lead, ...others] = [...remarks, lastUseText(scan, timeZone)].filter(Boolean);
+  const earlierScan = earlierScanText(scan, timeZone, { withAccount: !service.kiosk });
+  const [lead, ...others] = [...remarks, earlierScan].filter(Boolean);
   const marks = marksOf(scan).filter(({ id }) => id !== 'voided');
 
   return (
     <>
       {lead ? (
-        <Text kind="heading" tone={scan.warning ? 'caution' : null}>
+        <Text kind="heading" tone={scan.warning || scan.unchecked ? 'warning' : null}>
           {lead}
         </Text>
       ) : null}
@@ -28,6 +30,7 @@ export function ScanDetails({ service, scan, children }) {
         <Text key={index}>{remark}</Text>
       ))}
       {children}
+      <CardCells service={service} scan={scan} />
       <Value value={scan.value} muted={Boolean(lead || service.use)} />
       {describeGs1Fields(scan.gs1, scan.scannedAt).map(({ id, label, text }) => (
         <View key={id} style={styles.field}>

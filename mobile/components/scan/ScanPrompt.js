@@ -1,66 +1,80 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { awaitsChoice } from '../../hooks/useAutoNext.js';
+import {
+  useCameraState,
+  useScanService,
+  useScanSession,
+  useScanState,
+} from '../../contexts/ScanSessionContext.js';
+import { useLens } from '../../hooks/scan/useLens.js';
 import { strings } from '../../locales/index.js';
+import { isRunning } from '../../scanning/camera.js';
+import { isHandsFree } from '../../scanning/modes.js';
+import { needsSetUp, readMethodOf } from '../../scanning/session/selectors.js';
+import { PHASE } from '../../scanning/session/state.js';
 import { Banner } from '../Banner.js';
 import { AimHint } from './AimHint.js';
+import { NextStep } from './NextStep.js';
 import { Pill } from './Pill.js';
 import { ResultCard } from './ResultCard.js';
-import { CAPTURE_ICONS } from './ScanDock.js';
-import { TriggerButton } from './TriggerButton.js';
 
 const words = strings.scan;
+/** Many cameras cannot focus up close, which may be why nothing was read for this long. */
+const FOCUS_HINT_AFTER_MS = 8_000;
 
 /** What just happened and what to do next: a problem, the card or a hint, and the big button. */
-export function ScanPrompt({ scanner }) {
+export function ScanPrompt() {
+  const problem = useScanState((state) => state.problem);
+  const isRepeat = useScanState(({ repeatedRead }) => repeatedRead !== null);
+  const hasBatch = useScanState(({ batch }) => batch !== null);
+  if (hasBatch) return null;
   return (
     <>
-      <Banner tone="caution" message={scanner.results.problem} />
-      <News scanner={scanner} />
-      <NextStep scanner={scanner} />
+      <Banner tone="warning" message={problem} />
+      {isRepeat ? <Pill icon="repeat" label={words.justScanned} style={styles.centred} /> : null}
+      <CardOrHint />
+      <NextStep />
     </>
   );
 }
 
-function News({ scanner: { service, workflow, kiosk, results, camera, reader, means } }) {
-  if (results.outcome) {
+function CardOrHint() {
+  const { codesInView } = useScanSession().liveReader;
+  const { kiosk } = useScanService();
+  const outcome = useScanState((state) => state.outcome);
+  const needsNoHint = useScanState((state) => state.problem !== null || needsSetUp(state));
+  const isChecking = useScanState(({ phase }) => phase === PHASE.checking);
+  const readMethod = useScanState(readMethodOf);
+  const cameraRuns = useCameraState(isRunning);
+
+  if (outcome) {
     return (
       <>
-        <AimHint sights={reader.sights} />
-        <ResultCard service={service} workflow={workflow} kiosk={kiosk} results={results} />
+        <AimHint codesInView={codesInView} />
+        <ResultCard outcome={outcome} />
       </>
     );
   }
-  if (results.problem || !workflow.ready) return null;
-  if (results.savesUnderWay > 0) return <Pill label={words.checking} style={styles.centred} />;
-  return camera.running ? <AimHint sights={reader.sights} hint={words.hints[means]} /> : null;
+  if (needsNoHint) return null;
+  if (isChecking) return <Pill label={words.checking} style={styles.centred} />;
+  if (kiosk) return <AimHint codesInView={codesInView} />;
+  return cameraRuns ? <HowToAim key={readMethod} readMethod={readMethod} /> : null;
 }
 
-function NextStep({ scanner }) {
-  const { service, workflow, results, camera, tags, trigger, means, captureType } = scanner;
-  if (!workflow.ready || awaitsChoice(service, results.outcome)) return null;
+function HowToAim({ readMethod }) {
+  const { codesInView } = useScanSession().liveReader;
+  const { isClosest } = useLens();
+  const [hasWaited, setHasWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasWaited(true), FOCUS_HINT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
-  if (tags.started) return <TriggerButton label={words.nfc.stop} icon="stop" onPress={tags.stop} />;
-  if (scanner.kiosk && tags.supported) {
-    return (
-      <TriggerButton label={words.triggers.nfc} icon={CAPTURE_ICONS.nfc} onPress={tags.start} />
-    );
-  }
-  if (scanner.usesCamera && !camera.running) return null;
-  if (!trigger) {
-    const waits = results.holding && !scanner.goesOn;
-    return waits ? <TriggerButton label={words.scanNext} onPress={results.clear} /> : null;
-  }
-
-  function start() {
-    results.clear();
-    trigger.start();
-  }
+  const suggestsZoom = hasWaited && isHandsFree(readMethod) && !isClosest;
   return (
-    <TriggerButton
-      label={words.triggers[means]}
-      icon={CAPTURE_ICONS[captureType]}
-      busy={trigger.busy || results.savesUnderWay > 0}
-      onPress={start}
+    <AimHint
+      codesInView={codesInView}
+      hint={suggestsZoom ? words.moveBack : words.hints[readMethod]}
     />
   );
 }

@@ -2,12 +2,23 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { heights, spacing } from '../../constants/metrics.js';
 import { overCamera } from '../../constants/overCamera.js';
+import {
+  useCameraState,
+  useScanService,
+  useScanSession,
+  useScanState,
+} from '../../contexts/ScanSessionContext.js';
+import { useLens } from '../../hooks/scan/useLens.js';
+import { useHasRoomInBar } from '../../hooks/useRoom.js';
 import { strings } from '../../locales/index.js';
+import { isRunning } from '../../scanning/camera.js';
+import { usesCamera } from '../../scanning/session/selectors.js';
+import { openSheet } from '../../scanning/session/sheets.js';
 import { Icon } from '../Icon.js';
 import { goBack } from '../Screen.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
-import { smoked } from './Pill.js';
+import { darkBackground } from './Pill.js';
 
 const BACK = { label: strings.common.back, icon: 'chevron-back', go: goBack };
 const OUT_OF_KIOSK = {
@@ -16,50 +27,85 @@ const OUT_OF_KIOSK = {
   go: () => router.dismissTo('/settings'),
 };
 
-/** The service, which is also the way out, and the controls of `lens` while the camera runs. */
-export function ScanTopBar({ service, kiosk, lens }) {
+/** The service, which is also the way out, and the camera's controls. */
+export function ScanTopBar({ torch, onTorch }) {
+  const session = useScanSession();
+  const { name, kiosk } = useScanService();
   const wayOut = kiosk ? OUT_OF_KIOSK : BACK;
+  const { isFront } = useLens();
+  const hasTorch = useCameraState(isRunning) && !isFront;
+  const hasRoom = useHasRoomInBar();
+
   return (
     <View style={styles.bar}>
       <Tappable
         aria-label={wayOut.label}
-        accessibilityHint={service.name}
+        accessibilityHint={name}
         onPress={wayOut.go}
-        style={[styles.service, smoked]}
+        style={[styles.service, darkBackground]}
       >
         <Icon name={wayOut.icon} size={18} color={overCamera.ink} />
-        <Text inBar kind="strong" numberOfLines={1} style={styles.name}>
-          {service.name}
+        <Text inBar kind={hasRoom ? 'strong' : 'section'} numberOfLines={2} style={styles.name}>
+          {name}
         </Text>
       </Tappable>
-      {lens ? (
-        <View style={styles.lens}>
-          <LensButton
-            aria-label={lens.isClosest ? strings.scan.zoomOut : strings.scan.zoomIn}
-            icon="search-outline"
-            sign={lens.isClosest ? 'remove' : 'add'}
-            isOn={lens.zoom > 0}
-            onPress={lens.stepZoom}
+      <View style={styles.buttons}>
+        {kiosk ? (
+          <RoundButton
+            aria-label={strings.kiosk.setUp.title}
+            icon="options-outline"
+            onPress={() => openSheet(session, { kind: 'pinForSetUp' })}
           />
-          <LensButton
+        ) : (
+          <LensButtons />
+        )}
+        {hasTorch ? (
+          <RoundButton
             role="switch"
             aria-label={strings.scan.torch}
-            aria-checked={lens.torch}
-            icon={lens.torch ? 'flashlight' : 'flashlight-outline'}
-            isOn={lens.torch}
-            onPress={lens.toggleTorch}
+            aria-checked={torch}
+            icon={torch ? 'flashlight' : 'flashlight-outline'}
+            isOn={torch}
+            onPress={() => onTorch(!torch)}
           />
-        </View>
-      ) : null}
+        ) : null}
+      </View>
     </View>
   );
 }
 
+/** The switch stays when a camera fails to start, since the other one may work. */
+function LensButtons() {
+  const lens = useLens();
+  const needsCamera = useScanState(usesCamera);
+  const isDenied = useCameraState(({ status }) => status.problem === 'denied');
+  if (!needsCamera || isDenied) return null;
+  return (
+    <>
+      <RoundButton
+        role="switch"
+        aria-label={strings.scan.frontCamera}
+        aria-checked={lens.isFront}
+        icon="camera-reverse-outline"
+        isOn={lens.isFront}
+        onPress={lens.flip}
+      />
+      <RoundButton
+        aria-label={lens.isClosest ? strings.scan.zoomOut : strings.scan.zoomIn}
+        icon="search-outline"
+        sign={lens.isClosest ? 'remove' : 'add'}
+        isOn={lens.zoomStep > 0}
+        onPress={lens.stepZoom}
+      />
+    </>
+  );
+}
+
 /** `sign` is a small icon inside the magnifier's glass. */
-function LensButton({ icon, sign, isOn, ...button }) {
+function RoundButton({ icon, sign, isOn, ...button }) {
   const color = isOn ? overCamera.onInk : overCamera.ink;
   return (
-    <Tappable style={[styles.round, smoked, isOn && styles.on]} {...button}>
+    <Tappable style={[styles.round, darkBackground, isOn && styles.on]} {...button}>
       <Icon name={icon} size={22} color={color} />
       {sign ? (
         <View style={styles.sign}>
@@ -76,14 +122,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 6,
+    gap: 4,
     minHeight: heights.touch,
-    paddingLeft: 12,
-    paddingRight: spacing.gutter,
+    paddingLeft: spacing.gap,
+    paddingRight: spacing.betweenSections,
     borderRadius: heights.touch / 2,
   },
   name: { flexShrink: 1, color: overCamera.ink },
-  lens: { flexDirection: 'row', gap: spacing.gap },
+  buttons: { flexDirection: 'row', gap: spacing.gap },
   round: {
     width: heights.touch,
     height: heights.touch,

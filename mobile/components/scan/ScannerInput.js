@@ -1,46 +1,72 @@
-import { spellTypedRead } from '@scanstead/core/reads.js';
-import { namedSymbologies } from '@scanstead/core/rules.js';
-import { createLineCutter } from '@scanstead/core/typedLines.js';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { useDevice, usePreferences } from '../../contexts/PhoneContext.js';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
+import { usePhone } from '../../contexts/PhoneContext.js';
+import { useKeepFocus } from '../../hooks/scan/useKeepFocus.js';
 import { strings } from '../../locales/index.js';
+import { createKeyboardScanner } from '../../scanning/keyboardScanner.js';
+import { readOfLine } from '../../scanning/typedReads.js';
 import { AS_TYPED } from '../TextField.js';
+import { WaitingCodes } from './WaitingCodes.js';
 
-/** No event tells that a dialog's field has gone, so the focus is looked for this often. */
-const FOCUS_CHECK_MS = 100;
-
-/** The hidden field that a keyboard scanner types into. It has the focus unless another field does. */
-export function ScannerInput({ service, onRead }) {
-  const { hasFocusedField } = useDevice();
-  const separator = usePreferences(({ separatorCharacter }) => separatorCharacter);
+/**
+ * The hidden field that a keyboard scanner types into. It takes the focus when no other field has had
+ * it for `focusWaitMs`, or at once with `autoFocus`. `onWaiting` hears of a code with no ending.
+ */
+export function ScannerInput({ service, autoFocus, focusWaitMs = 0, onRead, onWaiting }) {
+  const phone = usePhone();
   const inputRef = useRef(null);
-  const [cutter] = useState(createLineCutter);
+  const [scanner] = useState(() => createKeyboardScanner(phone));
+  const waiting = useStore(scanner.store, (state) => state.waiting);
+  useKeepFocus(inputRef, focusWaitMs);
 
-  // After every render too, since closing one of Scan's own sheets causes one.
-  useEffect(() => {
-    function takeFocus() {
-      if (!hasFocusedField()) inputRef.current?.focus();
-    }
-    takeFocus();
-    const checks = setInterval(takeFocus, FOCUS_CHECK_MS);
-    return () => clearInterval(checks);
+  const onLine = useEffectEvent((line) => {
+    const read = readOfLine(phone, service, line);
+    if (read.value) onRead(read);
+    if (scanner.mayClear()) inputRef.current?.clear();
   });
+  useEffect(() => scanner.listen((line) => onLine(line)), [scanner]);
 
-  function readLines(lines) {
-    for (const line of lines) {
-      const read = spellTypedRead(line, separator, namedSymbologies(service));
-      if (read.value) onRead({ ...read, captureType: 'keyboard' });
-    }
-    if (lines.length > 0 && cutter.mayClear()) inputRef.current?.clear();
+  const tellOfWaiting = useEffectEvent(() => onWaiting?.());
+  useEffect(() => {
+    if (waiting.length > 0) tellOfWaiting();
+  }, [waiting]);
+
+  function onTab() {
+    scanner.tabbed();
+    inputRef.current?.focus();
   }
 
-  // Only a multiline field keeps the line ends of pasted text.
+  // Only a multiline field keeps the line ends of pasted text. On Android the Tab key types nothing
+  // and moves the focus on, so a second field is there to notice that.
+  return (
+    <>
+      <View style={styles.hidden}>
+        <HiddenField
+          ref={inputRef}
+          aria-label={strings.scan.scannerInput}
+          autoFocus={autoFocus}
+          multiline
+          onChangeText={scanner.changed}
+          onSubmitEditing={({ nativeEvent }) => scanner.submitted(nativeEvent.text)}
+          onFocus={scanner.focused}
+        />
+        <HiddenField
+          testID="after-tab"
+          aria-hidden
+          onFocus={onTab}
+          onChangeText={scanner.changedAfterTab}
+          onSubmitEditing={scanner.tabbed}
+        />
+      </View>
+      {waiting.length > 0 ? <WaitingCodes lines={waiting} onAccept={scanner.endOnPause} /> : null}
+    </>
+  );
+}
+
+function HiddenField(props) {
   return (
     <TextInput
-      ref={inputRef}
-      aria-label={strings.scan.scannerInput}
-      multiline
       submitBehavior="submit"
       showSoftInputOnFocus={false}
       caretHidden
@@ -48,15 +74,14 @@ export function ScannerInput({ service, onRead }) {
       autoComplete="off"
       keyboardType="ascii-capable"
       smartInsertDelete={false}
+      style={styles.field}
       {...AS_TYPED}
-      onChangeText={(text) => readLines(cutter.changed(text))}
-      onSubmitEditing={({ nativeEvent }) => readLines(cutter.submitted(nativeEvent.text))}
-      onBlur={cutter.interrupted}
-      style={styles.hidden}
+      {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  hidden: { position: 'absolute', top: 0, width: 1, height: 1, padding: 0, opacity: 0 },
+  hidden: { position: 'absolute', top: 0, flexDirection: 'row', opacity: 0 },
+  field: { width: 1, height: 1, padding: 0 },
 });

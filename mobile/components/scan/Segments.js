@@ -4,12 +4,12 @@ import { overCamera } from '../../constants/overCamera.js';
 import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
 import { Text } from '../Text.js';
-import { smoked } from './Pill.js';
+import { darkBackground } from './Pill.js';
 
 /** One choice among `options`, each `{ value, label }`. An `icon` is shown in place of the label. */
 export function Segments({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, smoked]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, darkBackground]}>
       {options.map((option) => (
         <Segment
           key={option.label}

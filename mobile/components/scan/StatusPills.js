@@ -1,13 +1,16 @@
-import { formatCount } from '@scanstead/core/text.js';
+import { formatCount } from '@scanstead/core/common/text.js';
 import { StyleSheet, View } from 'react-native';
 import { useStatus } from '../../contexts/PhoneContext.js';
+import { useScanService, useScanState } from '../../contexts/ScanSessionContext.js';
 import { strings } from '../../locales/index.js';
 import { Pill } from './Pill.js';
 
 const words = strings.scan.pills;
 
-/** What the operator should know about this phone's sync, and the running `tally` if there is one. */
-export function StatusPills({ service, tally }) {
+/** What the operator should know about this phone's sync, and the running tally of auto-next. */
+export function StatusPills() {
+  const service = useScanService();
+  const tally = useScanState((state) => (service.autoNext && !service.kiosk ? state.tally : null));
   const isOffline = useStatus(({ connected, reachable }) => !connected || !reachable);
   const unsent = useStatus((status) => status.unsent.scans);
   const failed = useStatus((status) => status.unsent.failed);
@@ -24,8 +27,8 @@ export function StatusPills({ service, tally }) {
       tone: 'bad',
       label: words.refused(formatCount(tally.refused)),
     },
-    isOffline && { icon: 'cloud-offline', tone: 'caution', label: words.offline },
-    percent !== null && { icon: 'download', tone: 'caution', label: words.downloading(percent) },
+    isOffline && { icon: 'cloud-offline', tone: 'warning', label: words.offline },
+    percent !== null && { icon: 'download', tone: 'warning', label: words.downloading(percent) },
     failed && { icon: 'alert-circle', tone: 'bad', label: words.failed(formatCount(failed)) },
     unsent && { icon: 'cloud-upload', tone: 'neutral', label: words.unsent(formatCount(unsent)) },
   ].filter(Boolean);
@@ -33,7 +36,7 @@ export function StatusPills({ service, tally }) {
   return (
     <View style={styles.pills}>
       {pills.map((pill) => (
-        <Pill key={pill.icon} {...pill} />
+        <Pill key={pill.icon} inBar {...pill} />
       ))}
     </View>
   );

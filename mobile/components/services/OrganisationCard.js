@@ -1,5 +1,10 @@
 import { PLAN_LABELS } from '@scanstead/client/labels.js';
-import { isQuotaSpent, monthlyLimit, QUOTA_REFUSAL, scansUsed } from '@scanstead/core/quota.js';
+import {
+  isQuotaSpent,
+  monthlyLimit,
+  QUOTA_REFUSAL,
+  scansUsed,
+} from '@scanstead/core/intake/quota.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';

@@ -1,8 +1,8 @@
 import { VALIDATION_LABELS } from '@scanstead/client/labels.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useStatus } from '../../contexts/PhoneContext.js';
+import { useAccount, useStatus } from '../../contexts/PhoneContext.js';
 import { useAge } from '../../hooks/useAge.js';
 import { strings } from '../../locales/index.js';
 import { feedsOf } from '../../sync/pullFeeds.js';
@@ -14,11 +14,13 @@ import { iconOfService } from './iconOfService.js';
 
 const words = strings.services;
 const READY = { tone: 'good', icon: 'checkmark-circle', label: words.readyOffline };
-const NOT_DOWNLOADED = { tone: 'caution', icon: 'cloud-download', label: words.notDownloaded };
+const NOT_DOWNLOADED = { tone: 'warning', icon: 'cloud-download', label: words.notDownloaded };
 const ONLINE_ONLY = { icon: 'wifi', label: words.needsConnection };
+const NEEDS_UPDATE = { tone: 'warning', icon: 'arrow-up-circle', label: words.needsUpdate.title };
+const CONFLICTS = { tone: 'bad', icon: 'warning' };
 
-export function ServiceRow({ service }) {
-  const kind = findUse(service)?.title ?? VALIDATION_LABELS[service.validation];
+export function ServiceRow({ service, conflicts }) {
+  const kind = findUseCase(service)?.title ?? VALIDATION_LABELS[service.validation];
   return (
     <ListRow
       icon={iconOfService(service)}
@@ -28,6 +30,23 @@ export function ServiceRow({ service }) {
       onPress={() => router.navigate(`/scan/${service.id}`)}
     >
       <Readiness service={service} />
+      {conflicts > 0 ? (
+        <TagRow tags={[{ ...CONFLICTS, label: words.conflicts(conflicts) }]} />
+      ) : null}
+    </ListRow>
+  );
+}
+
+export function UnsupportedServiceRow({ name }) {
+  return (
+    <ListRow
+      icon="barcode-outline"
+      tone="neutral"
+      label={name}
+      labelKind="strong"
+      description={words.needsUpdate.message}
+    >
+      <TagRow tags={[NEEDS_UPDATE]} />
     </ListRow>
   );
 }
@@ -35,8 +54,7 @@ export function ServiceRow({ service }) {
 function Readiness({ service }) {
   const feeds = useStatus((status) => status.feeds);
   const needed = feedsOf(service).map(({ id }) => feeds[id] ?? {});
-  const [oldest] = needed.map(({ refreshedAt }) => refreshedAt).sort();
-  const age = useAge(oldest);
+  const age = useAge(useAccount(({ lastSyncAt }) => needed.length > 0 && lastSyncAt));
 
   if (service.validation === 'url' && !service.databaseId) return <TagRow tags={[ONLINE_ONLY]} />;
   const unfinished = needed.find(({ complete }) => !complete);
@@ -58,7 +76,7 @@ function Download({ feed: { loaded, total } }) {
     ({ syncing, connected, syncProblem }) => connected && (syncing || !syncProblem),
   );
   const label = isMoving ? words.downloading : words.downloadPaused;
-  const tone = isMoving ? 'accent' : 'caution';
+  const tone = isMoving ? 'accent' : 'warning';
   return (
     <View style={styles.download}>
       <Text kind="caption" tone={tone}>

@@ -1,4 +1,4 @@
-const USE_ICONS = {
+const USE_CASE_ICONS = {
   tickets: 'ticket-outline',
   access: 'key-outline',
   inventory: 'cube-outline',
@@ -13,5 +13,5 @@ const USE_ICONS = {
 };
 
 export function iconOfService({ use }) {
-  return USE_ICONS[use] ?? 'barcode-outline';
+  return USE_CASE_ICONS[use] ?? 'barcode-outline';
 }

@@ -9,6 +9,7 @@ import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
 import { showNotice } from '../Notices.js';
 import { UnsentTags } from '../SyncStatus.js';
+import { WaitingScans } from './WaitingScans.js';
 
 const words = strings.settings;
 
@@ -36,7 +37,8 @@ export function SyncSection() {
           <UnsentTags />
         </ListRow>
       </ListSection>
-      <Banner tone="caution" message={problem} />
+      <Banner tone="warning" message={problem} />
+      <WaitingScans />
     </>
   );
 }

@@ -2,7 +2,13 @@ import { accountWords } from '@scanstead/client/account/words.js';
 
 export default {
   ...accountWords,
-  sessionEnded: 'You were signed out. Any unsent scans are safe, and go up when you sign in again.',
+  join: {
+    title: 'Scan a join code',
+    lead: 'Hold the camera over the QR code that your administrator shows you.',
+    joining: 'Signing in…',
+    otherCode: 'That is not a join code. An administrator makes one under Users.',
+  },
+  sharedAccount: 'A shared account',
   unsentBlocksDeletion:
     'This phone holds work that has not reached the server. Send it first, so that none is lost.',
   confirmDeletion: {

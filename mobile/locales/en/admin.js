@@ -8,7 +8,6 @@ export default {
   newService: 'New service',
   editService: 'Edit service',
   database: 'Database',
-  databaseSettings: 'Rename or delete',
   startScanning: 'Start scanning',
   dayFormat: 'YYYY-MM-DD',
   exportNote: 'The file holds the scans that have reached the server, with their answers.',

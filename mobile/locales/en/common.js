@@ -24,5 +24,9 @@ export default {
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
   },
+  privacyPolicy: {
+    label: 'Privacy policy',
+    noBrowser: (url) => `No browser opened. The policy is at ${url}`,
+  },
   tabs: { services: 'Services', history: 'History', admin: 'Admin', settings: 'Settings' },
 };

@@ -1,4 +1,4 @@
-import { countOf } from '@scanstead/core/text.js';
+import { countOf } from '@scanstead/core/common/text.js';
 
 export default {
   search: 'Search codes and names',
@@ -7,6 +7,7 @@ export default {
   yesterday: 'Yesterday',
   syncStates: { pending: 'Pending', synced: 'Synced', failed: 'Failed' },
   failedOnly: 'Failed uploads',
+  conflictsOnly: 'Conflicts',
   refused: (count) => `${countOf(count, 'upload')} failed. Nothing is deleted from this phone.`,
   nothingYet: { title: 'No scans yet', message: 'Scans made on this phone appear here.' },
   startScanning: 'Choose a service',
@@ -22,22 +23,10 @@ export default {
   copied: 'Value copied',
   resume: 'Answer questions',
   notSent: (reason) => `Not sent. ${reason}`,
-  gs1: 'GS1 fields',
-  answers: 'Answers',
-  record: 'Record',
-  who: 'Scanned by',
-  when: 'Time',
-  service: 'Service',
   formerService: 'A former service',
-  station: 'Station',
-  how: 'Read with',
-  symbology: 'Barcode type',
-  check: 'Check',
   thisPhone: 'this phone',
-  note: 'Note',
-  syncedAt: 'Sent',
-  place: 'Location',
   openMap: 'Open in Maps',
   noMapsApp: 'This phone has no maps app.',
+  pictureOnServer: (problem) => `This picture is now kept only on the server. ${problem}`,
   pictureMissing: 'The picture is no longer on this phone.',
 };

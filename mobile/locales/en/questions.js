@@ -1,4 +1,4 @@
-import { countOf } from '@scanstead/core/text.js';
+import { countOf } from '@scanstead/core/common/text.js';
 
 export default {
   title: 'Questions',
@@ -15,6 +15,8 @@ export default {
     title: 'Nothing to answer',
     message: 'This scan has no questions waiting on this phone.',
   },
+  noneApplies: 'No question applies here.',
+  stillOpen: (count, problem) => `Not saved for ${countOf(count, 'scan')}: ${problem}`,
   yourAnswer: 'Your answer',
   range(min, max) {
     if (min === null) return max === null ? 'A number' : `A number up to ${max}`;

@@ -1,4 +1,4 @@
-import { countOf } from '@scanstead/core/text.js';
+import { countOf } from '@scanstead/core/common/text.js';
 
 const codes = (count) => countOf(count, 'code');
 
@@ -9,6 +9,7 @@ export default {
     message: 'It was archived, or is no longer assigned to you.',
   },
   scannerInput: 'Scanner input',
+  frontCamera: 'Front camera',
   torch: 'Torch',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
@@ -19,7 +20,7 @@ export default {
     offline: 'Offline',
     unsent: (count) => `${count} unsent`,
     failed: (count) => `${count} failed`,
-    downloading: (percent) => `List downloading ${percent}%`,
+    downloading: (percent) => `Database downloading ${percent}%`,
     accepted: (count) => `${count} accepted`,
     refused: (count) => `${count} refused`,
   },
@@ -32,7 +33,10 @@ export default {
     triggering: 'Aim at a code, then press Scan',
     ocr: 'Fit one line of text inside the box',
   },
-  objections: {
+  moveBack: 'Code blurred? Move back and zoom in',
+  justScanned: 'Just scanned',
+  chooseInput: (label) => `Choose a ${label.toLowerCase()}`,
+  skipReasons: {
     filtered: 'This service does not take that code',
     repeat: 'That code was just scanned',
     unclear: 'Hold still',
@@ -42,7 +46,6 @@ export default {
     selecting: 'Find codes',
     triggering: 'Scan',
     ocr: 'Read text',
-    nfc: 'Read a tag',
     keyboard: 'Type a code',
   },
   checking: 'Checking…',
@@ -53,6 +56,7 @@ export default {
   recordedAnyway: 'Recorded anyway',
   skip: 'Skip',
   notSaved: 'Not saved',
+  notAvailable: 'Not available',
   closeResult: 'Close result',
   quotaAdvice: 'The count starts again on the 1st of the month.',
   window: { square: 'Square', band: 'Band', resize: 'Drag to resize the window' },
@@ -64,7 +68,8 @@ export default {
   problems: {
     capture: 'The camera could not take a picture. Try again.',
     decoder: 'The picture could not be read. Try again.',
-    noCode: 'No code found. Move closer and try again.',
+    noCode: 'No code found. If it looks blurred, move back and zoom in.',
+    noneRead: 'A code is in view but could not be read. Move closer and hold still.',
     allFiltered: 'This service takes none of the codes in view.',
     noText: 'No text found. Fill the box with one line and try again.',
     notReady: 'That code was not saved. Finish the step on the screen, then scan it again.',
@@ -78,6 +83,8 @@ export default {
     tooMany: (limit) =>
       `More than ${limit} codes are in view. These are the first ${limit}: scan the rest separately.`,
     leftOut: (count) => `Left out: ${codes(count)} that this service does not take.`,
+    unread: (count) =>
+      `Not read: ${codes(count)}, marked with a question mark. Move closer and scan again.`,
     notSaved: (count, reason) => `${reason}: ${codes(count)} not saved.`,
     count: (count, result) => `${count} ${result.toLowerCase()}`,
     answer: 'Answer questions',
@@ -90,16 +97,28 @@ export default {
   },
   keyboard: {
     title: 'Ready for your scanner',
-    message: 'Connect a scanner that types like a keyboard and ends each code with Enter.',
+    message: 'Connect a scanner that types like a keyboard, and scan a code.',
+  },
+  waitingCodes: {
+    title: (count) => (count === 1 ? 'A code is waiting' : `${count} codes are waiting`),
+    message: 'Your scanner sends no Enter or Tab after a code.',
+  },
+  endOnPause: {
+    label: 'End codes on a pause',
+    description: 'For a keyboard scanner that sends no Enter or Tab',
   },
   nfc: {
-    title: 'NFC tags',
-    message: 'Press Read a tag, then hold the phone against it.',
+    idle: { title: 'NFC tags', message: 'Press Read a tag, then hold the phone against it.' },
     waiting: { title: 'Waiting for a tag', message: 'Hold the phone against the tag.' },
+    off: { title: 'NFC is switched off', message: "Turn it on in the phone's settings." },
+    start: 'Read a tag',
     stop: 'Stop reading',
-    cancelled: 'Reading stopped. No tag was read.',
-    off: "NFC is switched off. Turn it on in the phone's settings.",
-    failed: 'The tag could not be read. Hold it still and try again.',
+    problems: {
+      cancelled: 'Reading stopped. No tag was read.',
+      failed: 'The tag could not be read. Hold it still and try again.',
+      changingId:
+        "Not saved. This tag's id changes at every read, as a phone's or a bank card's does.",
+    },
   },
   entry: {
     ocr: {
@@ -108,6 +127,7 @@ export default {
       hint: 'Compare it with the label. 0 and O are easily confused.',
     },
     manual: { title: 'Type a code', label: 'Code', hint: 'It is marked as entered by hand.' },
+    didYouMean: 'Did you mean',
     submit: 'Save scan',
     empty: 'Enter the code.',
   },

@@ -1,5 +1,5 @@
-import { serviceWords } from '@scanstead/client/admin/words.js';
-import { countOf, formatCount } from '@scanstead/core/text.js';
+import { serviceWords } from '@scanstead/client/admin/words/services.js';
+import { countOf, formatCount } from '@scanstead/core/common/text.js';
 
 export default {
   choose: 'Choose a service to scan',
@@ -18,8 +18,13 @@ export default {
 
   readyOffline: 'Ready offline',
   updated: (age) => `Updated ${age}`,
-  notDownloaded: 'List not downloaded yet',
+  notDownloaded: 'Database not downloaded yet',
   needsConnection: 'Checks need a connection',
+  conflicts: (count) => countOf(count, 'conflict'),
+  needsUpdate: {
+    title: 'Update the app',
+    message: 'This service uses something that this version does not know.',
+  },
   downloading: 'Downloading',
   downloadPaused: 'Download paused',
   share: (loaded, total) => `${formatCount(loaded)} of ${formatCount(total)}`,

@@ -1,9 +1,12 @@
+import { countOf } from '@scanstead/core/common/text.js';
+
 export default {
   sync: 'Sync',
   syncNow: 'Sync now',
   lastSync: (age) => `Last synced ${age}`,
   neverSynced: 'Not synced yet',
   synced: 'Sync finished',
+  syncFault: 'Sync could not finish on this phone. If its storage is full, free some space.',
   scanning: 'Scanning',
   sound: { label: 'Sound', description: 'A tone for each result' },
   haptics: { label: 'Haptics', description: 'A vibration for each result' },
@@ -25,12 +28,17 @@ export default {
   account: 'Account',
   deleteAccount: 'Delete account',
   signOut: 'Sign out',
-  unsentWarning: {
-    title: 'Sign out with unsent work?',
-    confirmLabel: 'Sign out anyway',
-    cancelLabel: 'Stay signed in',
-  },
+  signOutWithUnsent: 'Sign out with unsent work?',
+  signOutOffline: 'Sign out while offline?',
+  signOutChoices: { confirmLabel: 'Sign out anyway', cancelLabel: 'Stay signed in' },
+  signInNeedsConnection:
+    'Signing in needs a connection, so nobody can scan with this phone until it is back online.',
   unsentStays: (work) =>
     `${work}. This work stays on the phone, and is sent only when its author or an administrator signs in here.`,
+  waitingScans: (count, username) =>
+    `${countOf(count, 'unsent scan')} by ${username}. To send, sign in on this phone as that user or as an administrator.`,
+  sessionEnded: 'You were signed out. If you cannot sign in again, ask your administrator.',
+  organisationDeleted: (name) =>
+    `${name} was deleted. Its databases, scans and pictures have been removed from this phone.`,
   version: (name, version) => `${name} ${version}`,
 };

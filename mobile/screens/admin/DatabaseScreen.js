@@ -1,15 +1,12 @@
-import {
-  useDatabase,
-  useDatabaseDeletion,
-  useDatabaseForm,
-  useDatabaseGuide,
-} from '@scanstead/client/admin/databases.js';
-import { useValueDeletion, useValueForm } from '@scanstead/client/admin/values.js';
-import { importWords, databaseWords as words } from '@scanstead/client/admin/words.js';
+import { useDatabase, useDatabaseGuide } from '@scanstead/client/admin/databases.js';
+import { useValueDeletion, useValueForm } from '@scanstead/client/admin/rows.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
+import { importWords } from '@scanstead/client/admin/words/imports.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColumnGuide } from '../../components/admin/ColumnGuide.js';
+import { DatabaseMenu } from '../../components/admin/DatabaseMenu.js';
 import { FormSheet } from '../../components/admin/FormSheet.js';
 import { GuardedButton } from '../../components/admin/GuardedButton.js';
 import { ValueList } from '../../components/admin/ValueList.js';
@@ -18,7 +15,7 @@ import { EmptyState, Loaded } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { ListSection } from '../../components/ListSection.js';
 import { showNotice } from '../../components/Notices.js';
-import { goBack, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
 import { spacing } from '../../constants/metrics.js';
 import { useAccount } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
@@ -37,7 +34,7 @@ function Editor({ database }) {
   const { id, name, rowCount } = database;
   const { columns } = useDatabaseGuide(id);
   const [editing, setEditing] = useState(null);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const footer = (
     <View style={styles.buttons}>
@@ -45,7 +42,7 @@ function Editor({ database }) {
         kind="secondary"
         label={importWords.title}
         style={styles.button}
-        onPress={() => router.push(`/manage/databases/${id}/import`)}
+        onPress={() => router.navigate(`/manage/databases/${id}/import`)}
       />
       <Button label={words.addValue} style={styles.button} onPress={() => setEditing({})} />
     </View>
@@ -56,9 +53,9 @@ function Editor({ database }) {
       footer={footer}
       action={
         <IconButton
-          icon="create-outline"
-          label={strings.admin.databaseSettings}
-          onPress={() => setIsRenaming(true)}
+          icon="ellipsis-horizontal"
+          label={words.menu}
+          onPress={() => setIsMenuOpen(true)}
         />
       }
     >
@@ -77,7 +74,9 @@ function Editor({ database }) {
       {editing ? (
         <ValueSheet database={database} row={editing.row} onClose={() => setEditing(null)} />
       ) : null}
-      {isRenaming ? <RenameSheet database={database} onClose={() => setIsRenaming(false)} /> : null}
+      {isMenuOpen ? (
+        <DatabaseMenu database={database} onClose={() => setIsMenuOpen(false)} />
+      ) : null}
     </Screen>
   );
 }
@@ -95,7 +94,7 @@ function StartScanning({ databaseId, isEmpty }) {
         label={label}
         aria-label={label}
         description={service.name}
-        onPress={() => router.push(`/scan/${service.id}`)}
+        onPress={() => router.navigate(`/scan/${service.id}`)}
       />
     </ListSection>
   );
@@ -110,15 +109,6 @@ function ValueSheet({ database, row, onClose }) {
   return (
     <FormSheet title={row ? words.editValue : words.addValue} form={form} onClose={onClose}>
       {row ? <GuardedButton {...words.deleteValue} change={deletion} /> : null}
-    </FormSheet>
-  );
-}
-
-function RenameSheet({ database, onClose }) {
-  const deletion = useDatabaseDeletion(database, goBack);
-  return (
-    <FormSheet title={words.rename} form={useDatabaseForm(database, onClose)} onClose={onClose}>
-      <GuardedButton {...words.deleteDatabase} change={deletion} />
     </FormSheet>
   );
 }

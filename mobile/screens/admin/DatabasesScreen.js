@@ -1,5 +1,5 @@
 import { useDatabaseForm, useDatabases } from '@scanstead/client/admin/databases.js';
-import { databaseWords as words } from '@scanstead/client/admin/words.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormSheet } from '../../components/admin/FormSheet.js';
@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { ListSection } from '../../components/ListSection.js';
 import { Screen } from '../../components/Screen.js';
 
-const open = ({ id }) => router.push(`/manage/databases/${id}`);
+const open = ({ id }) => router.navigate(`/manage/databases/${id}`);
 
 export function DatabasesScreen() {
   const [isCreating, setIsCreating] = useState(false);

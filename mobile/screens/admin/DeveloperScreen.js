@@ -1,5 +1,5 @@
 import { apiKeyText, useCredentials } from '@scanstead/client/admin/developer.js';
-import { developerWords as words } from '@scanstead/client/admin/words.js';
+import { developerWords as words } from '@scanstead/client/admin/words/developer.js';
 import { useState } from 'react';
 import { GuardedButton } from '../../components/admin/GuardedButton.js';
 import { PostbackLog } from '../../components/admin/PostbackLog.js';
@@ -39,7 +39,7 @@ function ApiKey({ apiKey, newKey, timeZone }) {
       <Text kind="detail" muted>
         {apiKeyText(apiKey, timeZone)}
       </Text>
-      <Banner tone="caution" message={newKey.data && words.key.once} />
+      <Banner tone="warning" message={newKey.data && words.key.once} />
       {newKey.data ? <Copyable text={newKey.data.key} label={words.key.copy} /> : null}
       <Banner message={!apiKey && newKey.error?.message} />
       {apiKey ? (

@@ -1,6 +1,6 @@
 import { useServiceForm } from '@scanstead/client/admin/serviceForms.js';
 import { useArchiving, useService } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { FormScreen } from '../../components/admin/FormScreen.js';
 import { ServiceEditor } from '../../components/admin/ServiceEditor.js';
@@ -31,23 +31,23 @@ function Editor({ service }) {
 
   return (
     <FormScreen title={strings.admin.editService} form={form}>
+      <Banner tone="neutral" message={archived && words.archivedNote(service)} />
       <ServiceEditor form={form} />
       {databaseId ? (
         <Button
           kind="secondary"
           icon="server-outline"
           label={words.database}
-          onPress={() => router.push(`/manage/databases/${databaseId}`)}
+          onPress={() => router.navigate(`/manage/databases/${databaseId}`)}
         />
       ) : null}
-      <Banner tone="neutral" message={archived && words.isArchived} />
       <Banner message={archiving.error?.message} />
       <Button
         kind="secondary"
         icon="archive-outline"
         label={archived ? words.restore : words.archive}
         busy={archiving.isPending}
-        onPress={archiving.mutate}
+        onPress={archived ? form.restore : archiving.mutate}
       />
     </FormScreen>
   );

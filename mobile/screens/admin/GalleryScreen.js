@@ -1,5 +1,5 @@
 import { GALLERY } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { router } from 'expo-router';
 import { ListRow } from '../../components/ListRow.js';
 import { ListSection } from '../../components/ListSection.js';
@@ -20,7 +20,7 @@ export function GalleryScreen() {
             aria-label={title}
             accessibilityHint={summary}
             description={summary}
-            onPress={() => router.push(`/manage/services/new/${id}`)}
+            onPress={() => router.navigate(`/manage/services/new/${id}`)}
           />
         ))}
       </ListSection>

@@ -1,5 +1,5 @@
 import { AfterChangeContext } from '@scanstead/client/admin/calls.js';
-import { isAdmin } from '@scanstead/core/roles.js';
+import { isAdmin } from '@scanstead/core/common/roles.js';
 import { Redirect, Stack } from 'expo-router';
 import { useAccount, usePhone } from '../../contexts/PhoneContext.js';
 import { syncNow } from '../../sync/triggers.js';

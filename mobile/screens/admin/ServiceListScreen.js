@@ -1,5 +1,5 @@
 import { serviceKind, useServices } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { router } from 'expo-router';
 import { Button } from '../../components/Button.js';
 import { EmptyState, Loaded } from '../../components/EmptyState.js';
@@ -17,7 +17,7 @@ export function ServiceListScreen() {
         <Button
           icon="add"
           label={words.create}
-          onPress={() => router.push('/manage/services/new')}
+          onPress={() => router.navigate('/manage/services/new')}
         />
       }
     >
@@ -37,7 +37,7 @@ function Services({ services }) {
           tone={service.archived ? 'neutral' : 'accent'}
           label={service.name}
           description={serviceKind(service)}
-          onPress={() => router.push(`/manage/services/${service.id}`)}
+          onPress={() => router.navigate(`/manage/services/${service.id}`)}
         >
           {service.archived ? <Tag icon="archive" label={words.archived} /> : null}
         </ListRow>

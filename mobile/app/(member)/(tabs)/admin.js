@@ -1,3 +1,3 @@
-import { AdminScreen } from '../../../screens/AdminScreen.js';
+import { AdminScreen } from '../../../screens/admin/AdminScreen.js';
 
 export default AdminScreen;

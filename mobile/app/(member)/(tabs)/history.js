@@ -1,3 +1,3 @@
-import { HistoryScreen } from '../../../screens/HistoryScreen.js';
+import { HistoryScreen } from '../../../screens/history/HistoryScreen.js';
 
 export default HistoryScreen;

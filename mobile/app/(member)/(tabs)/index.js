@@ -1,3 +1,3 @@
-import { ServicesScreen } from '../../../screens/ServicesScreen.js';
+import { ServicesScreen } from '../../../screens/services/ServicesScreen.js';
 
 export default ServicesScreen;

@@ -1,3 +1,3 @@
-import { SettingsScreen } from '../../../screens/SettingsScreen.js';
+import { SettingsScreen } from '../../../screens/settings/SettingsScreen.js';
 
 export default SettingsScreen;

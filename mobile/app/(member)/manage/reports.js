@@ -1,3 +1,3 @@
-import { ReportsScreen } from '../../../screens/ReportsScreen.js';
+import { ReportsScreen } from '../../../screens/reports/ReportsScreen.js';
 
 export default ReportsScreen;

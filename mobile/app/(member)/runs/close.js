@@ -1,3 +1,3 @@
-import { CloseRunScreen } from '../../../screens/uses/CloseRunScreen.js';
+import { CloseRunScreen } from '../../../screens/useCases/CloseRunScreen.js';
 
 export default CloseRunScreen;

@@ -1,3 +1,3 @@
-import { StartRunScreen } from '../../../screens/uses/StartRunScreen.js';
+import { StartRunScreen } from '../../../screens/useCases/StartRunScreen.js';
 
 export default StartRunScreen;

@@ -1,3 +1,3 @@
-import { ScanScreen } from '../../../screens/ScanScreen.js';
+import { ScanScreen } from '../../../screens/scan/ScanScreen.js';
 
 export default ScanScreen;

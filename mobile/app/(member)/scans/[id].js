@@ -1,3 +1,3 @@
-import { ScanRecordScreen } from '../../../screens/ScanRecordScreen.js';
+import { ScanRecordScreen } from '../../../screens/history/ScanRecordScreen.js';
 
 export default ScanRecordScreen;

@@ -1,3 +1,3 @@
-import { OrganisationScreen } from '../../../../screens/OrganisationScreen.js';
+import { OrganisationScreen } from '../../../../screens/account/OrganisationScreen.js';
 
 export default OrganisationScreen;

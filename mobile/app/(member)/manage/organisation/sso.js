@@ -1,3 +1,3 @@
-import { SsoSettingsScreen } from '../../../../screens/SsoSettingsScreen.js';
+import { SsoSettingsScreen } from '../../../../screens/account/SsoSettingsScreen.js';
 
 export default SsoSettingsScreen;

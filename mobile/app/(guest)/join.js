@@ -1,0 +1,3 @@
+import { JoinScreen } from '../../screens/account/JoinScreen.js';
+
+export default JoinScreen;

@@ -1,0 +1,3 @@
+import { JoinCodesScreen } from '../../../screens/admin/JoinCodesScreen.js';
+
+export default JoinCodesScreen;

@@ -1,0 +1,3 @@
+import { SignedInPhonesScreen } from '../../../screens/admin/SignedInPhonesScreen.js';
+
+export default SignedInPhonesScreen;
