@@ -58,6 +58,18 @@ h1 {
   white-space: nowrap;
 }
 
+/* Text in a table cell that takes the width it needs, up to its maximum, and then wraps. */
+.wrapping {
+  width: max-content;
+  overflow-wrap: anywhere;
+}
+
+/* As wide as its table, so that the cue to scroll notices when the columns change. */
+.mantine-TableScrollContainer-scrollContainerInner {
+  display: table;
+  width: 100%;
+}
+
 .pinned-last-column tr > :last-child {
   position: sticky;
   right: 0;

@@ -3,6 +3,7 @@ import '@mantine/core/styles.css';
 import '@mantine/charts/styles.css';
 import '@mantine/notifications/styles.css';
 import './console.css';
+import { notifyManager } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './App.jsx';
@@ -10,6 +11,9 @@ import { reportConsoleError } from './pages/account/reportConsoleError.js';
 import { SessionProvider } from './session/SessionProvider.jsx';
 
 window.addEventListener('error', ({ error }) => reportConsoleError(error));
+
+// By default a button learns that it is busy only after a timer, and a double click gets in first.
+notifyManager.setScheduler(queueMicrotask);
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>

@@ -1,44 +1,59 @@
 import { createBrowserRouter } from 'react-router';
-import { LoadingState } from './components/States.jsx';
+import { AdminLayout } from './layouts/AdminLayout.jsx';
 import { GuestLayout } from './layouts/GuestLayout.jsx';
+import { OrganisationPage } from './pages/account/OrganisationPage.jsx';
+import { RegisterPage } from './pages/account/RegisterPage.jsx';
+import { ResetPasswordPage } from './pages/account/ResetPasswordPage.jsx';
+import { SignInPage } from './pages/account/SignInPage.jsx';
+import { SignInReturnPage } from './pages/account/SignInReturnPage.jsx';
+import { DatabasePage } from './pages/databases/DatabasePage.jsx';
+import { DatabasesPage } from './pages/databases/DatabasesPage.jsx';
+import { DeveloperPage } from './pages/developer/DeveloperPage.jsx';
 import { ErrorPage, NotFoundPage } from './pages/ErrorPage.jsx';
+import { OverviewPage } from './pages/overview/OverviewPage.jsx';
+import { PlanPage } from './pages/plan/PlanPage.jsx';
+import { ReportsPage } from './pages/reports/ReportsPage.jsx';
+import { PicturePage } from './pages/scans/PicturePage.jsx';
+import { ScansPage } from './pages/scans/ScansPage.jsx';
+import { EditServicePage } from './pages/services/EditServicePage.jsx';
+import { GalleryPage } from './pages/services/GalleryPage.jsx';
+import { NewServicePage } from './pages/services/NewServicePage.jsx';
+import { ServicesPage } from './pages/services/ServicesPage.jsx';
+import { UsersPage } from './pages/users/UsersPage.jsx';
 
-/** A route whose module, which exports one component, is loaded on the first visit. */
-function page(path, load) {
-  return { path, lazy: { Component: async () => Object.values(await load())[0] } };
-}
+/* Every page comes with the first load, so each still opens offline or after the server's upgrade. */
 
 const guestPages = [
-  page('sign-in', () => import('./pages/account/SignInPage.jsx')),
-  page('sign-in/return', () => import('./pages/account/SignInReturnPage.jsx')),
-  page('register', () => import('./pages/account/RegisterPage.jsx')),
-  page('reset-password', () => import('./pages/account/ResetPasswordPage.jsx')),
+  { path: 'sign-in', Component: SignInPage },
+  { path: 'sign-in/return', Component: SignInReturnPage },
+  { path: 'register', Component: RegisterPage },
+  { path: 'reset-password', Component: ResetPasswordPage },
 ];
 
 const adminPages = [
-  page('', () => import('./pages/overview/OverviewPage.jsx')),
-  page('reports/:serviceId?', () => import('./pages/reports/ReportsPage.jsx')),
-  page('scans', () => import('./pages/scans/ScansPage.jsx')),
-  page('services', () => import('./pages/services/ServicesPage.jsx')),
-  page('services/new', () => import('./pages/services/GalleryPage.jsx')),
-  page('services/new/:use', () => import('./pages/services/NewServicePage.jsx')),
-  page('services/:id', () => import('./pages/services/EditServicePage.jsx')),
-  page('databases', () => import('./pages/databases/DatabasesPage.jsx')),
-  page('databases/:id', () => import('./pages/databases/DatabasePage.jsx')),
-  page('users', () => import('./pages/users/UsersPage.jsx')),
-  page('developer', () => import('./pages/developer/DeveloperPage.jsx')),
-  page('plan', () => import('./pages/plan/PlanPage.jsx')),
-  page('organisation', () => import('./pages/account/OrganisationPage.jsx')),
+  { path: '', Component: OverviewPage },
+  { path: 'reports/:serviceId?', Component: ReportsPage },
+  { path: 'scans', Component: ScansPage },
+  { path: 'pictures/:ownerId/:questionId', Component: PicturePage },
+  { path: 'services', Component: ServicesPage },
+  { path: 'services/new', Component: GalleryPage },
+  { path: 'services/new/:use', Component: NewServicePage },
+  { path: 'services/:id', Component: EditServicePage },
+  { path: 'databases', Component: DatabasesPage },
+  { path: 'databases/:id', Component: DatabasePage },
+  { path: 'users', Component: UsersPage },
+  { path: 'developer', Component: DeveloperPage },
+  { path: 'plan', Component: PlanPage },
+  { path: 'organisation', Component: OrganisationPage },
   { path: '*', Component: NotFoundPage },
 ];
 
 const routes = [
   {
     ErrorBoundary: ErrorPage,
-    HydrateFallback: LoadingState,
     children: [
       { Component: GuestLayout, children: guestPages },
-      { ...page('/', () => import('./layouts/AdminLayout.jsx')), children: adminPages },
+      { path: '/', Component: AdminLayout, children: adminPages },
     ],
   },
 ];

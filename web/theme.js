@@ -1,7 +1,7 @@
 import { colorsTuple, createTheme, defaultVariantColorsResolver } from '@mantine/core';
 import { paletteFor } from '@scanstead/client/palette.js';
 
-const TONES = ['accent', 'good', 'caution', 'bad', 'neutral'];
+const TONES = ['accent', 'good', 'warning', 'bad', 'neutral'];
 const INTER = "'Inter Variable', system-ui, sans-serif";
 const CLOSE_BUTTON = { 'aria-label': 'Close', size: 'lg' };
 

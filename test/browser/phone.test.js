@@ -6,7 +6,7 @@ import { serverForTests } from '../support/server.js';
 import { scansOnServer } from '../support/stored.js';
 import { fillIn, pagesForTests, press, textOn } from './pages.js';
 
-const server = serverForTests({ world: { plugins: [allowPreview] } });
+const server = serverForTests({ externals: { plugins: [allowPreview] } });
 const { openPhone } = pagesForTests(server);
 
 async function scanScreenWith(rows, fields) {

@@ -1,7 +1,7 @@
 import { Alert, Group, Text } from '@mantine/core';
 import { IoAlertCircle, IoCheckmarkCircle, IoInformationCircle, IoWarning } from 'react-icons/io5';
 
-const ICONS = { good: IoCheckmarkCircle, caution: IoWarning, bad: IoAlertCircle };
+const ICONS = { good: IoCheckmarkCircle, warning: IoWarning, bad: IoAlertCircle };
 
 /** A notice that stays, with an optional `action` at its end. Without a message, nothing. */
 export function Banner({ tone = 'bad', message, action }) {

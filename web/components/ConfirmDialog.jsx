@@ -1,11 +1,12 @@
-import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { Banner } from './Banner.jsx';
+import { Dialog } from './Dialog.jsx';
 
 /** Guards something that cannot be undone. */
 export function ConfirmDialog({ visible = true, cancelLabel = 'Cancel', ...props }) {
   const { title, message, confirmLabel, busy, failure, onConfirm, onCancel } = props;
   return (
-    <Modal opened={visible} title={title} onClose={onCancel} centered>
+    <Dialog opened={visible} title={title} onClose={onCancel} centered>
       <Stack>
         <Text size="sm" c="dimmed">
           {message}
@@ -20,6 +21,6 @@ export function ConfirmDialog({ visible = true, cancelLabel = 'Cancel', ...props
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

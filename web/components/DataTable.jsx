@@ -1,11 +1,17 @@
-import { Card, Group, Pagination, Table, Text } from '@mantine/core';
-import { formatCount } from '@scanstead/core/text.js';
+import { ActionIcon, Card, Group, Pagination, Table, Text } from '@mantine/core';
+import { useScroller } from '@mantine/hooks';
+import { formatCount } from '@scanstead/core/common/text.js';
+import { IoChevronBack, IoChevronForward } from 'react-icons/io5';
 
-/** A table in a card, which scrolls sideways on a narrow screen. `children` are its rows. */
+const SCROLL_STEP = 480;
+
+/** A table in a card. When it is too wide, it says so and scrolls sideways. `children` are its rows. */
 export function DataTable({ label, headings, minWidth = 640, children, ...table }) {
+  const { ref, ...scroller } = useScroller({ scrollAmount: SCROLL_STEP });
   return (
     <Card padding={0}>
-      <Table.ScrollContainer minWidth={minWidth} type="native">
+      <ScrollCue {...scroller} />
+      <Table.ScrollContainer ref={ref} minWidth={minWidth} type="native">
         <Table aria-label={label} highlightOnHover {...table}>
           <Table.Thead>
             <Table.Tr>
@@ -18,6 +24,36 @@ export function DataTable({ label, headings, minWidth = 640, children, ...table 
         </Table>
       </Table.ScrollContainer>
     </Card>
+  );
+}
+
+/** Above the table, since its scroll bar lies below the last row, if the system shows one at all. */
+function ScrollCue({ canScrollStart, canScrollEnd, scrollStart, scrollEnd }) {
+  if (!canScrollStart && !canScrollEnd) return null;
+  return (
+    <Group justify="flex-end" gap="xs" px="sm" py={6} bg="var(--well)">
+      <Text size="sm" fw={500}>
+        More columns
+      </Text>
+      <ActionIcon
+        variant="default"
+        size="lg"
+        aria-label="Scroll left"
+        disabled={!canScrollStart}
+        onClick={scrollStart}
+      >
+        <IoChevronBack aria-hidden />
+      </ActionIcon>
+      <ActionIcon
+        variant="default"
+        size="lg"
+        aria-label="Scroll right"
+        disabled={!canScrollEnd}
+        onClick={scrollEnd}
+      >
+        <IoChevronForward aria-hidden />
+      </ActionIcon>
+    </Group>
   );
 }
 

@@ -7,7 +7,7 @@ export function Figure({ label, value, tone, children }) {
       <Text size="sm" fw={600} c="dimmed">
         {label}
       </Text>
-      <Text fz={28} fw={700} lh={1.3} c={tone}>
+      <Text fz={28} fw={700} lh={1.3} c={tone ?? undefined}>
         {value}
       </Text>
       {children}

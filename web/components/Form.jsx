@@ -44,14 +44,16 @@ export const AS_CODE = {
 export function SelectField({ options, value, onChange, ...rest }) {
   // Mantine takes only text as a value, and ours are also numbers and null.
   const data = options.map((option) => ({ ...option, value: JSON.stringify(option.value) }));
-  const isKnown = options.some((option) => option.value === value);
+  const chosenOption = options.find((option) => option.value === value);
   return (
     <Select
       data={data}
-      value={isKnown ? JSON.stringify(value) : null}
+      title={chosenOption?.label}
+      value={chosenOption ? JSON.stringify(value) : null}
       onChange={(chosen) => onChange(JSON.parse(chosen))}
       placeholder="Choose…"
       maxDropdownHeight={340}
+      styles={{ dropdown: { minWidth: 240 } }}
       renderOption={({ option }) => (
         <div>
           <Text size="sm" fw={option.value === JSON.stringify(value) ? 700 : 400}>

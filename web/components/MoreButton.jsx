@@ -1,5 +1,5 @@
 import { Button, Center } from '@mantine/core';
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 
 /** Ends a list from `usePages`. */
 export function MoreButton({ query }) {

@@ -9,10 +9,10 @@ const ICONS = {
   recorded: IoDocumentText,
 };
 
-export function ResultTag({ result, warning }) {
+export function ResultTag({ result, warning, unchecked }) {
   return (
     <Tag
-      tone={toneOfScan({ result, warning })}
+      tone={toneOfScan({ result, warning, unchecked })}
       icon={ICONS[result]}
       label={RESULT_LABELS[result]}
     />

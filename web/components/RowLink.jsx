@@ -1,4 +1,5 @@
 import { Anchor, Table } from '@mantine/core';
+import { shortened } from '@scanstead/client/shortened.js';
 
 /** A table row that opens something. Its RowLink gives the keyboard the same way in. */
 export function OpeningRow({ onOpen, children }) {
@@ -9,6 +10,7 @@ export function OpeningRow({ onOpen, children }) {
   );
 }
 
+/** A long name wraps, and a long code loses its middle: it is often the end that tells two apart. */
 export function RowLink({ code, children }) {
   return (
     <Anchor
@@ -20,10 +22,10 @@ export function RowLink({ code, children }) {
       c="var(--mantine-color-text)"
       ff={code ? 'monospace' : undefined}
       display="block"
-      maw={{ base: 150, md: 280 }}
-      truncate
+      maw={{ base: 180, md: 320 }}
+      className="wrapping"
     >
-      {children}
+      {code ? shortened(children) : children}
     </Anchor>
   );
 }

@@ -1,5 +1,5 @@
 import { Box, Button, Center, Loader, Stack, Text, Title } from '@mantine/core';
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { IoAlertCircleOutline, IoCloudOfflineOutline } from 'react-icons/io5';
 import { Banner } from './Banner.jsx';
 
@@ -32,7 +32,7 @@ export function Loaded({ query: { data, error, isRefetchError, refetch }, childr
   if (data !== undefined) {
     return (
       <>
-        <Banner tone="caution" message={isRefetchError && listWords.outOfDate(error)} />
+        <Banner tone="warning" message={isRefetchError && listWords.outOfDate(error)} />
         {children(data)}
       </>
     );

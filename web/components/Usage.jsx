@@ -1,7 +1,7 @@
 import { Progress, Text } from '@mantine/core';
 import { PLAN_LABELS } from '@scanstead/client/labels.js';
-import { monthlyLimit } from '@scanstead/core/quota.js';
-import { formatCount } from '@scanstead/core/text.js';
+import { formatCount } from '@scanstead/core/common/text.js';
+import { monthlyLimit } from '@scanstead/core/intake/quota.js';
 import { Figure } from './Figure.jsx';
 
 export function Usage({ organisation: { plan, scansThisMonth: used } }) {

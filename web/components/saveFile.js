@@ -8,6 +8,6 @@ export function saveFile(contents, fileName) {
 }
 
 /** Downloads what the API answers at `path`. A large file may take as long as it needs. */
-export async function saveDownload(api, path, { params, fileName }) {
+export async function saveDownload(api, { path, params, fileName }) {
   saveFile(await api.get(path, { params, responseType: 'blob', timeout: 0 }), fileName);
 }

@@ -1,6 +1,6 @@
 import { AppShell, Burger, Button, Container, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { isAdmin } from '@scanstead/core/roles.js';
+import { isAdmin } from '@scanstead/core/common/roles.js';
 import { IoPhonePortraitOutline } from 'react-icons/io5';
 import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { EmptyState } from '../components/States.jsx';

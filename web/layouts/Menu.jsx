@@ -50,10 +50,10 @@ export function Menu({ onChosen }) {
       <AppShell.Section>
         <Divider />
         <Box p="sm">
-          <Text size="sm" fw={600} truncate>
+          <Text size="sm" fw={600} truncate title={organisation.name}>
             {organisation.name}
           </Text>
-          <Text size="xs" c="dimmed" truncate>
+          <Text size="xs" c="dimmed" truncate title={user.username}>
             {user.username}
           </Text>
         </Box>

@@ -1,8 +1,11 @@
 import { readLocalStorageValue, useLocalStorage } from '@mantine/hooks';
 import { createApi } from '@scanstead/client/api.js';
 import { ApiContext, createQueryClient } from '@scanstead/client/ApiContext.js';
+import { CONSOLE_HEADERS } from '@scanstead/core/common/consoleHeaders.js';
+import { accountSchema } from '@scanstead/core/schemas/auth.js';
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { reportConsoleError } from '../pages/account/reportConsoleError.js';
 import { SessionContext } from './useSession.js';
 
 const SIGNED_OUT = { token: null, user: null, organisation: null };
@@ -23,11 +26,19 @@ function OneSession({ session, saveSession, children }) {
   const endSession = () => saveSession(SIGNED_OUT);
   const onSignedOut = () => saveSession({ ...SIGNED_OUT, sessionEnded: true });
   const getToken = () => readLocalStorageValue(SAVED_SESSION).token;
-  const [api] = useState(() => createApi({ baseUrl: '/', getToken, onSignedOut }));
+  const [api] = useState(() =>
+    createApi({
+      baseUrl: '/',
+      headers: CONSOLE_HEADERS,
+      getToken,
+      onSignedOut,
+      onUnexpectedReply: reportConsoleError,
+    }),
+  );
   const [queryClient] = useState(createQueryClient);
 
   async function loadAccount() {
-    const account = await api.get('/account');
+    const account = await api.get('/account', { schema: accountSchema });
     if (getToken() === session.token) saveSession({ ...account, token: session.token });
     return account;
   }

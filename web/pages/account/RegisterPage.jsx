@@ -3,6 +3,7 @@ import { accountWords } from '@scanstead/client/account/words.js';
 import { FormField } from '../../components/Form.jsx';
 import { useSession } from '../../session/useSession.js';
 import { EmailField, FooterLink, GuestForm, PasswordField } from './GuestForm.jsx';
+import { TakeBackAddress } from './TakeBackAddress.jsx';
 
 const words = accountWords.register;
 
@@ -26,6 +27,7 @@ export function RegisterPage() {
       />
       <EmailField control={form.control} />
       <PasswordField control={form.control} isNew />
+      <TakeBackAddress form={form} />
     </GuestForm>
   );
 }

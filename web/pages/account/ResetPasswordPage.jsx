@@ -13,19 +13,24 @@ export function ResetPasswordPage() {
   const [{ email, isSent }, setStep] = useState({ email: state?.email ?? '', isSent: false });
 
   if (isSent) return <EnterCode email={email} onAgain={() => setStep({ email, isSent: false })} />;
-  return <AskForCode email={email} onSent={(to) => setStep({ email: to, isSent: true })} />;
+  return <AskForCode email={email} onCode={(to) => setStep({ email: to, isSent: true })} />;
 }
 
-function AskForCode({ email, onSent }) {
-  const form = useResetRequestForm(email, onSent);
-  const back = <FooterLink to="/sign-in">Back to sign-in</FooterLink>;
+function AskForCode({ email, onCode }) {
+  const form = useResetRequestForm(email, onCode);
+  const links = (
+    <>
+      <FooterLink onClick={form.skipSending}>{words.haveCode}</FooterLink>
+      <FooterLink to="/sign-in">Back to sign-in</FooterLink>
+    </>
+  );
   return (
     <GuestForm
       form={form}
       title={words.title}
       lead={words.lead}
       submitLabel={words.send}
-      footer={back}
+      footer={links}
     >
       <EmailField control={form.control} autoFocus />
     </GuestForm>

@@ -28,7 +28,7 @@ export function SignInPage() {
       footer={otherWays}
     >
       {sessionEnded ? (
-        <Banner tone="caution" message="You were signed out. Sign in again to go on." />
+        <Banner tone="warning" message="You were signed out. Sign in again to go on." />
       ) : null}
       <EmailField control={form.control} name="username" label={words.username} autoFocus />
       <PasswordField control={form.control} />

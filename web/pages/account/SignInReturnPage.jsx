@@ -1,12 +1,20 @@
 import { Button, Stack, Title } from '@mantine/core';
-import { exchangeCode } from '@scanstead/client/account/browserSignIn.js';
+import {
+  exchangeCode,
+  needsPassword,
+  useGooglePasswordForm,
+} from '@scanstead/client/account/browserSignIn.js';
+import { accountWords } from '@scanstead/client/account/words.js';
 import { useApi } from '@scanstead/client/ApiContext.js';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { Banner } from '../../components/Banner.jsx';
 import { LoadingState } from '../../components/States.jsx';
 import { useSession } from '../../session/useSession.js';
+import { FooterLink, GuestForm, PasswordField } from './GuestForm.jsx';
 import { savedVerifier } from './visitProvider.js';
+
+const words = accountWords.googlePassword;
 
 /** Where Google and single sign-on come back to, with a code that works once. */
 export function SignInReturnPage() {
@@ -19,8 +27,10 @@ export function SignInReturnPage() {
       return null;
     },
     refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
   if (!error) return <LoadingState />;
+  if (needsPassword(error)) return <PasswordStep question={error.message} />;
 
   return (
     <Stack>
@@ -32,5 +42,33 @@ export function SignInReturnPage() {
         Back to sign-in
       </Button>
     </Stack>
+  );
+}
+
+/** Ends a first Google sign-in. The server's `question` names the account's organisation. */
+function PasswordStep({ question }) {
+  const { startSession } = useSession();
+  const form = useGooglePasswordForm(window.location.href, savedVerifier(), startSession);
+  const links = (
+    <>
+      <FooterLink to="/reset-password">{accountWords.signIn.forgot}</FooterLink>
+      <FooterLink to="/register">{words.notMine}</FooterLink>
+    </>
+  );
+  return (
+    <GuestForm
+      form={form}
+      title={words.title}
+      lead={question}
+      submitLabel={words.submit}
+      footer={links}
+    >
+      <PasswordField
+        control={form.control}
+        label={words.password}
+        hint={words.passwordHint}
+        autoFocus
+      />
+    </GuestForm>
   );
 }

@@ -1,4 +1,13 @@
-import { ActionIcon, Button, CopyButton, Group, SimpleGrid, Text, TextInput } from '@mantine/core';
+import {
+  ActionIcon,
+  Button,
+  CopyButton,
+  Group,
+  SimpleGrid,
+  Text,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
 import { useSso, useSsoSettings } from '@scanstead/client/account/organisation.js';
 import { accountWords } from '@scanstead/client/account/words.js';
 import { useEffect } from 'react';
@@ -54,6 +63,15 @@ function Steps({ entityId, replyUrl, connection, onDirty }) {
           inputMode="url"
         />
       </SimpleGrid>
+      <FormField
+        as={Textarea}
+        rows={4}
+        control={form.control}
+        name="metadataXml"
+        label={words.metadataXml}
+        hint={words.metadataXmlHint}
+        code
+      />
       <Group gap="xs">
         <Button type="submit" loading={form.isSubmitting}>
           {words.save}

@@ -1,6 +1,6 @@
 import { Button, Table } from '@mantine/core';
 import { templateFile } from '@scanstead/client/admin/databases.js';
-import { databaseWords as words } from '@scanstead/client/admin/words.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { Section } from '../../components/Page.jsx';
 import { saveFile } from '../../components/saveFile.js';

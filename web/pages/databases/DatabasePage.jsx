@@ -1,23 +1,33 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import {
+  downloadOf,
   useDatabase,
   useDatabaseDeletion,
   useDatabaseForm,
   useDatabaseGuide,
 } from '@scanstead/client/admin/databases.js';
-import { useValueDeletion, useValueForm } from '@scanstead/client/admin/values.js';
-import { importWords, databaseWords as words } from '@scanstead/client/admin/words.js';
+import {
+  useAllValuesDeletion,
+  useValueDeletion,
+  useValueForm,
+} from '@scanstead/client/admin/rows.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
+import { importWords } from '@scanstead/client/admin/words/imports.js';
 import { useState } from 'react';
 import { IoAdd, IoCloudUploadOutline, IoListOutline } from 'react-icons/io5';
 import { useNavigate, useParams } from 'react-router';
+import { DownloadButton } from '../../components/DownloadButton.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { GuardedButton } from '../../components/GuardedButton.jsx';
 import { showNotice } from '../../components/notices.js';
 import { Page } from '../../components/Page.jsx';
 import { EmptyState, Loaded } from '../../components/States.jsx';
+import { EraseButton } from '../scans/EraseButton.jsx';
 import { ColumnGuide } from './ColumnGuide.jsx';
+import { ColumnsMenu } from './ColumnsMenu.jsx';
 import { ImportDialog } from './ImportDialog.jsx';
+import { NumberedCodesButton } from './NumberedCodesButton.jsx';
 import { ValueTable } from './ValueTable.jsx';
 
 export function DatabasePage() {
@@ -37,8 +47,9 @@ function Editor({ database }) {
   const actions = (
     <>
       <Button variant="default" onClick={renaming.open}>
-        Rename or delete
+        {words.renameOrDelete}
       </Button>
+      <NumberedCodesButton databaseId={id} />
       <Button variant="default" leftSection={<IoAdd size={18} />} onClick={() => setEditing({})}>
         {words.addValue}
       </Button>
@@ -55,7 +66,10 @@ function Editor({ database }) {
       actions={actions}
     >
       {rowCount > 0 ? (
-        <ValueTable database={database} onOpen={(row) => setEditing({ row })} />
+        <ValueTable database={database} onOpen={(row) => setEditing({ row })}>
+          <ColumnsMenu database={database} />
+          <DownloadButton requestFor={(format) => downloadOf(database, format)} />
+        </ValueTable>
       ) : (
         <>
           <EmptyState icon={IoListOutline} {...words.noValues} />
@@ -82,15 +96,20 @@ function ValueDialog({ database, row, onClose }) {
   return (
     <FormDialog title={row ? words.editValue : words.addValue} form={form} onClose={onClose}>
       {row ? <GuardedButton {...words.deleteValue} change={deletion} /> : null}
+      {row ? <EraseButton value={row.value} onErased={onClose} /> : null}
     </FormDialog>
   );
 }
 
 function RenameDialog({ database, onClose }) {
   const navigate = useNavigate();
+  const emptying = useAllValuesDeletion(database, onClose);
   const deletion = useDatabaseDeletion(database, () => navigate('/databases'));
   return (
     <FormDialog title={words.rename} form={useDatabaseForm(database, onClose)} onClose={onClose}>
+      {database.rowCount > 0 ? (
+        <GuardedButton {...words.deleteAllValues} change={emptying} />
+      ) : null}
       <GuardedButton {...words.deleteDatabase} change={deletion} />
     </FormDialog>
   );

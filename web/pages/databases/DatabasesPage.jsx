@@ -5,8 +5,8 @@ import {
   useDatabaseGuide,
   useDatabases,
 } from '@scanstead/client/admin/databases.js';
-import { databaseWords as words } from '@scanstead/client/admin/words.js';
-import { formatCount } from '@scanstead/core/text.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
+import { formatCount } from '@scanstead/core/common/text.js';
 import { IoAdd, IoServerOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import { DataTable } from '../../components/DataTable.jsx';

@@ -1,22 +1,24 @@
 import { Group, SegmentedControl, Table, Text, TextInput } from '@mantine/core';
-import {
-  cellOf,
-  columnLabel,
-  STATUS_FILTERS,
-  useValueSearch,
-} from '@scanstead/client/admin/values.js';
-import { listWords, databaseWords as words } from '@scanstead/client/admin/words.js';
+import { STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/rows.js';
+import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
+import { columnLabel } from '@scanstead/client/columnLabel.js';
+import { shortened } from '@scanstead/client/shortened.js';
 import { valueText } from '@scanstead/client/valueText.js';
-import { formatCount } from '@scanstead/core/text.js';
+import { cellOf } from '@scanstead/core/cells/readCell.js';
+import { formatCount } from '@scanstead/core/common/text.js';
 import { IoSearchOutline } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
 import { MoreButton } from '../../components/MoreButton.jsx';
 import { ResultTag } from '../../components/ResultTag.jsx';
 import { OpeningRow, RowLink } from '../../components/RowLink.jsx';
 import { EmptyState, Loaded } from '../../components/States.jsx';
+import { PrintLabelsButton } from './PrintLabelsButton.jsx';
 
-export function ValueTable({ database: { id, columnNames }, onOpen }) {
-  const { query, search, setSearch, status, setStatus } = useValueSearch(id);
+/** `children` are further controls beside the search. */
+export function ValueTable({ database: { id, columnNames }, onOpen, children }) {
+  const valueSearch = useValueSearch(id);
+  const { query, search, setSearch, status, setStatus } = valueSearch;
 
   function list({ items, total }) {
     if (items.length === 0) return <EmptyState icon={IoSearchOutline} {...listWords.noMatches} />;
@@ -58,6 +60,8 @@ export function ValueTable({ database: { id, columnNames }, onOpen }) {
           value={status}
           onChange={setStatus}
         />
+        <PrintLabelsButton databaseId={id} valueSearch={valueSearch} />
+        {children}
       </Group>
       <Loaded query={query}>{list}</Loaded>
     </>
@@ -73,7 +77,12 @@ export function CellsAfterValue({ row, columnNames }) {
     <>
       <Cell>{row.response}</Cell>
       <Table.Td>
-        <ResultTag result={row.status} />
+        <Group gap="xs" wrap="nowrap">
+          <ResultTag result={row.status} />
+          <Text size="sm" c="dimmed" maw={180} truncate>
+            {row.reason}
+          </Text>
+        </Group>
       </Table.Td>
       {columnNames.map((name) => (
         <Cell key={name}>{cellOf(row, name)}</Cell>
@@ -82,10 +91,12 @@ export function CellsAfterValue({ row, columnNames }) {
   );
 }
 
-export function Cell(text) {
+export function Cell({ children = '', ...text }) {
   return (
     <Table.Td>
-      <Text size="sm" maw={240} truncate {...text} />
+      <Text size="sm" className="wrapping" maw={280} {...text}>
+        {shortened(children)}
+      </Text>
     </Table.Td>
   );
 }

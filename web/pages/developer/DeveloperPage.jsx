@@ -1,13 +1,15 @@
-import { Button, CopyButton, Group, TextInput } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { apiKeyText, useCredentials } from '@scanstead/client/admin/developer.js';
-import { developerWords as words } from '@scanstead/client/admin/words.js';
+import { useReportLinks } from '@scanstead/client/admin/reportLinks.js';
+import { developerWords as words } from '@scanstead/client/admin/words/developer.js';
 import { IoOpenOutline } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
-import { AS_CODE } from '../../components/Form.jsx';
+import { Copyable } from '../../components/Copyable.jsx';
 import { GuardedButton } from '../../components/GuardedButton.jsx';
 import { showFailure } from '../../components/notices.js';
 import { Page, Section } from '../../components/Page.jsx';
+import { ReportLinkList } from '../../components/ReportLinkList.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { useSession } from '../../session/useSession.js';
 import { PostbackLog } from './PostbackLog.jsx';
@@ -36,11 +38,22 @@ export function DeveloperPage() {
           <>
             <ApiKey apiKey={apiKey} newKey={newKey} timeZone={timeZone} />
             <SigningSecret secret={signingSecret} newSecret={newSecret} />
+            <ReportLinks />
             <PostbackLog timeZone={timeZone} />
           </>
         )}
       </Loaded>
     </Page>
+  );
+}
+
+function ReportLinks() {
+  const links = useReportLinks().data ?? [];
+  if (links.length === 0) return null;
+  return (
+    <Section title="Links to reports" description="Each reads one table without a sign-in.">
+      <ReportLinkList links={links} />
+    </Section>
   );
 }
 
@@ -57,7 +70,7 @@ function ApiKey({ apiKey, newKey, timeZone }) {
   );
   return (
     <Section title={words.key.title} description={apiKeyText(apiKey, timeZone)} actions={action}>
-      <Banner tone="caution" message={newKey.data && words.key.once} />
+      <Banner tone="warning" message={newKey.data && words.key.once} />
       {newKey.data ? <Copyable text={newKey.data.key} {...words.key} /> : null}
     </Section>
   );
@@ -76,27 +89,5 @@ function SigningSecret({ secret, newSecret }) {
     <Section title={words.secret.title} description={words.secret.about} actions={action}>
       {isShown ? <Copyable text={secret} {...words.secret} /> : null}
     </Section>
-  );
-}
-
-function Copyable({ text, title, copy: label }) {
-  return (
-    <Group gap="xs">
-      <TextInput
-        {...AS_CODE}
-        readOnly
-        flex="1 1 280px"
-        aria-label={title}
-        value={text}
-        onFocus={({ target }) => target.select()}
-      />
-      <CopyButton value={text}>
-        {({ copied, copy }) => (
-          <Button variant="default" onClick={copy}>
-            {copied ? words.copied : label}
-          </Button>
-        )}
-      </CopyButton>
-    </Group>
   );
 }

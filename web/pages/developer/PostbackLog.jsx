@@ -1,7 +1,12 @@
-import { Button, Group, Table, Text, Title } from '@mantine/core';
-import { describePostback, usePostbackLog } from '@scanstead/client/admin/developer.js';
-import { developerWords } from '@scanstead/client/admin/words.js';
-import { valueText } from '@scanstead/client/valueText.js';
+import { Button, Group, SegmentedControl, Table, Text, Title } from '@mantine/core';
+import {
+  describePostback,
+  STATE_OPTIONS,
+  usePostbackLog,
+} from '@scanstead/client/admin/developer.js';
+import { developerWords } from '@scanstead/client/admin/words/developer.js';
+import { describeDay } from '@scanstead/core/common/days.js';
+import { useEffect, useRef, useState } from 'react';
 import { IoCheckmarkCircle, IoCloseCircle, IoPaperPlaneOutline, IoTime } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
 import { MoreButton } from '../../components/MoreButton.jsx';
@@ -9,15 +14,18 @@ import { showNotice } from '../../components/notices.js';
 import { Section } from '../../components/Page.jsx';
 import { EmptyState, Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
+import { useAddressState } from '../../components/useAddressState.js';
 
 const words = developerWords.log;
 const ICONS = { pending: IoTime, delivered: IoCheckmarkCircle, failed: IoCloseCircle };
 
+/** The address may narrow the log to a `state`, and to the days since `from`. */
 export function PostbackLog({ timeZone }) {
-  const log = usePostbackLog(showNotice);
+  const [filters, onFilter] = useAddressState(['state', 'from']);
+  const log = usePostbackLog({ filters, onFilter, notify: showNotice });
 
   function list({ items }) {
-    if (items.length === 0) return <EmptyState icon={IoPaperPlaneOutline} {...words.empty} />;
+    if (items.length === 0) return <EmptyState icon={IoPaperPlaneOutline} {...log.emptyWords} />;
     return (
       <DataTable
         label={words.title}
@@ -34,10 +42,40 @@ export function PostbackLog({ timeZone }) {
   return (
     <>
       {log.testable.length > 0 ? <Addresses log={log} /> : null}
-      <Title order={2}>{words.title}</Title>
+      <Heading log={log} filters={filters} />
       <Loaded query={log.query}>{list}</Loaded>
       <MoreButton query={log.query} />
     </>
+  );
+}
+
+function Heading({ log, filters }) {
+  const heading = useRef();
+  const [wasLinkedTo] = useState(Boolean(filters.state));
+  const hasLoaded = Boolean(log.query.data);
+  useEffect(() => {
+    if (wasLinkedTo && hasLoaded) heading.current.scrollIntoView({ block: 'center' });
+  }, [wasLinkedTo, hasLoaded]);
+
+  return (
+    <Group ref={heading} gap="xs">
+      <Title order={2} flex="1 1 200px">
+        {filters.from && hasLoaded
+          ? `${words.title} since ${describeDay(filters.from, new Date().toISOString())}`
+          : words.title}
+      </Title>
+      {log.canResendAll ? (
+        <Button loading={log.isResendingAll} onClick={log.resendAll}>
+          {words.resendAll}
+        </Button>
+      ) : null}
+      <SegmentedControl
+        aria-label="Show"
+        data={STATE_OPTIONS}
+        value={filters.state}
+        onChange={log.showState}
+      />
+    </Group>
   );
 }
 
@@ -46,7 +84,7 @@ function Addresses({ log }) {
     <Section title="Postback addresses">
       {log.testable.map(({ id, name, postbackUrl }) => (
         <Group key={id} wrap="nowrap">
-          <Text size="sm" flex={1} truncate>
+          <Text size="sm" flex={1} style={{ overflowWrap: 'anywhere' }}>
             <b>{name}</b>
             <br />
             {postbackUrl}
@@ -61,16 +99,16 @@ function Addresses({ log }) {
 }
 
 function Entry({ postback, timeZone, log }) {
-  const { id, value, problem } = postback;
-  const { title, when, state, attempts } = describePostback(postback, timeZone);
+  const { id, problem } = postback;
+  const { title, value, when, state, attempts } = describePostback(postback, timeZone);
   return (
     <Table.Tr>
       <Table.Td>
-        <Text size="sm" fw={600} maw={240} truncate>
+        <Text size="sm" fw={600} maw={280} className="wrapping">
           {title}
         </Text>
-        <Text size="xs" c="dimmed" ff="monospace" maw={240} truncate>
-          {value && valueText(value)}
+        <Text size="xs" c="dimmed" ff="monospace" maw={280} className="wrapping">
+          {value}
         </Text>
       </Table.Td>
       <Table.Td>

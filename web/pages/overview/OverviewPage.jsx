@@ -1,22 +1,26 @@
 import { Anchor, Button, Group, SimpleGrid, Text } from '@mantine/core';
 import { useRead } from '@scanstead/client/admin/calls.js';
 import { useServices } from '@scanstead/client/admin/services.js';
-import { serviceWords } from '@scanstead/client/admin/words.js';
-import { momentText } from '@scanstead/client/scanFacts.js';
-import { countOf, formatCount } from '@scanstead/core/text.js';
+import { serviceWords } from '@scanstead/client/admin/words/services.js';
+import { countOf, formatCount } from '@scanstead/core/common/text.js';
+import { overviewSchema } from '@scanstead/core/schemas/overview.js';
 import { Link } from 'react-router';
 import { Figure } from '../../components/Figure.jsx';
 import { Page, Section } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
-import { Tag } from '../../components/Tag.jsx';
 import { Usage } from '../../components/Usage.jsx';
+import { PhoneList } from './PhoneList.jsx';
 import { ScansChart } from './ScansChart.jsx';
 
 const DAYS = 30;
 const REFRESH_MS = 30_000;
 
 export function OverviewPage() {
-  const query = useRead('/overview', { params: { days: DAYS }, refetchInterval: REFRESH_MS });
+  const query = useRead('/overview', {
+    schema: overviewSchema,
+    params: { days: DAYS },
+    refetchInterval: REFRESH_MS,
+  });
   const isNew = useServices().data?.length === 0;
   return (
     <Page title="Overview" description={`The last ${DAYS} days`}>
@@ -36,14 +40,19 @@ export function OverviewPage() {
   );
 }
 
-function Overview({ organisation, days, services, phones, conflicts, overLimit, failedPostbacks }) {
+function Overview({ organisation, days, services, phones, ...counts }) {
   return (
     <>
-      <SimpleGrid cols={{ base: 2, lg: 4 }}>
+      <SimpleGrid cols={{ base: 2, lg: 5 }}>
         <Usage organisation={organisation} />
-        <Trouble label="Conflicts" count={conflicts} to="/scans?flag=conflict" />
-        <Trouble label="Over limit" count={overLimit} to="/scans?flag=overLimit" />
-        <Trouble label="Failed postbacks" count={failedPostbacks} to="/developer" />
+        <ProblemCount label="Conflicts" count={counts.conflicts} to="/scans?flag=conflict" />
+        <ProblemCount label="Unchecked" count={counts.unchecked} to="/scans?flag=unchecked" />
+        <ProblemCount label="Over limit" count={counts.overLimit} to="/scans?flag=overLimit" />
+        <ProblemCount
+          label="Failed postbacks"
+          count={counts.failedPostbacks}
+          to={`/developer?state=failed&from=${days[0].day}`}
+        />
       </SimpleGrid>
       <Section title="Scans by day">
         <ScansChart days={days} />
@@ -61,7 +70,7 @@ function Overview({ organisation, days, services, phones, conflicts, overLimit, 
                 size="sm"
                 fw={600}
                 flex={1}
-                truncate
+                style={{ overflowWrap: 'anywhere' }}
               >
                 {name}
               </Anchor>
@@ -71,30 +80,13 @@ function Overview({ organisation, days, services, phones, conflicts, overLimit, 
             </Group>
           ))}
         </Section>
-        <Section
-          title="Phones"
-          description={
-            phones.length === 0 ? 'No phone has signed in yet.' : 'When each last synced'
-          }
-        >
-          {phones.map(({ deviceId, username, station, unsent, syncedAt }) => (
-            <Group key={deviceId} wrap="nowrap" gap="xs">
-              <Text size="sm" flex={1} truncate>
-                {[station, username].filter(Boolean).join(' · ')}
-              </Text>
-              {unsent > 0 ? <Tag tone="caution" label={`${formatCount(unsent)} unsent`} /> : null}
-              <Text size="sm" c="dimmed">
-                {momentText(syncedAt, organisation.timeZone)}
-              </Text>
-            </Group>
-          ))}
-        </Section>
+        <PhoneList phones={phones} timeZone={organisation.timeZone} />
       </SimpleGrid>
     </>
   );
 }
 
-function Trouble({ label, count, to }) {
+function ProblemCount({ label, count, to }) {
   return (
     <Figure label={label} value={formatCount(count)} tone={count > 0 ? 'bad' : undefined}>
       {count > 0 ? (

@@ -1,7 +1,7 @@
 import { BarChart } from '@mantine/charts';
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
-import { localTime } from '@scanstead/core/days.js';
-import { formatCount } from '@scanstead/core/text.js';
+import { localTime } from '@scanstead/core/common/days.js';
+import { formatCount } from '@scanstead/core/common/text.js';
 
 const SERIES = Object.entries(RESULT_LABELS).map(([result, label]) => ({
   name: result,

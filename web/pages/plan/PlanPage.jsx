@@ -1,10 +1,12 @@
-import { Button, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, Button, SimpleGrid, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useRead } from '@scanstead/client/admin/calls.js';
-import { usePlanOrderForm } from '@scanstead/client/admin/plan.js';
+import { usePlanOffer, usePlanOrderForm } from '@scanstead/client/admin/plan.js';
 import { PLAN_LABELS } from '@scanstead/client/labels.js';
 import { momentText } from '@scanstead/client/scanFacts.js';
-import { FREE_SCANS_PER_MONTH } from '@scanstead/core/quota.js';
+import { FREE_SCANS_PER_MONTH } from '@scanstead/core/intake/quota.js';
+import { accountSchema } from '@scanstead/core/schemas/auth.js';
+import { webAddressSchema } from '@scanstead/core/schemas/common.js';
 import { IoCheckmarkCircle } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
@@ -18,13 +20,16 @@ const YOURS = <Tag tone="good" icon={IoCheckmarkCircle} label="Your plan" />;
 export function PlanPage() {
   return (
     <Page title="Plan" description="Usage starts again on the 1st of each month (UTC)">
-      <Loaded query={useRead('/account')}>{(account) => <Plans account={account} />}</Loaded>
+      <Loaded query={useRead('/account', { schema: accountSchema })}>
+        {(account) => <Plans account={account} />}
+      </Loaded>
     </Page>
   );
 }
 
 function Plans({ account }) {
   const isFree = account.organisation.plan === 'free';
+  const offer = usePlanOffer();
   return (
     <>
       <Usage organisation={account.organisation} />
@@ -37,47 +42,68 @@ function Plans({ account }) {
         </Section>
         <Section title={PLAN_LABELS.paid} actions={!isFree && YOURS}>
           <Text size="sm">No limit on scans. It is paid by invoice.</Text>
-          {isFree ? <Ordering account={account} /> : null}
+          {isFree ? (
+            <Loaded query={offer}>
+              {(loaded) => <Ordering account={account} offer={loaded} />}
+            </Loaded>
+          ) : null}
         </Section>
       </SimpleGrid>
     </>
   );
 }
 
-function Ordering({ account }) {
+function Ordering({ account, offer }) {
   const [isOrdering, { open, close }] = useDisclosure();
+  const order = offer.orders.find(({ isOpen }) => isOpen);
   return (
-    <Loaded query={useRead('/plan-orders')}>
-      {({ orders: [latest], isMailed }) => (
-        <>
-          {latest ? (
-            <Banner
-              tone="good"
-              message={`Ordered on ${momentText(latest.orderedAt, account.organisation.timeZone)}. The invoice will go to ${latest.email}.`}
-            />
-          ) : null}
-          {latest && !isMailed ? (
-            <Banner
-              tone="caution"
-              message="The order is stored, but this server mails no orders. Tell whoever runs it."
-            />
-          ) : null}
-          <Button variant={latest ? 'default' : 'filled'} onClick={open}>
-            {latest ? 'Send other billing details' : 'Order the paid plan'}
-          </Button>
-          {isOrdering ? <OrderDialog account={account} onClose={close} /> : null}
-        </>
-      )}
-    </Loaded>
+    <>
+      <Offer {...offer} />
+      {order ? (
+        <Banner
+          tone="good"
+          message={`Ordered on ${momentText(order.orderedAt, account.organisation.timeZone)}. The invoice will go to ${order.email}.`}
+        />
+      ) : null}
+      {order && !offer.isMailed ? (
+        <Banner
+          tone="warning"
+          message="The order is stored, but this server mails no orders. Tell whoever runs it."
+        />
+      ) : null}
+      <Button variant={order ? 'default' : 'filled'} onClick={open}>
+        {order ? 'Send other billing details' : 'Order the paid plan'}
+      </Button>
+      {isOrdering ? <OrderDialog account={account} offer={offer} onClose={close} /> : null}
+    </>
   );
 }
 
-function OrderDialog({ account, onClose }) {
+function Offer({ price, terms }) {
+  const isLink = webAddressSchema.safeParse(terms).success;
+  return (
+    <div>
+      <Text fw={600}>{price || 'No price is set here. Ask whoever runs this server for it.'}</Text>
+      <Text size="sm" c="dimmed">
+        {isLink ? (
+          <Anchor href={terms} target="_blank" rel="noreferrer" inherit>
+            Read the terms
+          </Anchor>
+        ) : (
+          terms
+        )}
+      </Text>
+    </div>
+  );
+}
+
+function OrderDialog({ account, offer, onClose }) {
   return (
     <FormDialog
       title="Order the paid plan"
       form={usePlanOrderForm(account, onClose)}
       submitLabel="Place order"
+      footer={<Offer {...offer} />}
       onClose={onClose}
     />
   );

@@ -1,6 +1,6 @@
 import { BarChart } from '@mantine/charts';
-import { MINUTES_IN_HOUR, toneOf } from '@scanstead/client/reports/format.js';
-import { formatCount } from '@scanstead/core/text.js';
+import { MINUTES_IN_HOUR } from '@scanstead/client/reports/format.js';
+import { formatCount } from '@scanstead/core/common/text.js';
 import { Section } from '../../components/Page.jsx';
 
 const PLAIN_TONES = ['accent', 'neutral'];
@@ -10,7 +10,7 @@ export function ReportChart({ chart, figures }) {
 
   const series = chart.series.map(({ key, label }, index) => {
     const figure = figures.find(({ id }) => id === key);
-    const tone = (figure && toneOf(figure)) ?? PLAIN_TONES[index % PLAIN_TONES.length];
+    const tone = figure?.tone ?? PLAIN_TONES[index % PLAIN_TONES.length];
     return { name: key, label, color: `var(--mantine-color-${tone}-text)` };
   });
   const data = chart.points.map(({ label, values }) => {

@@ -1,21 +1,24 @@
-import { Chip, Group, Pill, Select, Stack, TextInput } from '@mantine/core';
+import { Button, Chip, Group, Pill, Select, Stack, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
+import { problemsWithDays } from '@scanstead/client/admin/days.js';
 import { formatTime } from '@scanstead/client/reports/format.js';
 import { findPeriod, usePeriods } from '@scanstead/client/reports/periods.js';
 import { valueText } from '@scanstead/client/valueText.js';
-import { instantOn, localTime, sinceMidnight } from '@scanstead/core/days.js';
+import { instantOn, localTime, sinceMidnight } from '@scanstead/core/common/days.js';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 
 /** A year that is being typed passes through 0002, 0020 and 0202. */
 const TYPING_PAUSE_MS = 500;
 
-export function ReportFilters({ services, service, report, filters, timeZone, onFilter }) {
+export function ReportFilters(props) {
+  const { services, service, report, filters, timeZone, onFilter, onCancelRun } = props;
   const navigate = useNavigate();
   const periods = usePeriods(service, report);
   const chosen = filters.at ? null : findPeriod(periods, filters);
   const from = filters.from ?? report?.from;
   const to = filters.to ?? report?.to;
+  const problems = problemsWithDays(filters);
 
   function chooseMoment(typed) {
     const [day, time] = typed.split('T');
@@ -24,7 +27,7 @@ export function ReportFilters({ services, service, report, filters, timeZone, on
 
   return (
     <Stack gap="sm">
-      <Group gap="sm" align="flex-end">
+      <Group gap="sm" align="flex-start">
         <Select
           label="Service"
           flex="2 1 200px"
@@ -40,12 +43,14 @@ export function ReportFilters({ services, service, report, filters, timeZone, on
           label="From"
           type="date"
           value={from}
+          error={problems.from}
           onChange={(day) => onFilter({ from: day, to })}
         />
         <DateField
           label="To"
           type="date"
           value={to}
+          error={problems.to}
           onChange={(day) => onFilter({ from, to: day })}
         />
         <DateField
@@ -60,9 +65,11 @@ export function ReportFilters({ services, service, report, filters, timeZone, on
             flex="2 1 160px"
             placeholder="All runs"
             searchable
-            data={report.runs.map(({ id, name, startedAt }) => ({
+            data={report.runs.map(({ id, name, startedAt, state }) => ({
               value: id,
-              label: [name, formatTime(startedAt, timeZone)].filter(Boolean).join(' · '),
+              label: [name, formatTime(startedAt, timeZone), state !== 'closed' && state]
+                .filter(Boolean)
+                .join(' · '),
             }))}
             value={filters.runId ?? null}
             onChange={(runId) => onFilter({ runId })}
@@ -83,10 +90,20 @@ export function ReportFilters({ services, service, report, filters, timeZone, on
           </Chip>
         ))}
         {filters.runId ? (
-          <Narrowing label="One run only" onRemove={() => onFilter({ runId: null })} />
+          <FilterPill label="One run only" onRemove={() => onFilter({ runId: null })} />
+        ) : null}
+        {filters.runId ? (
+          <Button
+            variant="subtle"
+            color="bad"
+            size="compact-md"
+            onClick={() => onCancelRun(filters.runId)}
+          >
+            Cancel this run
+          </Button>
         ) : null}
         {filters.code ? (
-          <Narrowing
+          <FilterPill
             label={`Only ${valueText(filters.code)}`}
             onRemove={() => onFilter({ code: null })}
           />
@@ -110,7 +127,7 @@ function DateField({ value, onChange, ...input }) {
   return <TextInput flex="1 1 140px" value={typed ?? value ?? ''} onChange={type} {...input} />;
 }
 
-function Narrowing({ label, onRemove }) {
+function FilterPill({ label, onRemove }) {
   const removeButton = {
     'aria-label': `Remove the filter: ${label}`,
     'aria-hidden': false,

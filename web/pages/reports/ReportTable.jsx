@@ -1,5 +1,5 @@
 import { ActionIcon, Anchor, Box, Menu, Table, Text, VisuallyHidden } from '@mantine/core';
-import { formatValue, isNumeric, toneOf } from '@scanstead/client/reports/format.js';
+import { formatValue, isNumeric } from '@scanstead/client/reports/format.js';
 import { IoCreateOutline, IoEllipsisHorizontal, IoFileTrayOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { DataTable, Pager } from '../../components/DataTable.jsx';
@@ -8,7 +8,7 @@ import { Tag } from '../../components/Tag.jsx';
 
 const ONE_LINE = { whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' };
 
-export function ReportTable({ title, table, timeZone, onFilter }) {
+export function ReportTable({ title, table, timeZone, onFilter, onCancelRun }) {
   const { columns, rows } = table;
   if (table.total === 0) {
     return (
@@ -46,7 +46,7 @@ export function ReportTable({ title, table, timeZone, onFilter }) {
               </Table.Td>
             ))}
             <Table.Td w={1} py={0} px={6}>
-              <LineMenu row={row} onFilter={onFilter} />
+              <LineMenu row={row} onFilter={onFilter} onCancelRun={onCancelRun} />
             </Table.Td>
           </Table.Tr>
         ))}
@@ -70,7 +70,7 @@ function Cell({ row, column, timeZone }) {
       </Text>
     );
   }
-  if (column.key === 'status') return <Tag tone={toneOf(row)} label={words} />;
+  if (column.key === 'status') return <Tag tone={row.tone ?? 'neutral'} label={words} />;
   if (column.type === 'link') {
     return (
       <Anchor
@@ -109,13 +109,13 @@ function Cell({ row, column, timeZone }) {
 function Correction({ words }) {
   if (!words) return null;
   return (
-    <Text size="xs" c="caution" fw={500} w={200} mt={2} lineClamp={3} title={words}>
+    <Text size="xs" c="warning" fw={500} w={200} mt={2} lineClamp={3} title={words}>
       <IoCreateOutline aria-hidden /> {words}
     </Text>
   );
 }
 
-function LineMenu({ row: { code, runId, scanId }, onFilter }) {
+function LineMenu({ row: { code, runId, scanId }, onFilter, onCancelRun }) {
   if (!code && !runId && !scanId) return null;
   return (
     <Menu position="bottom-end">
@@ -136,6 +136,11 @@ function LineMenu({ row: { code, runId, scanId }, onFilter }) {
           </Menu.Item>
         ) : null}
         {runId ? <Menu.Item onClick={() => onFilter({ runId })}>Only this run</Menu.Item> : null}
+        {runId ? (
+          <Menu.Item color="bad" onClick={() => onCancelRun(runId)}>
+            Cancel this run
+          </Menu.Item>
+        ) : null}
       </Menu.Dropdown>
     </Menu>
   );

@@ -1,17 +1,19 @@
 import { Button, SimpleGrid, Stack, Tabs } from '@mantine/core';
-import { describeUnsynced, formatValue, toneOf } from '@scanstead/client/reports/format.js';
-import { csvDownload, useReport } from '@scanstead/client/reports/useReport.js';
-import { findUse } from '@scanstead/core/uses/index.js';
-import { useMutation } from '@tanstack/react-query';
-import { IoDownloadOutline, IoRefresh } from 'react-icons/io5';
-import { useApi } from '@scanstead/client/ApiContext.js';
+import { hasUsableDays } from '@scanstead/client/admin/days.js';
+import { sharedDatabaseWarning } from '@scanstead/client/admin/sharedDatabase.js';
+import { describeUnsynced, formatValue } from '@scanstead/client/reports/format.js';
+import { tableDownload, useReport } from '@scanstead/client/reports/useReport.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
+import { useState } from 'react';
+import { IoRefresh } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
+import { DownloadButton } from '../../components/DownloadButton.jsx';
 import { Figure } from '../../components/Figure.jsx';
-import { showFailure } from '../../components/notices.js';
 import { Page } from '../../components/Page.jsx';
-import { saveDownload } from '../../components/saveFile.js';
+import { ReportLinkButton } from '../../components/ReportLinkButton.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { useSession } from '../../session/useSession.js';
+import { CancelRunDialog } from './CancelRunDialog.jsx';
 import { ReportChart } from './ReportChart.jsx';
 import { ReportFilters } from './ReportFilters.jsx';
 import { ReportTable } from './ReportTable.jsx';
@@ -20,14 +22,11 @@ import { useFilters } from './useFilters.js';
 const MOST_FIGURES_IN_A_ROW = 5;
 
 export function ServiceReport({ services, service }) {
-  const api = useApi();
   const { timeZone } = useSession().organisation;
   const [filters, changeFilters] = useFilters();
   const query = useReport(service, filters);
-  const download = useMutation({
-    mutationFn: ({ path, ...file }) => saveDownload(api, path, file),
-    onError: showFailure,
-  });
+  const [runIdToCancel, setRunIdToCancel] = useState(null);
+  const shown = hasUsableDays(filters) && !query.isPlaceholderData ? query.data : undefined;
 
   const actions = (
     <>
@@ -39,19 +38,19 @@ export function ServiceReport({ services, service }) {
       >
         Refresh
       </Button>
-      <Button
-        leftSection={<IoDownloadOutline aria-hidden />}
-        disabled={!query.data || query.isPlaceholderData}
-        loading={download.isPending}
-        onClick={() => download.mutate(csvDownload(service, query.data, filters))}
-      >
-        Download CSV
-      </Button>
+      <ReportLinkButton service={service} report={shown} />
+      <DownloadButton
+        requestFor={(format) => tableDownload(service, shown, filters, format)}
+        disabled={!shown}
+      />
     </>
   );
 
+  const description = [...new Set([service.name, findUseCase(service)?.title])]
+    .filter(Boolean)
+    .join(' · ');
   return (
-    <Page title="Reports" description={findUse(service)?.title} actions={actions}>
+    <Page title="Reports" description={description} actions={actions}>
       <ReportFilters
         services={services}
         service={service}
@@ -59,31 +58,54 @@ export function ServiceReport({ services, service }) {
         filters={filters}
         timeZone={timeZone}
         onFilter={changeFilters}
+        onCancelRun={setRunIdToCancel}
       />
-      <Loaded query={query}>
-        {(report) => (
-          <Stack gap="lg" opacity={query.isPlaceholderData ? 0.5 : 1} aria-busy={query.isFetching}>
-            <Report report={report} timeZone={timeZone} onFilter={changeFilters} />
-          </Stack>
-        )}
-      </Loaded>
+      <Banner
+        tone="warning"
+        message={!service.archived && sharedDatabaseWarning(service, services)}
+      />
+      {hasUsableDays(filters) ? (
+        <Loaded query={query}>
+          {(report) => (
+            <Stack
+              gap="lg"
+              opacity={query.isPlaceholderData ? 0.5 : 1}
+              aria-busy={query.isFetching}
+            >
+              <Report
+                report={report}
+                timeZone={timeZone}
+                onFilter={changeFilters}
+                onCancelRun={setRunIdToCancel}
+              />
+            </Stack>
+          )}
+        </Loaded>
+      ) : null}
+      {runIdToCancel ? (
+        <CancelRunDialog
+          runId={runIdToCancel}
+          timeZone={timeZone}
+          onClose={() => setRunIdToCancel(null)}
+        />
+      ) : null}
     </Page>
   );
 }
 
-function Report({ report, timeZone, onFilter }) {
+function Report({ report, timeZone, onFilter, onCancelRun }) {
   const { figures, chart, views, view, table, unsyncedPhones } = report;
   const figureRows = Math.ceil(figures.length / MOST_FIGURES_IN_A_ROW);
   return (
     <>
-      <Banner tone="caution" message={describeUnsynced(unsyncedPhones, timeZone)} />
+      <Banner tone="warning" message={describeUnsynced(unsyncedPhones, timeZone)} />
       <SimpleGrid cols={{ base: 2, md: Math.ceil(figures.length / figureRows) }} spacing="sm">
         {figures.map((figure) => (
           <Figure
             key={figure.id}
             label={figure.label}
             value={formatValue(figure.value, figure, timeZone)}
-            tone={toneOf(figure)}
+            tone={figure.tone}
           />
         ))}
       </SimpleGrid>
@@ -102,6 +124,7 @@ function Report({ report, timeZone, onFilter }) {
             table={table}
             timeZone={timeZone}
             onFilter={onFilter}
+            onCancelRun={onCancelRun}
           />
         </Tabs.Panel>
       </Tabs>

@@ -1,4 +1,5 @@
 import { SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { problemsWithDays } from '@scanstead/client/admin/days.js';
 import { optionsFrom, optionsNaming } from '@scanstead/client/admin/fields.js';
 import { FLAG_OPTIONS } from '@scanstead/client/admin/scans.js';
 import { useServices } from '@scanstead/client/admin/services.js';
@@ -10,9 +11,11 @@ import { SelectField } from '../../components/Form.jsx';
 export function ScanFilters({ filters, onChange }) {
   const services = optionsNaming(useServices().data);
   const users = (useUsers().data ?? []).map(({ id, username }) => ({ value: id, label: username }));
+  const problems = problemsWithDays(filters);
 
   const typed = (name) => ({
     value: filters[name],
+    error: problems[name],
     onChange: ({ target }) => onChange({ [name]: target.value }),
   });
   const chosen = (name, options) => ({

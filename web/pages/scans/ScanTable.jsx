@@ -1,6 +1,7 @@
 import { Group, Table, Text } from '@mantine/core';
 import { useServices } from '@scanstead/client/admin/services.js';
 import { momentText, notableMarksOf, responseText } from '@scanstead/client/scanFacts.js';
+import { shortened } from '@scanstead/client/shortened.js';
 import { valueText } from '@scanstead/client/valueText.js';
 import { IoFlag } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
@@ -22,23 +23,26 @@ export function ScanTable({ scans, onOpen }) {
         <OpeningRow key={scan.id} onOpen={() => onOpen(scan.id)}>
           <Table.Td>
             <RowLink code>{valueText(scan.value)}</RowLink>
-            <Text size="xs" c="dimmed" maw={{ base: 150, md: 280 }} truncate>
-              {[responseText(scan), scan.reason, scan.warning].filter(Boolean).join(' · ')}
+            <Text size="xs" c="dimmed" maw={{ base: 180, md: 320 }} className="wrapping">
+              {[responseText(scan), scan.reason, scan.warning]
+                .filter(Boolean)
+                .map(shortened)
+                .join(' · ')}
             </Text>
           </Table.Td>
           <Table.Td>
             <Group gap={4}>
-              <ResultTag result={scan.result} warning={scan.warning} />
+              <ResultTag {...scan} />
               {notableMarksOf(scan).map(({ id, tone, label }) => (
                 <Tag key={id} tone={tone} icon={IoFlag} label={label} />
               ))}
             </Group>
           </Table.Td>
           <Table.Td>
-            <Text size="sm" maw={200} truncate>
+            <Text size="sm" maw={200} className="wrapping">
               {services?.find(({ id }) => id === scan.serviceId)?.name}
             </Text>
-            <Text size="xs" c="dimmed" maw={200} truncate>
+            <Text size="xs" c="dimmed" maw={200} className="wrapping">
               {scan.username}
             </Text>
           </Table.Td>

@@ -1,35 +1,42 @@
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { hasUsableDays } from '@scanstead/client/admin/days.js';
 import { useScans } from '@scanstead/client/admin/scans.js';
 import { useActiveServices } from '@scanstead/client/admin/services.js';
-import { exportWords, listWords } from '@scanstead/client/admin/words.js';
-import { useState } from 'react';
-import { IoAdd, IoBarcodeOutline, IoDownloadOutline, IoSearchOutline } from 'react-icons/io5';
-import { useSearchParams } from 'react-router';
+import { exportWords } from '@scanstead/client/admin/words/exports.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
+import { exportFileName } from '@scanstead/core/schemas/export.js';
+import { IoAdd, IoBarcodeOutline, IoSearchOutline } from 'react-icons/io5';
+import { DownloadButton } from '../../components/DownloadButton.jsx';
 import { MoreButton } from '../../components/MoreButton.jsx';
 import { Page } from '../../components/Page.jsx';
 import { EmptyState, Loaded } from '../../components/States.jsx';
-import { ExportDialog, MissedScanDialog } from './ScanDialogs.jsx';
+import { useAddressState } from '../../components/useAddressState.js';
+import { EraseButton } from './EraseButton.jsx';
+import { MissedScanDialog } from './ScanDialogs.jsx';
 import { ScanDrawer } from './ScanDrawer.jsx';
 import { ScanFilters } from './ScanFilters.jsx';
 import { ScanTable } from './ScanTable.jsx';
 
 const FILTER_NAMES = ['q', 'serviceId', 'userId', 'result', 'flag', 'from', 'to'];
 
-/** A link may set any filter, open a scan with `scan`, or start a missed scan with `missed`. */
+/** The address holds the filters, the open `scan`, and `missed` while one is being added. */
 export function ScansPage() {
-  const [link] = useSearchParams();
-  const [filters, setFilters] = useState(() =>
-    Object.fromEntries(FILTER_NAMES.map((name) => [name, link.get(name) ?? ''])),
-  );
-  const [openId, setOpenId] = useState(link.get('scan'));
-  const [isAdding, adding] = useDisclosure(link.has('missed'));
-  const [isExporting, exporting] = useDisclosure();
+  const [{ scan: openId, missed, ...filters }, change] = useAddressState([
+    ...FILTER_NAMES,
+    'scan',
+    'missed',
+  ]);
   const services = useActiveServices().data;
   const query = useScans(filters);
+  const open = (scan) => change({ scan });
+
+  function exportRequest(format) {
+    const params = { ...filters, q: filters.q.trim(), format };
+    return { path: '/export', params, fileName: exportFileName(params) };
+  }
 
   function list({ items }) {
-    if (items.length > 0) return <ScanTable scans={items} onOpen={setOpenId} />;
+    if (items.length > 0) return <ScanTable scans={items} onOpen={open} />;
     if (Object.values(filters).some(Boolean)) {
       return <EmptyState icon={IoSearchOutline} {...listWords.noMatches} />;
     }
@@ -44,17 +51,20 @@ export function ScansPage() {
 
   const actions = (
     <>
+      <EraseButton />
       <Button
         variant="default"
         leftSection={<IoAdd size={18} />}
         disabled={!services?.length}
-        onClick={adding.open}
+        onClick={() => change({ missed: 'true' })}
       >
         Add a missed scan
       </Button>
-      <Button leftSection={<IoDownloadOutline size={18} />} onClick={exporting.open}>
-        {exportWords.title}
-      </Button>
+      <DownloadButton
+        label={exportWords.title}
+        requestFor={exportRequest}
+        disabled={!hasUsableDays(filters)}
+      />
     </>
   );
   return (
@@ -67,17 +77,22 @@ export function ScansPage() {
       }
       actions={actions}
     >
-      <ScanFilters filters={filters} onChange={(change) => setFilters({ ...filters, ...change })} />
-      <Loaded query={query}>{list}</Loaded>
-      <MoreButton query={query} />
-      {openId ? <ScanDrawer id={openId} onClose={() => setOpenId(null)} /> : null}
-      {isExporting ? <ExportDialog filters={filters} onClose={exporting.close} /> : null}
-      {isAdding && services ? (
+      <ScanFilters filters={filters} onChange={change} />
+      {hasUsableDays(filters) ? (
+        <>
+          <Loaded query={query}>{list}</Loaded>
+          <MoreButton query={query} />
+        </>
+      ) : null}
+      {openId ? (
+        <ScanDrawer id={openId} onOpen={open} onClose={() => change({ scan: '' })} />
+      ) : null}
+      {missed && services ? (
         <MissedScanDialog
           services={services}
           serviceId={filters.serviceId}
-          onAdded={setOpenId}
-          onClose={adding.close}
+          onAdded={({ id }) => change({ scan: id, missed: '' })}
+          onClose={() => change({ missed: '' })}
         />
       ) : null}
     </Page>

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useServiceForm } from '@scanstead/client/admin/serviceForms.js';
 import { serviceKind, useArchiving, useService } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { Link, useNavigate, useParams } from 'react-router';
 import { Banner } from '../../components/Banner.jsx';
 import { AFTER_SAVE } from '../../components/DiscardGuard.jsx';
@@ -40,7 +40,7 @@ function Editor({ service }) {
       <Button
         variant="default"
         loading={archiving.isPending}
-        onClick={() => archiving.mutate(null, { onError: showFailure })}
+        onClick={archived ? form.restore : () => archiving.mutate(null, { onError: showFailure })}
       >
         {archived ? words.restore : words.archive}
       </Button>
@@ -53,7 +53,7 @@ function Editor({ service }) {
       back={{ to: '/services', label: words.title }}
       actions={actions}
     >
-      <Banner tone="neutral" message={archived && words.isArchived} />
+      <Banner tone="neutral" message={archived && words.archivedNote(service)} />
       <ServiceForm form={form} submitLabel="Save">
         <ServiceEditor form={form} />
       </ServiceForm>

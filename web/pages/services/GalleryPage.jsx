@@ -1,6 +1,6 @@
 import { Card, SimpleGrid, Text, Title } from '@mantine/core';
 import { GALLERY } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { Link } from 'react-router';
 import { Page } from '../../components/Page.jsx';
 import { ServiceIcon } from './ServiceIcon.jsx';

@@ -1,6 +1,6 @@
 import { useServiceForm, useSetupForm } from '@scanstead/client/admin/serviceForms.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
-import { findUse } from '@scanstead/core/uses/index.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
+import { findUseCase } from '@scanstead/core/useCases/index.js';
 import { useNavigate, useParams } from 'react-router';
 import { AFTER_SAVE } from '../../components/DiscardGuard.jsx';
 import { Fields } from '../../components/Fields.jsx';
@@ -11,10 +11,10 @@ import { ServiceEditor } from './ServiceEditor.jsx';
 import { ServiceForm } from './ServiceForm.jsx';
 
 export function NewServicePage() {
-  const use = findUse(useParams());
+  const useCase = findUseCase(useParams());
   const navigate = useNavigate();
 
-  function leadOn({ databaseId }) {
+  function openNextStep({ databaseId }) {
     showNotice(words.saved);
     return navigate(databaseId ? `/databases/${databaseId}` : '/services', {
       ...AFTER_SAVE,
@@ -24,23 +24,27 @@ export function NewServicePage() {
 
   return (
     <Page
-      title={use?.title ?? 'New service'}
-      description={use?.summary}
+      title={useCase?.title ?? 'New service'}
+      description={useCase?.summary}
       back={{ to: '/services/new', label: words.create }}
     >
-      {use ? <FromUse use={use} onCreated={leadOn} /> : <Blank onCreated={leadOn} />}
+      {useCase ? (
+        <FromUseCase useCase={useCase} onCreated={openNextStep} />
+      ) : (
+        <Blank onCreated={openNextStep} />
+      )}
     </Page>
   );
 }
 
-function FromUse({ use, onCreated }) {
-  const form = useSetupForm(use, onCreated);
+function FromUseCase({ useCase, onCreated }) {
+  const form = useSetupForm(useCase, onCreated);
   return (
     <ServiceForm form={form} submitLabel={words.submitNew}>
       <Section title="Settings">
         <Fields control={form.control} fields={form.fields} />
       </Section>
-      <ColumnGuide columns={use.columns} note={words.nextStep} />
+      <ColumnGuide columns={useCase.columns} note={words.nextStep} />
     </ServiceForm>
   );
 }

@@ -1,30 +1,28 @@
 import { ActionIcon, Button, Group, Paper, Text, UnstyledButton } from '@mantine/core';
 import { useOrderedList } from '@scanstead/client/admin/useOrderedList.js';
-import { listWords } from '@scanstead/client/admin/words.js';
+import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { IoAdd, IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
 import { FormDialog } from '../../components/FormDialog.jsx';
-import { Section } from '../../components/Page.jsx';
 
-/** The questions or the rules in a service's form. */
-export function OrderedList({ form, kind, children }) {
-  const { rows, add, editing } = useOrderedList(form.control, kind);
+/** The checks, questions or rules in a service's form. */
+export function OrderedList({ form, kind }) {
+  const { rows, add, editing } = useOrderedList(form, kind);
   const { words } = kind;
   return (
-    <Section
-      title={words.title}
-      description={words.about}
-      actions={
-        <Button variant="light" leftSection={<IoAdd size={18} />} disabled={!add} onClick={add}>
-          {words.add}
-        </Button>
-      }
-    >
+    <>
       {rows.map((row, index) => (
         <Item key={index} {...row} />
       ))}
-      {children}
-      {editing ? <ItemDialog {...kind} editing={editing} service={form.typed} /> : null}
-    </Section>
+      <Group wrap="nowrap">
+        <Button variant="light" leftSection={<IoAdd size={18} />} disabled={!add} onClick={add}>
+          {words.add}
+        </Button>
+        <Text size="sm" c="dimmed" flex="1 1 240px">
+          {words.about}
+        </Text>
+      </Group>
+      {editing ? <ItemDialog {...kind} editing={editing} editor={form} /> : null}
+    </>
   );
 }
 
@@ -68,8 +66,8 @@ function Action({ icon: Icon, label, onClick }) {
   );
 }
 
-function ItemDialog({ words, useItemForm, editing, service }) {
-  const form = useItemForm(editing, service);
+function ItemDialog({ words, useItemForm, editing, editor }) {
+  const form = useItemForm(editing, editor);
   return (
     <FormDialog
       title={editing.item ? words.edit : words.add}

@@ -1,47 +1,51 @@
 import { TextInput } from '@mantine/core';
-import { QUESTION_LIST } from '@scanstead/client/admin/questionList.js';
-import { RULE_LIST } from '@scanstead/client/admin/ruleList.js';
-import { SAMPLE_FIELD, trySample } from '@scanstead/client/admin/trySample.js';
-import { useState } from 'react';
+import { useSample } from '@scanstead/client/admin/useSample.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { Banner } from '../../components/Banner.jsx';
 import { Fields } from '../../components/Fields.jsx';
 import { AS_CODE } from '../../components/Form.jsx';
 import { Section } from '../../components/Page.jsx';
+import { FoldedPart } from './FoldedPart.jsx';
 import { OrderedList } from './OrderedList.jsx';
 
 /** Every field of a form from `useServiceForm`. */
 export function ServiceEditor({ form }) {
-  const { control, sections, typed } = form;
+  const { control } = form;
   return (
     <>
-      {sections.map(({ title, fields }) => (
-        <Section key={title} title={title}>
+      <Section title="Service">
+        <Fields control={control} fields={form.fields} />
+        <Banner tone="warning" message={form.warning} />
+      </Section>
+      {form.parts.map(({ fields, list, ...part }) => (
+        <FoldedPart key={part.title} {...part}>
           <Fields control={control} fields={fields} />
-          {fields.some(({ name }) => name === 'maskPattern') ? <Sample service={typed} /> : null}
-        </Section>
+          {list ? <OrderedList form={form} kind={list} /> : null}
+        </FoldedPart>
       ))}
-      <OrderedList form={form} kind={QUESTION_LIST} />
-      <OrderedList form={form} kind={RULE_LIST}>
-        {typed.rules.length > 0 ? <Sample service={typed} /> : null}
-      </OrderedList>
+      <FoldedPart {...words.sample}>
+        <Sample form={form} />
+      </FoldedPart>
     </>
   );
 }
 
-function Sample({ service }) {
-  const [sample, setSample] = useState('');
+function Sample({ form }) {
+  const { inputs, banner } = useSample(form);
   // A keyboard scanner ends the sample with Enter, which must not save the service.
   const holdEnter = (event) => event.key === 'Enter' && event.preventDefault();
   return (
     <>
-      <TextInput
-        {...AS_CODE}
-        {...SAMPLE_FIELD}
-        value={sample}
-        onChange={({ target }) => setSample(target.value)}
-        onKeyDown={holdEnter}
-      />
-      <Banner {...trySample(service, sample)} />
+      {inputs.map(({ onChange, ...input }) => (
+        <TextInput
+          key={input.label}
+          {...AS_CODE}
+          {...input}
+          onChange={({ target }) => onChange(target.value)}
+          onKeyDown={holdEnter}
+        />
+      ))}
+      <Banner {...banner} />
     </>
   );
 }

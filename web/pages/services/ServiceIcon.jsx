@@ -14,7 +14,7 @@ import {
   IoTimeOutline,
 } from 'react-icons/io5';
 
-const USE_ICONS = {
+const USE_CASE_ICONS = {
   tickets: IoTicketOutline,
   access: IoKeyOutline,
   inventory: IoCubeOutline,
@@ -29,7 +29,7 @@ const USE_ICONS = {
 };
 
 export function ServiceIcon({ use, archived }) {
-  const Icon = USE_ICONS[use] ?? IoBarcodeOutline;
+  const Icon = USE_CASE_ICONS[use] ?? IoBarcodeOutline;
   return (
     <ThemeIcon variant="light" size={40} color={archived ? 'neutral' : 'accent'}>
       <Icon size={20} aria-hidden />

@@ -1,6 +1,6 @@
 import { Button, Group, Table } from '@mantine/core';
 import { serviceKind, useServices } from '@scanstead/client/admin/services.js';
-import { serviceWords as words } from '@scanstead/client/admin/words.js';
+import { serviceWords as words } from '@scanstead/client/admin/words/services.js';
 import { IoAdd, IoArchive, IoCheckmarkCircle, IoScanOutline } from 'react-icons/io5';
 import { Link, useNavigate } from 'react-router';
 import { DataTable } from '../../components/DataTable.jsx';

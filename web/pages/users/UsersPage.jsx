@@ -1,17 +1,29 @@
-import { Button, Table, Text } from '@mantine/core';
+import { Button, Group, Table, Text } from '@mantine/core';
 import { useActiveServices } from '@scanstead/client/admin/services.js';
-import { servicesText, useUserForm, useUsers } from '@scanstead/client/admin/users.js';
-import { userWords as words } from '@scanstead/client/admin/words.js';
+import {
+  servicesText,
+  useUserDeletion,
+  useUserForm,
+  useUsers,
+} from '@scanstead/client/admin/users.js';
+import { userWords as words } from '@scanstead/client/admin/words/users.js';
 import { ROLE_LABELS } from '@scanstead/client/labels.js';
 import { useState } from 'react';
 import { IoAdd, IoBan, IoCheckmarkCircle } from 'react-icons/io5';
+import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { DataTable } from '../../components/DataTable.jsx';
+import { Fields } from '../../components/Fields.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
+import { GuardedButton } from '../../components/GuardedButton.jsx';
 import { showNotice } from '../../components/notices.js';
 import { Page } from '../../components/Page.jsx';
 import { OpeningRow, RowLink } from '../../components/RowLink.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
+import { useSession } from '../../session/useSession.js';
+import { TakeBackAddress } from '../account/TakeBackAddress.jsx';
+import { JoinCodeSection } from './JoinCodeSection.jsx';
+import { PhoneSection } from './PhoneSection.jsx';
 
 export function UsersPage() {
   const users = useUsers();
@@ -42,17 +54,40 @@ export function UsersPage() {
           </DataTable>
         )}
       </Loaded>
+      {users.data ? (
+        <>
+          <JoinCodeSection users={users.data} />
+          <PhoneSection />
+        </>
+      ) : null}
       {editing ? <UserDialog user={editing.user} onClose={() => setEditing(null)} /> : null}
     </Page>
   );
 }
 
 function UserDialog({ user, onClose }) {
-  const form = useUserForm(user, () => {
-    showNotice(words.saved);
+  const isSelf = useSession().user.id === user?.id;
+  const finishWith = (notice) => {
+    showNotice(notice);
     onClose();
-  });
-  return <FormDialog title={user ? words.edit : words.add} form={form} onClose={onClose} />;
+  };
+  const form = useUserForm(user, { isSelf, onSaved: () => finishWith(words.saved) });
+  const deletion = useUserDeletion(user, () => finishWith(words.deleted));
+
+  return (
+    <>
+      <FormDialog title={user ? words.edit : words.add} form={form} onClose={onClose}>
+        <TakeBackAddress form={form} />
+        <Fields control={form.control} fields={form.otherFields} />
+        {user && !isSelf ? (
+          <Group>
+            <GuardedButton {...words.delete(user)} change={deletion} />
+          </Group>
+        ) : null}
+      </FormDialog>
+      <ConfirmDialog {...form.confirmation} />
+    </>
+  );
 }
 
 function UserRow({ user, services, onOpen }) {
