@@ -7,6 +7,8 @@ export async function memoryDevice(parts) {
   const saved = new Map();
   const files = new Map();
   return {
+    platform: 'android',
+    appVersion: '1.0.0',
     openDatabase: async () => db,
     keyValues: {
       getItem: async (key) => saved.get(key) ?? null,

@@ -1,9 +1,9 @@
 import initSqlJs from 'sql.js';
 
-/** An empty SQLite database in memory, with the methods of expo-sqlite that the app calls. */
-export async function openMemoryDatabase() {
+/** A SQLite database in memory, empty or from a file's bytes, with the methods of expo-sqlite that the app calls. */
+export async function openMemoryDatabase(bytes) {
   const { Database } = await initSqlJs();
-  const sqlite = new Database();
+  const sqlite = new Database(bytes);
 
   function all(sql, params) {
     const statement = sqlite.prepare(sql, params);

@@ -1,5 +1,5 @@
 import { hash, randomInt, randomUUID } from 'node:crypto';
-import { MAX_VALUES_PER_REQUEST } from '@scanstead/core/limits.js';
+import { MAX_VALUES_PER_REQUEST } from '@scanstead/core/common/limits.js';
 import { newAdmin, serviceWithRows } from './callers.js';
 
 /**
