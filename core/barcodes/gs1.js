@@ -7,8 +7,9 @@ export const GROUP_SEPARATOR = '\u001D';
 
 const GS1_MARKERS = [']C1', ']e0', ']d2', ']Q3', ']z1', ']J1', GROUP_SEPARATOR];
 const IDENTIFIER_LENGTHS = [2, 3, 4];
-const LEADING_PARCEL_OR_PRODUCT = /^(?:00(\d{18})|01(\d{14}))/;
-const BRACKETED_START = /^\(\d{2,4}\)\S/;
+const PARCEL_OR_PRODUCT = ['00', '01', '02'];
+/** After any other number in brackets, a space is more likely that of a phone number. */
+const BRACKETED_START = /^\(0[0-2]\)|^\(\d{2,4}\)\S/;
 const BRACKETED_IDENTIFIER = /\((\d{2,4})\)/;
 const LINK = /^https?:\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/i;
 const COMPANY_PREFIX = /^\d{4}/;
@@ -35,14 +36,14 @@ export function readGs1Fields(text) {
 /** Without a marker, only a sound parcel or product number tells GS1 from a ticket number. */
 export function isGs1ScanData(text) {
   if (markerOf(text)) return true;
-  const [, parcel, product] = LEADING_PARCEL_OR_PRODUCT.exec(text) ?? [];
-  return checkDigitHolds(parcel ?? product ?? '');
+  const pairs = splitScanData(text) ?? [];
+  return pairs.some(([id, value]) => PARCEL_OR_PRODUCT.includes(id) && checkDigitHolds(value));
 }
 
 /** GS1 data without the prefix, brackets or separators on which readers differ. Other text stays. */
 export function withoutGs1Punctuation(text) {
   if (BRACKETED_START.test(text) && readGs1Fields(text)) {
-    return text.split(BRACKETED_IDENTIFIER).join('');
+    return splitBracketed(text).flat().join('');
   }
   if (!text.startsWith(']') && !text.includes(GROUP_SEPARATOR)) return text;
   const data = text.slice(markerOf(text).length);
@@ -64,8 +65,16 @@ function markerOf(text) {
 
 function splitIntoPairs(text) {
   if (isGs1ScanData(text)) return splitScanData(text.slice(markerOf(text).length));
-  if (BRACKETED_START.test(text)) return inPairs(text.split(BRACKETED_IDENTIFIER).slice(1));
+  if (BRACKETED_START.test(text)) return splitBracketed(text);
   return splitLink(text.replace(/^\][A-Za-z]\d/, ''));
+}
+
+/** Labels are printed with spaces around their fields, and between the digits of a long number. */
+function splitBracketed(text) {
+  return inPairs(text.split(BRACKETED_IDENTIFIER).slice(1)).map(([id, value]) => {
+    const isNumber = GS1_IDENTIFIERS.get(id)?.setLength !== undefined;
+    return [id, isNumber ? value.replaceAll(' ', '') : value.trim()];
+  });
 }
 
 function splitScanData(data) {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { GROUP_SEPARATOR as GS, readGs1Fields } from './gs1.js';
+import { GROUP_SEPARATOR as GS, readGs1Fields, withoutGs1Punctuation } from './gs1.js';
 import { describeGs1Fields } from './gs1Display.js';
 import { GS1_IDENTIFIERS } from './gs1Table.js';
 
@@ -11,7 +11,9 @@ describe('readGs1Fields', () => {
     ['scan data with an AIM prefix', `]d201${GTIN}10L7${GS}17271231`],
     ['scan data that starts with a separator', `${GS}10L7${GS}1727123101${GTIN}`],
     ['bare scan data', `01${GTIN}10L7${GS}17271231`],
+    ['bare scan data with the product last', `1727123110L7${GS}01${GTIN}`],
     ['bracketed text', `(01)${GTIN}(10)L7(17)271231`],
+    ['bracketed text as it is printed', '(01) 0 9520000 00001 1 (10) L7 (17) 271231'],
     ['a Digital Link', `https://id.example.com/shop/01/${GTIN}/10/L%37?utm=x&17=271231`],
   ])('%s gives product, lot and expiry', (_, text) => {
     expect(readGs1Fields(text)).toEqual({ '01': GTIN, 10: 'L7', 17: '271231' });
@@ -29,7 +31,8 @@ describe('readGs1Fields', () => {
 
   test.each([
     ['a ticket number', '10234567'],
-    ['a phone number', '(030) 1234567'],
+    ['a ticket number that starts like a date', '1727123110234567'],
+    ['a phone number', '(403) 555 0100'],
     ['a wrong check digit', ']C10109520000000012'],
     ['wrong check characters', '(8013)1987654Ad4X4bL5ttr2310c2L'],
     ['an unknown identifier', '(89)1'],
@@ -44,6 +47,10 @@ describe('readGs1Fields', () => {
   test('the table holds 541 identifiers', () => {
     expect(GS1_IDENTIFIERS.size).toBe(541);
   });
+});
+
+test('a label typed with its printed spaces is the code that a scanner reads', () => {
+  expect(withoutGs1Punctuation('(00) 3 4012345 123456789 5')).toBe('00340123451234567895');
 });
 
 describe('describeGs1Fields', () => {

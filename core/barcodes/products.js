@@ -9,7 +9,7 @@ const PRINTED_GROUPS = {
   13: [/(.)(.{6})(.{6})/],
   14: [/(.)(..)(.{5})(.{5})(.)/],
 };
-const GROUP_SEPARATORS = [' ', '-'];
+const PRINTED_GAPS = [' ', '-'];
 /** A shorter number is more likely a shop's own item number than a barcode that lost its zeros. */
 const FEWEST_DIGITS_WITHOUT_ZEROS = 7;
 
@@ -29,7 +29,7 @@ function productNumberIn(value) {
 
 function asPrinted(digits) {
   const groupings = PRINTED_GROUPS[digits.length].map((groups) => groups.exec(digits).slice(1));
-  return groupings.flatMap((groups) => GROUP_SEPARATORS.map((separator) => groups.join(separator)));
+  return groupings.flatMap((groups) => PRINTED_GAPS.map((gap) => groups.join(gap)));
 }
 
 /** As a spreadsheet leaves a number. */
