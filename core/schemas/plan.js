@@ -19,6 +19,7 @@ const offer = {
 
 export const planOrderSchema = planOrderInputSchema.extend({
   id: z.string(),
+  email: z.string().describe('Empty once the user who had this address has been deleted.'),
   ...offer,
   isOpen: z.boolean().describe('False once the plan has changed since.'),
   orderedBy: z.string(),

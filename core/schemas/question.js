@@ -76,7 +76,11 @@ function placeProblem(question, before) {
   return problem && `Correct the condition of "${prompt}". ${problem.message}`;
 }
 
-export const questionSchema = questionFields.extend({ id: z.string(), order: z.number() });
+export const questionSchema = questionFields.extend({
+  id: z.string(),
+  order: z.number(),
+  validateRegex: orNull(z.string()),
+});
 
 /** Twice a script's length, because answers to questions since removed are kept. */
 const MAX_ANSWERS = 2 * MAX_QUESTIONS;

@@ -7,7 +7,7 @@ import { readSettings } from '../useCases/setup.js';
 import { checkProblem, checksSchema } from './check.js';
 import { idSchema, orNull, patternSchema, requiredName, text, webAddressSchema } from './common.js';
 import { questionSchema, scriptSchema } from './question.js';
-import { ruleSchema, symbologySchema } from './rule.js';
+import { ruleFields, ruleSchema, symbologySchema } from './rule.js';
 
 const VALIDATIONS = ['record', 'database', 'hybrid', 'mask', 'url'];
 export const DUPLICATE_POLICIES = ['reject', 'warn', 'allow'];
@@ -189,11 +189,14 @@ export function defaultDuplicatePolicy(validation) {
   return validation === 'record' ? 'allow' : 'reject';
 }
 
+/** Its patterns are not checked, since one stored by an earlier release may be too large to save today. */
 export const serviceSchema = serviceFields.extend({
   id: z.string(),
   orgId: z.string(),
   databaseId: z.string().nullable(),
+  maskPattern: orNull(z.string()),
   duplicates: z.enum(DUPLICATE_POLICIES),
+  rules: z.array(ruleFields),
   questions: z.array(questionSchema),
   questionIds: z.array(z.string()),
   archived: z.boolean(),

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MAX_CHECKS } from './check.js';
-import { serviceInputSchema } from './service.js';
+import { serviceInputSchema, serviceSchema } from './service.js';
 
 const DAMAGED = {
   id: 'damaged',
@@ -89,4 +89,36 @@ test.each([
   ['id=(', 'cannot be read'],
 ])('the match pattern %s is refused: %s', (matchPattern, message) => {
   expect(problemOf({ matchOn: 'pattern', matchPattern })).toMatch(message);
+});
+
+describe('a pattern that is now too large to save', () => {
+  const LARGE = '.{1,500}';
+  const question = { id: 'note', type: 'text', prompt: 'Note', order: 0, validateRegex: LARGE };
+  const stored = {
+    id: 'dock',
+    orgId: 'harbour',
+    name: 'Dock',
+    validation: 'record',
+    databaseId: null,
+    duplicates: 'allow',
+    rules: [],
+    questions: [],
+    questionIds: [],
+    archived: false,
+    updatedAt: '2026-06-01T08:00:00.000Z',
+  };
+
+  describe.each([
+    ['a mask', { maskPattern: LARGE }],
+    ['a rule', { rules: [{ field: 'regex', op: 'matches', value: LARGE }] }],
+    ['a question', { questions: [question] }],
+  ])('in %s', (_, fields) => {
+    test('is refused on saving', () => {
+      expect(problemOf(fields)).toContain('too large');
+    });
+
+    test('is still read in a stored service, so that it can be corrected', () => {
+      expect(serviceSchema.parse({ ...stored, ...fields })).toMatchObject(fields);
+    });
+  });
 });

@@ -1,5 +1,6 @@
+import { planOrdersSchema } from '@scanstead/core/schemas/plan.js';
 import { expect, test } from 'vitest';
-import { newAdmin } from '../../support/callers.js';
+import { newAdmin, newEmail, newOperator } from '../../support/callers.js';
 import { eventually } from '../../support/customerServer.js';
 import { serverForTests } from '../../support/server.js';
 
@@ -55,4 +56,15 @@ test('of twenty orders in a row, three are stored', async () => {
   await Promise.allSettled(Array.from({ length: 20 }, () => admin.post('/plan-orders', details)));
 
   expect((await admin.get('/plan-orders')).orders).toHaveLength(3);
+});
+
+test('the console can read an order whose billing contact has been deleted', async () => {
+  const admin = await newAdmin(server, { plan: 'free' });
+  const { user } = await newOperator(server, admin, [], newEmail());
+  await admin.post('/plan-orders', { ...details, email: user.username });
+
+  await admin.delete(`/users/${user.id}`);
+
+  const { orders } = await admin.get('/plan-orders', { schema: planOrdersSchema });
+  expect(orders).toMatchObject([{ company: 'Harbour Ltd', email: '' }]);
 });
