@@ -11,13 +11,13 @@ import { checkThrottles, clearThrottles, countTry } from './throttles.js';
 const WRONG_PASSWORDS = { ofUserAtAddress: 10, ofUser: 100, atAddress: 2_000 };
 const REGISTRATIONS_PER_ADDRESS = 300;
 const FIRST_ADMIN = { displayName: '', role: 'admin', status: 'active', serviceIds: [] };
+const DISABLED =
+  'This account is disabled. Any unsent scans stay on your phone. They are sent when an administrator signs in on it, or enables you to sign in again.';
 
 /** Signs in a user who has proved who they are, by whatever method. `login` is from `findLogin`. */
 export async function openSession(db, login, now, { joinedWithCode = false } = {}) {
   const { user } = login;
-  if (user.status !== 'active') {
-    throw new Refusal(403, 'user_disabled', 'This account is disabled. Ask your administrator.');
-  }
+  if (user.status !== 'active') throw new Refusal(403, 'user_disabled', DISABLED);
   const token = newSecret();
   if (!(await insertToken(db, login, { hash: hashSecret(token), joinedWithCode }, now))) {
     throw new Refusal(400, 'sign_in_expired', 'This account has just been changed. Sign in again.');

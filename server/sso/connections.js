@@ -1,3 +1,4 @@
+import { NODATA, NOTFOUND } from 'node:dns';
 import { minutesAfter } from '@scanstead/core/common/days.js';
 import { newSecret } from '../auth/secrets.js';
 import { found, invalidField, Refusal } from '../errors.js';
@@ -19,9 +20,7 @@ export async function saveConnection({ pool, callCustomer, now }, orgId, setting
 export async function proveDomain({ pool, resolveTxt }, orgId) {
   const connection = found(await findConnection(pool, orgId), 'connection');
   const { domain, txtRecord } = connection;
-  // A domain with no TXT records at all is an error to the resolver.
-  const answers = await resolveTxt(domain).catch(() => []);
-  const records = answers.map((chunks) => chunks.join(''));
+  const records = await lookUpRecords(resolveTxt, domain);
   if (!records.includes(txtRecord)) {
     const message = `The TXT record was not found on ${domain}. A new record can take some hours to appear.`;
     throw new Refusal(409, 'record_not_found', message);
@@ -32,6 +31,22 @@ export async function proveDomain({ pool, resolveTxt }, orgId) {
     const message = `Another organisation signs in with ${domain}. Remove its TXT record first.`;
     throw new Refusal(409, 'domain_taken', message);
   });
+}
+
+async function lookUpRecords(resolveTxt, domain) {
+  try {
+    return (await resolveTxt(domain)).map((chunks) => chunks.join(''));
+  } catch ({ code }) {
+    if (code === NODATA) return [];
+    if (code === NOTFOUND) {
+      throw new Refusal(
+        409,
+        'record_not_found',
+        `DNS does not know ${domain}. Check its spelling.`,
+      );
+    }
+    throw new Refusal(502, 'dns_failed', `${domain} could not be looked up (${code}). Try again.`);
+  }
 }
 
 /** Providers change their keys, so an address is read again. If that fails, the last copy serves. */

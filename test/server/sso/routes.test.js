@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { startSamlProvider } from '../../../dev/standIns/samlProvider.js';
 import { startTxtRecords } from '../../../dev/standIns/txtRecords.js';
 import {
@@ -15,7 +15,8 @@ import { serverForTests } from '../../support/server.js';
 const settings = { ...(await publicSettings()), OUTBOUND_ALLOW: '127.0.0.1' };
 const provider = await startSamlProvider(settings.PUBLIC_URL, []);
 const dns = await startTxtRecords();
-const server = serverForTests({ settings, externals: { resolveTxt: dns.resolveTxt } });
+const resolveTxt = vi.fn(dns.resolveTxt);
+const server = serverForTests({ settings, externals: { resolveTxt } });
 afterAll(() => Promise.all([provider.stop(), dns.stop()]));
 
 const newDomain = () => `${randomUUID()}.example`;
@@ -161,6 +162,18 @@ describe('a domain', () => {
     await expect(admin.post('/organisation/sso/prove')).rejects.toMatchObject({
       code: 'record_not_found',
     });
+  });
+
+  test.each([
+    ['ENODATA', 'The TXT record was not found'],
+    ['ENOTFOUND', 'Check its spelling'],
+    ['ESERVFAIL', 'could not be looked up (ESERVFAIL)'],
+  ])('whose look-up ends in %s is told "%s"', async (code, message) => {
+    const admin = await newAdmin(server);
+    await connect(admin, newDomain());
+    resolveTxt.mockRejectedValueOnce({ code });
+
+    await expect(admin.post('/organisation/sso/prove')).rejects.toThrow(message);
   });
 
   test('signs nobody in until it is proved, also after another one was', async () => {

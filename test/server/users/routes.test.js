@@ -56,11 +56,21 @@ describe('users', () => {
     expect(await admin.get('/account')).toMatchObject({ user: admin.user });
   });
 
-  test('a disabled user who signs in is told why it fails', async () => {
+  test('a disabled user who signs in is told so, and how unsent scans get through', async () => {
     const { changeOperator, signIn } = await organisationWithOperator();
     await changeOperator({ status: 'disabled' });
 
-    await expect(signIn(PASSWORD)).rejects.toMatchObject({ code: 'user_disabled' });
+    await expect(signIn(PASSWORD)).rejects.toMatchObject({
+      code: 'user_disabled',
+      message: expect.stringMatching(/disabled.*administrator signs in/),
+    });
+  });
+
+  test('a wrong password does not give away that a user is disabled', async () => {
+    const { changeOperator, signIn } = await organisationWithOperator();
+    await changeOperator({ status: 'disabled' });
+
+    await expect(signIn('a guess')).rejects.toMatchObject({ code: 'wrong_credentials' });
   });
 
   test("a password that an administrator sets replaces the user's sessions", async () => {
