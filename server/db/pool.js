@@ -28,6 +28,11 @@ export function createPool(connectionString, { firstStatement = '', ...options }
   return pool;
 }
 
+/** A `sql` statement that runs so often that PostgreSQL should keep its plan, under this name. */
+export function prepared(name, { text, values }) {
+  return { name, text, values };
+}
+
 export async function inTransaction(pool, work) {
   const client = await pool.connect();
   try {

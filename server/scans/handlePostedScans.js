@@ -1,7 +1,7 @@
 import { ONLINE_ANSWER_NEEDED } from '@scanstead/core/intake/refusals.js';
 import { askInRounds } from '@scanstead/core/verdict/onlineUrl.js';
 import { askCustomer } from './askCustomer.js';
-import { loadIncomingScans } from './incomingScans.js';
+import { loadIncomingScans, parsePost } from './incomingScans.js';
 
 /**
  * Answers `POST /scans`. `items` are the scans as posted, not yet parsed, and `receive` is from
@@ -21,7 +21,7 @@ export async function handlePostedScans(parts, receive, sender, items) {
 }
 
 async function withOnlineChecks(parts, { user }, items) {
-  const posts = items.map((item) => ({ user, item }));
+  const posts = items.map((item) => parsePost({ user, item }));
   const incomingScans = await loadIncomingScans(parts.pool, user.orgId, posts, parts.now());
   const services = new Map(incomingScans.map(({ service }) => [service.id, service]));
   const uploads = incomingScans.map(({ upload }) => upload);

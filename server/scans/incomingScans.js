@@ -13,19 +13,24 @@ const UNKNOWN_SERVICE = { code: 'not_found', message: 'That service does not exi
 const UNKNOWN_AUTHOR = { code: 'not_found', message: 'That author is not in your organisation.' };
 const compiledUploadSchema = z.compile(scanUploadSchema);
 
+/** Adds to a posted `{ user, item }` its parsed `upload`, or the `issues` that it has. */
+export function parsePost({ user, item, missed }) {
+  const { data, error } = compiledUploadSchema.safeParse(item);
+  return { user, item, missed, upload: data, issues: error?.issues };
+}
+
+export function serviceIdsOf(parsedPosts) {
+  return [...new Set(parsedPosts.flatMap(({ upload }) => upload?.serviceId ?? []))];
+}
+
 /**
- * Checks each posted `{ user, item }` alone and loads what it refers to.
+ * Loads what each parsed post refers to.
  *
  * @returns for each, in order, an IncomingScan for `takeInScans` or the refusal `{ id, error }`
  */
-export async function loadIncomingScans(db, orgId, posts, now) {
-  const parsed = posts.map(({ user, item, missed }) => {
-    const { data, error } = compiledUploadSchema.safeParse(item);
-    return { user, item, missed, upload: data, issues: error?.issues };
-  });
-  const serviceIds = [...new Set(parsed.map(({ upload }) => upload?.serviceId))];
-  const services = await findServices(db, orgId, serviceIds);
-  const authors = await loadAuthors(db, orgId, parsed);
+export async function loadIncomingScans(db, orgId, parsedPosts, now) {
+  const services = await findServices(db, orgId, serviceIdsOf(parsedPosts));
+  const authors = await loadAuthors(db, orgId, parsedPosts);
   const receivedAt = now.toISOString();
 
   async function check({ user, item, missed, upload, issues }, author) {
@@ -43,7 +48,9 @@ export async function loadIncomingScans(db, orgId, posts, now) {
   }
 
   const checked = [];
-  for (const [index, post] of parsed.entries()) checked.push(await check(post, authors[index]));
+  for (const [index, post] of parsedPosts.entries()) {
+    checked.push(await check(post, authors[index]));
+  }
   for (const service of services) {
     const ofService = checked.filter((incoming) => incoming.service === service);
     await addCodesAndRows(db, service, ofService);

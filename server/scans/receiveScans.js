@@ -5,8 +5,9 @@ import { findErasuresOf } from '../erasures/lateUploads.js';
 import { addUsage, countUsage } from '../organisations/queries.js';
 import { queueScanPostbacks } from '../postbacks/queueScanPostbacks.js';
 import { afterChanges, locksFor } from './afterChanges.js';
-import { loadIncomingScans } from './incomingScans.js';
+import { loadIncomingScans, parsePost, serviceIdsOf } from './incomingScans.js';
 import { findEarlierScans, findScans, takeLocks } from './queries.js';
+import { recodingLock } from './recodeScans.js';
 import { takeInWithoutStalling } from './slowPatterns.js';
 import { insertScans, updateConflicts, updateScans } from './writeQueries.js';
 
@@ -14,15 +15,19 @@ import { insertScans, updateConflicts, updateScans } from './writeQueries.js';
  * Decides and stores each posted `{ user, item }` in one transaction, and replies in that order.
  * `lock` is `takeLocks` or `takeLocksIfFree`.
  */
-export async function receiveScans(pool, organisation, posts, now, lock = takeLocks) {
-  const incomingOrRefused = await loadIncomingScans(pool, organisation.id, posts, now);
-  const incomingScans = incomingOrRefused.filter(({ error }) => !error);
-  const { replies, usage } = await inTransaction(pool, async (db) => {
-    // The facts are read once the locks are held, so nobody can change them before the commit.
+export function receiveScans(pool, organisation, posts, now, lock = takeLocks) {
+  const parsedPosts = posts.map(parsePost);
+  return inTransaction(pool, async (db) => {
+    // Until the commit, no edit can give these values other codes.
+    await lock(db, serviceIdsOf(parsedPosts).map(recodingLock), { shared: true });
+    const incomingOrRefused = await loadIncomingScans(db, organisation.id, parsedPosts, now);
+    const incomingScans = incomingOrRefused.filter(({ error }) => !error);
+
+    // Until the commit, nobody else can store or change a scan of these codes.
     await lock(db, locksNeeded(organisation, incomingScans));
-    return decideAndStore(db, organisation, incomingScans, now);
+    const { replies, usage } = await decideAndStore(db, organisation, incomingScans, now);
+    return { scans: incomingOrRefused.map((one) => (one.error ? one : replies.shift())), usage };
   });
-  return { scans: incomingOrRefused.map((one) => (one.error ? one : replies.shift())), usage };
 }
 
 function locksNeeded({ id, plan }, incomingScans) {

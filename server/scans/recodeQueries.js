@@ -7,12 +7,11 @@ const COLUMNS = raw(
   selectList('s', ['id', 'value', 'captureType', 'code', 'recoded', 'scannedAt']),
 );
 
-/** The services that use this database and have any scan. */
-export async function listScannedServiceIds(db, databaseId) {
-  const { rows } = await db.query(sql`
-    select id from services
-    where database_id = ${databaseId} and exists (select from scans where service_id = services.id)`);
-  return rows.map(({ id }) => id);
+export async function hasScans(db, serviceId) {
+  const { rowCount } = await db.query(
+    sql`select from scans where service_id = ${serviceId} limit 1`,
+  );
+  return rowCount > 0;
 }
 
 /** Accepted and other scans are asked for apart, because each kind has an index of its own. */
@@ -28,10 +27,11 @@ export async function listScansOfCodes(db, serviceId, codes) {
   return rows;
 }
 
-export async function listAcceptedScansAfter(db, serviceId, { scannedAt, id = FIRST_ID }) {
+/** Refused scans are among them, since Record anyway or the phone's own verdict may yet accept one. */
+export async function listUnvoidedScansAfter(db, serviceId, { scannedAt, id = FIRST_ID }) {
   const { rows } = await db.query(sql`
     select ${COLUMNS} from scans s
-    where service_id = ${serviceId} and (scanned_at, id) > (${scannedAt}, ${id}) and counts_as_use
+    where service_id = ${serviceId} and (scanned_at, id) > (${scannedAt}, ${id}) and voided is null
     order by scanned_at, id limit ${PAGE_SIZE}`);
   return rows;
 }

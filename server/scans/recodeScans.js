@@ -1,11 +1,13 @@
-import { earlierScansWanted } from '@scanstead/core/verdict/earlierScans.js';
+import { earlierScansScope, earlierScansWanted } from '@scanstead/core/verdict/earlierScans.js';
 import { identifyScans, possibleCodes } from '@scanstead/core/verdict/matching.js';
+import { listServicesUsing } from '../databases/queries.js';
 import { findRows } from '../databases/rowQueries.js';
-import { findServices } from '../services/queries.js';
+import { listFormerServices } from './formerServices.js';
+import { takeLocks } from './queries.js';
 import {
-  listAcceptedScansAfter,
-  listScannedServiceIds,
+  hasScans,
   listScansOfCodes,
+  listUnvoidedScansAfter,
   updateCodes,
 } from './recodeQueries.js';
 
@@ -14,11 +16,20 @@ import {
 
 const FIELDS_THAT_GIVE_CODES = ['databaseId', 'matchOn', 'matchPattern'];
 
+/** Incoming scans share this lock and an edit takes it alone, so each scan is either moved or waits. */
+export function recodingLock(serviceId) {
+  return `recoding ${serviceId}`;
+}
+
 /** `values` are those of the rows whose `sameAs` has changed, and what those used to name. */
 export async function recodeScansOfRows(db, database, values) {
   if (values.length === 0) return;
-  const serviceIds = await listScannedServiceIds(db, database.id);
-  for (const service of await findServices(db, database.orgId, serviceIds)) {
+  const services = await listServicesUsing(db, database, { withArchived: true });
+  const locks = services.map(({ id }) => recodingLock(id));
+  await takeLocks(db, locks);
+
+  for (const service of services) {
+    if (!(await hasScans(db, service.id))) continue;
     const codes = values.flatMap((value) => possibleCodes({ value }, service));
     const scans = await listScansOfCodes(db, service.id, [...new Set(codes)]);
     await recode(db, service, scans, codeAfterRowEdit);
@@ -27,15 +38,25 @@ export async function recodeScansOfRows(db, database, values) {
 
 /** `before` is the service as it was. Only the scans that can still decide a verdict are moved. */
 export async function recodeScansOfService(db, service, before, now) {
-  if (FIELDS_THAT_GIVE_CODES.every((field) => service[field] === before[field])) return;
   const wanted = earlierScansWanted(service, { scannedAt: now.toISOString() });
   if (!wanted) return;
+  // Scans that did not matter at an earlier edit may do so from now on.
+  const keepsScope = earlierScansScope(service) === earlierScansScope(before);
+  const formerServices = keepsScope
+    ? [before]
+    : await listFormerServices(db, service, wanted.since);
+  if (formerServices.every((former) => givesSameCodes(former, service))) return;
+  await takeLocks(db, [recodingLock(service.id)]);
 
-  let page = await listAcceptedScansAfter(db, service.id, { scannedAt: wanted.since });
+  let page = await listUnvoidedScansAfter(db, service.id, { scannedAt: wanted.since });
   while (page.length > 0) {
     await recode(db, service, page, codeAfterServiceEdit);
-    page = await listAcceptedScansAfter(db, service.id, page.at(-1));
+    page = await listUnvoidedScansAfter(db, service.id, page.at(-1));
   }
+}
+
+function givesSameCodes(one, other) {
+  return FIELDS_THAT_GIVE_CODES.every((field) => one[field] === other[field]);
 }
 
 /**

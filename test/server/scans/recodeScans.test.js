@@ -1,10 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { adminWithService } from '../../support/callers.js';
+import { adminWithService, newAdmin, scanOf, serviceWithRows } from '../../support/callers.js';
 import { eventWithTickets } from '../../support/event.js';
+import { holdCode, holdLock, untilWaiting } from '../../support/locks.js';
 import { serverForTests } from '../../support/server.js';
 
 const server = serverForTests();
 const sameAs = (value, main) => ({ value, columns: { sameAs: main } });
+const LINK = 'https://tickets.example/t?id=Q5X9';
+const BY_ID = { matchOn: 'pattern', matchPattern: 'id=(\\w+)' };
 
 describe('a used ticket that is given a sameAs', () => {
   async function afterJoining() {
@@ -54,8 +57,70 @@ test('a badge that is handed on leaves its scans with its last holder', async ()
 
 test('a used code is still used once its service matches on a pattern', async () => {
   const { admin, service } = await adminWithService(server, { duplicates: 'reject' });
-  await admin.scan(service, 'https://tickets.example/t?id=Q5X9');
-  await admin.patch(`/services/${service.id}`, { matchOn: 'pattern', matchPattern: 'id=(\\w+)' });
+  await admin.scan(service, LINK);
+  await admin.patch(`/services/${service.id}`, BY_ID);
 
   expect((await admin.scan(service, 'Q5X9')).result).toBe('duplicate');
+});
+
+test('it is also still used if duplicates are rejected only after that edit', async () => {
+  const { admin, service } = await adminWithService(server, { duplicates: 'allow' });
+  await admin.scan(service, LINK);
+  await admin.patch(`/services/${service.id}`, BY_ID);
+  await admin.patch(`/services/${service.id}`, { duplicates: 'reject' });
+
+  expect((await admin.scan(service, 'Q5X9')).result).toBe('duplicate');
+});
+
+test('a second entry whose refusal never reached its phone is flagged after that edit', async () => {
+  const { admin, service } = await adminWithService(server, { duplicates: 'reject' });
+  await admin.scan(service, LINK);
+  const second = scanOf(service, LINK);
+  await admin.postScans([second]);
+  await admin.patch(`/services/${service.id}`, BY_ID);
+
+  const [stored] = await admin.postScans([{ ...second, offline: true, result: 'recorded' }]);
+
+  expect(stored).toMatchObject({ code: 'Q5X9', conflict: true });
+});
+
+describe.each([
+  [
+    'its row is given a sameAs',
+    (admin, { databaseId }) =>
+      admin.post(`/databases/${databaseId}/values`, { values: [sameAs(LINK, 'Q5X9')] }),
+  ],
+  ['its service gets a pattern', (admin, { id }) => admin.patch(`/services/${id}`, BY_ID)],
+])('a ticket that is scanned just as %s', (name, edit) => {
+  async function newEvent() {
+    const admin = await newAdmin(server);
+    return { admin, service: await serviceWithRows(admin, [LINK, 'Q5X9']) };
+  }
+
+  test('is used up if the scan began first', async () => {
+    const { admin, service } = await newEvent();
+    const letGo = await holdCode(server, service, LINK);
+    const scanning = admin.scan(service, LINK);
+    await untilWaiting(server, 1);
+
+    const editing = edit(admin, service);
+    await Promise.race([editing, untilWaiting(server, 2)]);
+    await Promise.all([letGo(), scanning, editing]);
+
+    expect((await admin.scan(service, 'Q5X9')).result).toBe('duplicate');
+  });
+
+  test('is used up if the edit began first', async () => {
+    const { admin, service } = await newEvent();
+    // An edit writes to this table as it commits.
+    const letGo = await holdLock(server, (db) => db.query('lock changes in exclusive mode'));
+    const editing = edit(admin, service);
+    await untilWaiting(server, 1);
+
+    const scanning = admin.scan(service, LINK);
+    await Promise.race([scanning, untilWaiting(server, 2)]);
+    await Promise.all([letGo(), scanning, editing]);
+
+    expect((await admin.scan(service, 'Q5X9')).result).toBe('duplicate');
+  });
 });

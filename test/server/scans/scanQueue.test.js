@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
-import { locksFor } from '../../../server/scans/afterChanges.js';
-import { takeLocks } from '../../../server/scans/queries.js';
 import { newAdmin, scanOf, serviceWithRows } from '../../support/callers.js';
-import { eventually } from '../../support/customerServer.js';
+import { holdCode, untilWaiting } from '../../support/locks.js';
 import { serverForTests } from '../../support/server.js';
 
 const server = serverForTests();
@@ -11,21 +9,11 @@ const server = serverForTests();
 async function withLockedTicket() {
   const admin = await newAdmin(server);
   const service = await serviceWithRows(admin, ['T1', 'T2']);
-  const client = await server.db.connect();
-  await client.query('begin');
-  await takeLocks(client, locksFor({ serviceId: service.id, code: 'T1' }));
+  const letGo = await holdCode(server, service, 'T1');
 
   const waiting = Promise.all(Array.from({ length: 12 }, () => admin.scan(service, 'T1')));
-  await eventually(isSomeoneWaiting);
-  const letGo = () => client.query('rollback').finally(() => client.release());
+  await untilWaiting(server, 1);
   return { admin, service, waiting, letGo };
-}
-
-async function isSomeoneWaiting() {
-  const { rowCount } = await server.db.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`,
-  );
-  return rowCount > 0;
 }
 
 test('a ticket that arrives with a locked one gets its verdict while the lock is held', async () => {
