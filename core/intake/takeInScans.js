@@ -1,4 +1,5 @@
 import { createScanIndex } from '../verdict/earlierScans.js';
+import { asVoided, isStillAccepted } from '../verdict/results.js';
 import { applyUpload, bringsVerdict } from './applyUpload.js';
 import { erasedScan } from './erasedScan.js';
 import { flagConflicts } from './flagConflicts.js';
@@ -21,7 +22,8 @@ import { hasChanged } from './scanFields.js';
  *
  * @param {IncomingScan[]} incomingScans
  * @param {object} known `stored`: the scans with these ids; `earlierScans`: these codes' accepted
- *   scans; `erasures`: by scan id; `scansThisMonth`, which matters only on a plan with a limit
+ *   scans; `runs`: those that the scans belong to; `erasures`: by scan id; `scansThisMonth`, which
+ *   matters only on a plan with a limit
  * @returns {{ replies, changes, addedToQuota }} `replies` has the scan or `{ id, error }` for each
  *   incoming scan. `changes` has a `{ scan, before }` for each scan to store, including stored ones
  *   whose conflict flag has changed.
@@ -44,7 +46,7 @@ export function takeInScans(incomingScans, known, { plan, timeZone }) {
     const applied = applyUpload(upload, before, facts);
     if (applied.error) return applied.error;
 
-    let { scan } = applied;
+    let scan = voidedIfCancelled(applied.scan, known.runs);
     if (!scan.counted && countsTowardQuota(scan)) {
       scan = { ...scan, counted: true, overLimit: quotaIsSpent };
       addedToQuota += 1;
@@ -88,6 +90,12 @@ export function serverFacts(incoming, earlierScans, timeZone) {
     databaseIsComplete: true,
     decidedBy: 'server',
   };
+}
+
+/** A scan that arrives for a cancelled run is voided like the rest. */
+function voidedIfCancelled(scan, runs) {
+  const run = runs.find(({ id, serviceId }) => id === scan.runId && serviceId === scan.serviceId);
+  return run?.cancelled && isStillAccepted(scan) ? asVoided(scan, run.cancelled) : scan;
 }
 
 /** Only a phone's own verdict, or a Record anyway, can let in what the server would refuse. */

@@ -21,3 +21,8 @@ export function isAccepted({ result, recordedAnyway }) {
 export function isStillAccepted(scan) {
   return isAccepted(scan) && !scan.voided;
 }
+
+/** `voided` is `{ at, by, reason }`. A scan that is void already keeps its own. */
+export function asVoided(scan, voided) {
+  return { ...scan, voided: scan.voided ?? voided, unanswered: false };
+}

@@ -1,5 +1,6 @@
 import { warningWithAnswers } from '@scanstead/core/checks/warnings.js';
 import { isUnanswered } from '@scanstead/core/questions/questionsForScan.js';
+import { asVoided } from '@scanstead/core/verdict/results.js';
 import { correctedNow } from '../state/clock.js';
 import { queueMedia } from '../storage/media.js';
 import { findScans, reviseScans } from '../storage/scans.js';
@@ -15,7 +16,7 @@ export async function undoScan(phone, id) {
 export function voidScans(phone, scans, reason) {
   const voided = { at: correctedNow(phone), reason, by: phone.account.getState().user.username };
   const ids = scans.map(({ id }) => id);
-  return change(phone, ids, (saved) => ({ voided: saved.voided ?? voided, unanswered: false }));
+  return change(phone, ids, (saved) => asVoided(saved, voided));
 }
 
 export async function recordAnyway(phone, service, id) {

@@ -1,3 +1,4 @@
+import { asVoided } from '@scanstead/core/verdict/results.js';
 import { inTransaction } from '../db/pool.js';
 import { found, Refusal } from '../errors.js';
 import { queuePostbacks } from '../postbacks/queueQueries.js';
@@ -29,22 +30,14 @@ export function cancelRun(pool, { orgId, username }, { id, reason }, now) {
   });
 }
 
-/** The caller holds the run's lock. */
+/** The caller holds the run's lock, which is enough. A count can hold more codes than PostgreSQL has locks. */
 export async function afterCancelling(db, run) {
-  await voidCancelledScans(db, run);
   const service = await findService(db, run.orgId, run.serviceId);
-  await queuePostbacks(db, [{ service, runId: run.id, event: 'run.cancelled' }]);
-}
-
-/** The run's lock is enough. A count can hold more codes than PostgreSQL has locks. */
-export async function voidCancelledScans(db, run) {
-  const scans = await voidScansOfRun(db, run, run.cancelled);
-  if (scans.length === 0) return;
-  const service = await findService(db, run.orgId, run.serviceId);
-  const changes = scans.map((before) => ({
+  const changes = (await voidScansOfRun(db, run)).map((before) => ({
     service,
     before,
-    scan: { ...before, voided: run.cancelled, unanswered: false },
+    scan: asVoided(before, run.cancelled),
   }));
   await queueScanPostbacks(db, run.orgId, changes);
+  await queuePostbacks(db, [{ service, runId: run.id, event: 'run.cancelled' }]);
 }

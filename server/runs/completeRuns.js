@@ -1,29 +1,18 @@
 import { queuePostbacks } from '../postbacks/queueQueries.js';
 import { findServices } from '../services/queries.js';
-import { voidCancelledScans } from './cancelRun.js';
-import { findRuns, markCompleted } from './queries.js';
+import { findRunsOfScans, markCompleted } from './queries.js';
 
 /** Completes those of the runs that now have everything. The caller holds their locks. */
 export async function completeRuns(db, orgId, runs, now) {
   const closedIds = runs.filter(({ closedAt }) => closedAt).map(({ id }) => id);
   if (closedIds.length === 0) return;
-  await queueRunPostbacks(
-    db,
-    orgId,
-    await markCompleted(db, orgId, closedIds, now),
-    'run.completed',
-  );
+  const completed = await markCompleted(db, orgId, closedIds, now);
+  await queueRunPostbacks(db, orgId, completed, 'run.completed');
 }
 
-/**
- * A new or changed scan corrects a run that was complete, or may be the last that it lacked. One that
- * arrives for a cancelled run is voided like the rest.
- */
+/** A new or changed scan corrects a run that was complete, or may be the last that it lacked. */
 export async function updateRunsOfScans(db, orgId, scans, now) {
-  const ids = scans.map(({ runId }) => runId).filter(Boolean);
-  if (ids.length === 0) return;
-  const runs = await findRuns(db, orgId, ids);
-  for (const run of runs.filter(({ cancelled }) => cancelled)) await voidCancelledScans(db, run);
+  const runs = await findRunsOfScans(db, orgId, scans);
   const corrected = runs.filter(({ completedAt, cancelled }) => completedAt && !cancelled);
   await queueRunPostbacks(db, orgId, corrected, 'run.updated');
   await completeRuns(db, orgId, runs, now);

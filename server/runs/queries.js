@@ -1,6 +1,7 @@
 import { runSchema } from '@scanstead/core/schemas/run.js';
 import sql, { raw } from 'sql-template-tag';
 import { selectList } from '../db/columns.js';
+import { prepared } from '../db/pool.js';
 import { SCAN_COLUMNS } from '../scans/columns.js';
 
 export const RUN_COLUMNS = selectList('r', Object.keys(runSchema.shape));
@@ -11,12 +12,15 @@ export function runLock(id) {
 }
 
 export async function findRuns(db, orgId, ids) {
-  const { rows } = await db.query({
-    name: 'find-runs',
-    text: `select ${RUN_COLUMNS} from runs r where org_id = $1 and id = any($2)`,
-    values: [orgId, ids],
-  });
+  const statement = sql`
+    select ${raw(RUN_COLUMNS)} from runs r where org_id = ${orgId} and id = any(${ids})`;
+  const { rows } = await db.query(prepared('find-runs', statement));
   return rows;
+}
+
+export async function findRunsOfScans(db, orgId, scans) {
+  const ids = new Set(scans.map(({ runId }) => runId).filter(Boolean));
+  return ids.size > 0 ? findRuns(db, orgId, [...ids]) : [];
 }
 
 /** A closed or cancelled run stays as it is, so uploads of one run may arrive in any order. */
@@ -44,9 +48,9 @@ export async function markCancelled(db, { orgId, id, closedAt, cancelled }) {
 }
 
 /** Voids the run's scans that still count, and returns each as it was before. */
-export async function voidScansOfRun(db, run, voided) {
+export async function voidScansOfRun(db, run) {
   const { rows } = await db.query(sql`
-    update scans set voided = ${voided}, counts_as_use = false, unanswered = false, changed_in = default
+    update scans set voided = ${run.cancelled}, counts_as_use = false, unanswered = false
     from scans s
     where s.run_id = ${run.id} and s.service_id = ${run.serviceId} and s.counts_as_use
       and scans.org_id = s.org_id and scans.id = s.id
@@ -56,22 +60,18 @@ export async function voidScansOfRun(db, run, voided) {
 
 /** Marks those of the runs that are closed and have all their scans, and returns them. */
 export async function markCompleted(db, orgId, ids, now) {
-  const { rows } = await db.query(
-    `update runs r set completed_at = $3
-     where org_id = $1 and id = any($2) and closed_at is not null and completed_at is null
-       and cancelled is null
-       and scan_count <= (select count(*) from scans where run_id = r.id and org_id = r.org_id)
-     returning ${RUN_COLUMNS}`,
-    [orgId, ids, now],
-  );
+  const { rows } = await db.query(sql`
+    update runs r set completed_at = ${now}
+    where org_id = ${orgId} and id = any(${ids}) and closed_at is not null and completed_at is null
+      and cancelled is null
+      and scan_count <= (select count(*) from scans where run_id = r.id and org_id = r.org_id)
+    returning ${raw(RUN_COLUMNS)}`);
   return rows;
 }
 
 export async function listScansOfRun(db, run) {
-  const { rows } = await db.query(
-    `select ${SCAN_COLUMNS} from scans s
-     where run_id = $1 and service_id = $2 order by scanned_at, id`,
-    [run.id, run.serviceId],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(SCAN_COLUMNS)} from scans s
+    where run_id = ${run.id} and service_id = ${run.serviceId} order by scanned_at, id`);
   return rows;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { minutesAfter } from '@scanstead/core/common/days.js';
 import { inputOfRun } from '@scanstead/core/useCases/runLines.js';
+import { asVoided } from '@scanstead/core/verdict/results.js';
 import { inTransaction } from '../db/pool.js';
 import { found, invalidField, Refusal } from '../errors.js';
 import { findRuns } from '../runs/queries.js';
@@ -26,8 +27,7 @@ export function voidScan(pool, { orgId, username }, { id, reason }, now) {
     const before = await loadScan(db, orgId, id);
     if (before.voided) return before;
 
-    const voided = { at: now.toISOString(), by: username, reason };
-    const scan = { ...before, voided, unanswered: false };
+    const scan = asVoided(before, { at: now.toISOString(), by: username, reason });
     const service = await findService(db, orgId, scan.serviceId);
     await updateScans(db, [scan]);
     await afterChanges(db, orgId, [{ service, scan, before }], now);

@@ -4,6 +4,7 @@ import { inTransaction } from '../db/pool.js';
 import { findErasuresOf } from '../erasures/lateUploads.js';
 import { addUsage, countUsage } from '../organisations/queries.js';
 import { queueScanPostbacks } from '../postbacks/queueScanPostbacks.js';
+import { findRunsOfScans } from '../runs/queries.js';
 import { afterChanges, locksFor } from './afterChanges.js';
 import { loadIncomingScans, parsePost, serviceIdsOf } from './incomingScans.js';
 import { findEarlierScans, findScans, takeLocks } from './queries.js';
@@ -56,9 +57,11 @@ async function loadKnownScans(db, orgId, incomingScans) {
   const uploads = incomingScans.map(({ upload }) => upload);
   const ids = uploads.map(({ id }) => id);
   const wanted = incomingScans.map(({ service, upload }) => earlierScansWanted(service, upload));
+  const stored = await findScans(db, orgId, ids);
   return {
-    stored: await findScans(db, orgId, ids),
+    stored,
     earlierScans: await findEarlierScans(db, wanted.filter(Boolean)),
+    runs: await findRunsOfScans(db, orgId, [...uploads, ...stored]),
     erasures: await findErasuresOf(db, uploads),
   };
 }

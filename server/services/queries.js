@@ -1,6 +1,7 @@
 import { serviceFields } from '@scanstead/core/schemas/service.js';
 import sql, { raw } from 'sql-template-tag';
 import { columnOf, selectList } from '../db/columns.js';
+import { prepared } from '../db/pool.js';
 import { takeLocks } from '../scans/queries.js';
 
 const INPUT_FIELDS = Object.keys(serviceFields.shape);
@@ -39,9 +40,9 @@ export async function listServices(db, orgId) {
 }
 
 export async function findServices(db, orgId, ids) {
-  const { text, values } = sql`
+  const statement = sql`
     select ${SERVICE_COLUMNS} from services s where org_id = ${orgId} and id = any(${ids})`;
-  const { rows } = await db.query({ name: 'find-services', text, values });
+  const { rows } = await db.query(prepared('find-services', statement));
   return rows;
 }
 

@@ -26,6 +26,7 @@ function decide(data, incoming) {
   const known = {
     stored: data.scans,
     earlierScans: data.scans.filter(isStillAccepted),
+    runs: [],
     erasures: new Map(),
     scansThisMonth: organisation.scansThisMonth,
   };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newAdmin, newOperator, newService } from '../../support/callers.js';
+import { newAdmin, newOperator, newService, scanOf } from '../../support/callers.js';
 import { ALLOW_LOOPBACK, startCustomerServer } from '../../support/customerServer.js';
 import { closed, postRun, runOf } from '../../support/dataFlow.js';
 import { serverForTests } from '../../support/server.js';
@@ -33,6 +33,24 @@ test('a scan that arrives for a cancelled run is voided too', async () => {
   await admin.scan(service, 'A2', { runId: run.id });
 
   expect((await admin.get(`/runs/${run.id}`)).lines).toEqual([]);
+});
+
+test('the reply to such a scan says who voided it and why', async () => {
+  const { admin, service, run } = await closedRun();
+  const { cancelled } = await cancel(admin, run);
+
+  expect((await admin.scan(service, 'A2', { runId: run.id })).voided).toEqual(cancelled);
+});
+
+test('such a scan makes no conflict of a later scan of its code', async () => {
+  const { admin, service, run } = await closedRun({ duplicates: 'reject' });
+  const late = scanOf(service, 'A2', { runId: run.id, offline: true, result: 'recorded' });
+  await cancel(admin, run);
+  const { id } = await admin.scan(service, 'A2');
+
+  await admin.postScans([late]);
+
+  expect((await admin.get(`/scans/${id}`)).conflict).toBe(false);
 });
 
 test('a run that is cancelled twice keeps its first reason, and is announced once', async () => {
