@@ -1,18 +1,20 @@
 import { MAX_SCANS_PER_REQUEST } from '@scanstead/core/common/limits.js';
 import { mayActFor } from '@scanstead/core/common/roles.js';
 import { listPending, listPendingOfCodes } from '../storage/outbox.js';
-import { postScans } from '../sync/postScans.js';
+import { sendScans, storeReply } from '../sync/postScans.js';
 
 const ONE_REQUEST = { limit: MAX_SCANS_PER_REQUEST, skippedIds: [] };
+const NO_REPLIES = { replies: [], storeReplies: async () => {} };
 
 /**
- * Posts saved scans for the server to decide.
+ * Posts saved scans for the server to decide, unless `timeout` is 0.
  *
- * @returns the stored scan or `{ id, error }` for each, or an empty list if the server gave no reply
+ * @returns `replies`, with the server's copy or `{ id, error }` for each scan, or empty if the server
+ *   gave none; and `storeReplies()`, which saves those copies on the phone
  */
 export async function askServer(phone, { service, mayExceedQuota }, scans, timeout) {
   const { user } = phone.account.getState();
-  if (!user) return [];
+  if (!user || timeout === 0) return NO_REPLIES;
 
   const codes = scans.map(({ code }) => code);
   const pending = await listPendingOfCodes(phone.db, service.id, codes);
@@ -30,17 +32,22 @@ export async function askServer(phone, { service, mayExceedQuota }, scans, timeo
   const items = [...earlier, ...live];
 
   const maySendAll = pending.every(({ record }) => mayActFor(user, record.userId));
-  if (!maySendAll || items.length > MAX_SCANS_PER_REQUEST) return [];
+  if (!maySendAll || items.length > MAX_SCANS_PER_REQUEST) return NO_REPLIES;
 
   try {
-    const replies = await postScans(phone, items, { timeout });
+    const reply = await sendScans(phone, items, { timeout });
     phone.status.setState({ reachable: true });
-    return replies.slice(earlier.length);
+    return {
+      replies: reply.scans.slice(earlier.length),
+      storeReplies: () => storeReply(phone, items, reply),
+    };
   } catch (error) {
     const { kind, code, message } = error;
     if (!kind) throw error;
-    if (kind === 'refused') return scans.map(({ id }) => ({ id, error: { code, message } }));
+    if (kind === 'refused') {
+      return { ...NO_REPLIES, replies: scans.map(({ id }) => ({ id, error: { code, message } })) };
+    }
     if (kind === 'unavailable') phone.status.setState({ reachable: false });
-    return [];
+    return NO_REPLIES;
   }
 }

@@ -5,6 +5,7 @@ import { correctedNow } from '../state/clock.js';
 import { queueMedia } from '../storage/media.js';
 import { findScans, reviseScans } from '../storage/scans.js';
 import { workSaved } from '../sync/triggers.js';
+import { retryUnsavedReplies } from '../sync/unsavedReplies.js';
 
 const UNDONE = 'Undone on the phone';
 
@@ -49,6 +50,7 @@ function laterThan(last, now) {
 
 async function change(phone, ids, changesFor) {
   const scans = await phone.saveQueue(async () => {
+    await retryUnsavedReplies(phone);
     const changed = (await findScans(phone.db, ids)).map((saved) => ({
       ...saved,
       ...changesFor(saved),

@@ -1,6 +1,9 @@
 import { SERVICE_UNAVAILABLE } from '@scanstead/core/intake/refusals.js';
-import { deleteScans, reviseScans } from '../storage/scans.js';
+import { isAccepted } from '@scanstead/core/verdict/results.js';
+import { reportError } from '../state/reportError.js';
+import { deleteScans, findScans, reviseScans } from '../storage/scans.js';
 import { syncNow } from '../sync/triggers.js';
+import { saveOrKeep } from '../sync/unsavedReplies.js';
 import { askOnline } from './askOnline.js';
 import { askServer } from './askServer.js';
 import { decideOnPhone, waitsNow } from './decideOnPhone.js';
@@ -31,24 +34,43 @@ export async function confirmScans(phone, context, entries) {
 async function confirmWithServer(phone, context, entries) {
   const scans = entries.map(({ scan }) => scan);
   const timeout = Math.max(...entries.map((entry) => waitsNow(phone, context, entry).serverMs));
-  const replies = timeout > 0 ? await askServer(phone, context, scans, timeout) : [];
+  const { replies, storeReplies } = await askServer(phone, context, scans, timeout);
+  const taken = replies.filter(({ error }) => !error);
+  const refusals = context.keepIfRefused ? [] : replies.filter(({ error }) => error);
 
   const outcomes = new Map();
-  for (const scan of replies.filter(({ error }) => !error)) {
-    outcomes.set(scan.id, { scan, canRetry: scan.unchecked });
-  }
-
-  const refusals = context.keepIfRefused ? [] : replies.filter(({ error }) => error);
+  for (const scan of taken) outcomes.set(scan.id, { scan, canRetry: scan.unchecked });
   for (const { id, error } of refusals) outcomes.set(id, { refusal: error });
-  await deleteRefused(phone, refusals);
-
   const withoutReply = scans.filter(({ id }) => !outcomes.has(id));
-  for (const scan of await fallBackToPhone(phone, context, withoutReply)) {
-    const waitsForServer = needsServer(context.service, scan);
-    if (waitsForServer) phone.heldScans.holdForRetry(scan.id);
-    outcomes.set(scan.id, { scan, canRetry: waitsForServer || scan.unchecked });
-  }
-  return scans.map(({ id }) => outcomes.get(id));
+
+  return phone.saveQueue(async () => {
+    const decided = await decideAgain(phone, context, withoutReply);
+    const waitsForServer = (scan) => needsServer(context.service, scan);
+    for (const scan of decided) {
+      outcomes.set(scan.id, { scan, canRetry: waitsForServer(scan) || scan.unchecked });
+    }
+
+    try {
+      await storeReplies();
+      await deleteRefused(phone, refusals);
+      await reviseScans(phone.db, decided);
+    } catch (error) {
+      reportError(phone, error);
+      return Promise.all(scans.map(({ id }) => outcomeWithoutStorage(phone, id, outcomes.get(id))));
+    }
+    for (const { id } of decided.filter(waitsForServer)) phone.heldScans.holdForRetry(id);
+    return scans.map(({ id }) => outcomes.get(id));
+  });
+}
+
+/**
+ * Other scans and an online answer may have come in during the wait. Scans that are still
+ * unconfirmed were read after these, so they do not count as earlier ones.
+ */
+async function decideAgain(phone, context, scans) {
+  if (scans.length === 0) return [];
+  const entries = await decideOnPhone(phone, context, scans, phone.heldScans.isUnconfirmed);
+  return entries.map(({ scan }) => scan);
 }
 
 async function deleteRefused(phone, refusals) {
@@ -59,15 +81,14 @@ async function deleteRefused(phone, refusals) {
 }
 
 /**
- * Decides again, because other scans and an online answer may have come in during the wait. Scans
- * that are still unconfirmed were read after these, so they do not count as earlier ones.
+ * For storage that has filled since the scan was saved. A restart would leave only the saved verdict,
+ * so only that one lets anyone in. An outcome that turns someone away is shown, and stored later.
  */
-async function fallBackToPhone(phone, context, scans) {
-  if (scans.length === 0) return [];
-  return phone.saveQueue(async () => {
-    const entries = await decideOnPhone(phone, context, scans, phone.heldScans.isUnconfirmed);
-    const decided = entries.map(({ scan }) => scan);
-    await reviseScans(phone.db, decided);
-    return decided;
-  });
+async function outcomeWithoutStorage(phone, id, { scan, refusal }) {
+  const { db } = phone;
+  if (scan && isAccepted(scan)) return { scan: (await findScans(db, [id]))[0] };
+
+  const save = () => (scan ? reviseScans(db, [scan]) : deleteScans(db, [id]));
+  await saveOrKeep(phone, { ids: [id], scansTaken: 0, save });
+  return { scan, refusal };
 }

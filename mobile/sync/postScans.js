@@ -2,18 +2,7 @@ import { scansReplySchema } from '@scanstead/core/schemas/scan.js';
 import { correctedNow, learnClockOffset } from '../state/clock.js';
 import { acknowledgeScans } from '../storage/scans.js';
 
-/**
- * Posts `{ record, revision }` items and stores the server's copy of each scan that it took. The
- * server decides an item that `isLive`, and keeps the result of any other.
- *
- * @returns the server's answer for each, in order: the scan, or `{ id, error }`
- */
-export async function postScans(phone, items, options) {
-  const reply = await sendScans(phone, items, options);
-  await storeReply(phone, items, reply);
-  return reply.scans;
-}
-
+/** Posts `{ record, revision }` items. The server decides one that `isLive`, and keeps any other's result. */
 export async function sendScans({ api, device }, items, options) {
   const sentAt = device.now();
   const body = { scans: items.map((item) => asUpload(item, sentAt)) };
@@ -21,6 +10,7 @@ export async function sendScans({ api, device }, items, options) {
   return { ...reply, sentAt };
 }
 
+/** Stores the server's copy of each scan that it took. */
 export async function storeReply(phone, items, { scans, usage, sentAt, serverTime }) {
   await learnClockOffset(phone, sentAt, serverTime);
 
