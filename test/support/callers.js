@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { createApi } from '@scanstead/client/api.js';
 
 export const PASSWORD = 'correct horse battery';
+const CONSONANTS = 'bcdfghjklmnpqrstvwxz';
 
 /** The API client of someone with this session, or of someone signed out. Refusals are thrown. */
 export function callerFor(server, session = {}) {
@@ -32,8 +33,13 @@ export function scanOf(service, value, fields) {
   };
 }
 
+/** Searches look in usernames too. Without digits or vowels, none holds a code or a word by chance. */
+function newName() {
+  return Array.from({ length: 16 }, () => CONSONANTS[randomInt(CONSONANTS.length)]).join('');
+}
+
 export function newEmail() {
-  return `${randomUUID()}@example.com`;
+  return `${newName()}@example.com`;
 }
 
 /** Registers an organisation and returns its administrator. */
@@ -49,7 +55,7 @@ export async function newAdmin(server, { plan = 'paid', ...registration } = {}) 
   return callerFor(server, { ...session, organisation: { ...session.organisation, plan } });
 }
 
-export async function newOperator(server, admin, services, username = `operator-${randomUUID()}`) {
+export async function newOperator(server, admin, services, username = `operator-${newName()}`) {
   const serviceIds = services.map(({ id }) => id);
   await admin.post('/users', { username, password: PASSWORD, serviceIds });
   const session = await callerFor(server).post('/auth/login', { username, password: PASSWORD });
