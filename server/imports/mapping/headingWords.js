@@ -8,7 +8,9 @@ const PERSON =
   '(attendee|guest|participant|visitor|member|employee|student|(ticket |card ?)?holder)';
 const THING = '(product|item|article|asset|equipment|tool|part|checkpoint|coupon)';
 const CARRIER =
-  '(ticket|badge|card|pass|wristband|asset|coupon|voucher|promo(tion)?|discount|gift card|access|entry|scan|check ?in|tracking|parcel|package|checkpoint)';
+  '(ticket|badge|card|pass|wristband|asset|access|entry|scan|check ?in|tracking|parcel|package|checkpoint)';
+/** A list of tickets names these too, as what was used to buy them. */
+const COUPON = '(coupon|voucher|promo(tion)?|discount|gift card|gutschein|rabatt)';
 const SYMBOL =
   '(bar ?code|qr ?code|qr|ean|upc|gtin|isbn|sscc|rfid|nfc|strichcode|code barres?|codigo de barras)';
 
@@ -19,8 +21,8 @@ export const SERIAL = 'serial( number)?|s n|seriennummer';
 /** A file with exactly one of the likeliest of these needs no asking. */
 export const CODE = [
   BARCODE,
-  `${CARRIER} ?(code|tag|uid)|(gutschein|rabatt)code`,
-  `${CARRIER} ?(${NUMBER}|nummer)|(unique )?code|codigo|tag( id| uid| number)?|(inventar|sendungs|karten)nummer`,
+  `${CARRIER} ?(code|tag|uid)`,
+  `(${CARRIER}|${COUPON}) ?(${NUMBER}|nummer)|(unique )?code|codigo|tag( id| uid| number)?|(inventar|sendungs|karten)nummer`,
   `(${PERSON}|membership|staff|registration|equipment|tool|inventory) ?${NUMBER}|(mitglieds|personal)nummer`,
   SKU,
   SERIAL,
@@ -53,11 +55,23 @@ export const OTHER_NAME = [
 export const PRODUCT_GROUP = ['(url |product )?handle|product url'];
 export const PRODUCT_OPTION = 'option ?\\d value|option value \\d|variation name';
 
+const IS = `((is|${PERSON}|${CARRIER}|order|account|user) )?`;
+const REFUSED =
+  '(cancell?ed|refund(ed)?|void(ed)?|revoked|blocked|banned|disabled|deactivated|inactive|invalid|suspended|terminated|deleted|storniert|erstattet|gesperrt)';
+
+/** Anything under these counts against the row: a yes, a date or an amount. */
+export const SAYS_IF_REFUSED = `${IS}${REFUSED}( (at|on|date|amount|status))?|(date|amount|total) ${REFUSED}|(cancell?ation|termination|revocation) (date|status)`;
+/** A no under these counts against the row. */
+export const SAYS_IF_VALID = `${IS}(valid|active|enabled|attending|gultig|aktiv)`;
+export const HOLDER_STATUS = `(${PERSON}|${CARRIER}|${COUPON}|membership|registration|rsvp) ?(status|state)|rsvp`;
+export const ORDER_STATUS =
+  '(order|booking|approval|payment|transaction|financial|employment|account|bestell|zahlungs) ?(status|state)';
 export const STATUS = [
-  `(${PERSON}|${CARRIER}|membership|registration|rsvp) (status|state)`,
+  HOLDER_STATUS,
   'status|statut|estado|status label',
-  '(order|booking|approval|payment|financial|void|employment|account) (status|state)|bestellstatus',
-  '(is )?(cancell?ed|refunded|void(ed)?|revoked|blocked|disabled|valid|active|enabled)',
+  ORDER_STATUS,
+  SAYS_IF_VALID,
+  SAYS_IF_REFUSED,
 ];
 
 /** By the name of a use case's column, which is itself always the likeliest heading. */
@@ -104,4 +118,4 @@ export const USE_CASE_COLUMNS = {
 
 /** Kept only when a use case reads them, or the admin asks for them. */
 export const PRIVATE =
-  '(.* )?(e ?mail|(tele)?phone|telefon|mobile|address ?\\d?|street|city|zip|postal|postcode|birth(day|date)?|dob|gender|passport|ip|iban|billing|buyer|paid|payment|total|fees?|tax|salary|password|pin|url|link|image)( .*)?';
+  '(.* )?(e ?mail|(tele)?phone|telefon|mobile|address ?\\d?|street|city|zip|postal|postcode|birth(day|date)?|dob|gender|ethnicity|religion|marital|passport|ssn|social security|national (id|insurance)|ip|iban|bank|billing|buyer|paid|pay(ment)?|total|fees?|tax|salary|wage|password|pin|url|link|image)( .*)?';

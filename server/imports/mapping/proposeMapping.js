@@ -1,7 +1,7 @@
 import { MAX_EXTRA_COLUMNS } from '@scanstead/core/common/limits.js';
 import { columnsInUse } from '../../databases/columnsInUse.js';
 import { columnsHeaded, findColumn, isSameHeading, likelyColumns } from './headings.js';
-import { PRODUCT_GROUP, SKU, STATUS } from './headingWords.js';
+import { HOLDER_STATUS, ORDER_STATUS, PRODUCT_GROUP, SKU, STATUS } from './headingWords.js';
 import {
   proposeOthers,
   proposeResponse,
@@ -36,18 +36,14 @@ function holdsStatuses({ cells }) {
 
 /** For another system's export: fills in, from the `candidates`, whatever has not been `chosen`. */
 export function proposeForOtherLayout(candidates, chosen, target) {
-  const { table, services } = target;
+  const { table } = target;
   const second = proposeSecondValue(candidates, findColumn(table.columns, chosen.valueColumn));
-  const isOfProducts =
-    services.length > 0
-      ? services.every(({ matchOn }) => matchOn === 'product')
-      : columnsHeaded(table.columns, SKU).length > 0;
   const mapping = {
     secondValueColumn: headingOf(second.column),
     secondValueUse: second.use,
     responseColumns: proposeResponse(candidates).map(headingOf),
     groupColumn: headingOf(likelyColumns(candidates, PRODUCT_GROUP)[0]),
-    statusColumn: headingOf(proposeStatus(candidates, { isOfProducts })),
+    statusColumn: headingOf(proposeStatus(candidates, { isOfProducts: isOfProducts(target) })),
     ...chosen,
   };
 
@@ -56,6 +52,12 @@ export function proposeForOtherLayout(candidates, chosen, target) {
   );
   const free = candidates.filter((column) => !used.includes(column));
   return { columns: proposeFurther(free, target), ...mapping };
+}
+
+function isOfProducts({ table: { columns }, services }) {
+  if (services.length > 0) return services.every(({ matchOn }) => matchOn === 'product');
+  const isOfSales = likelyColumns(columns, [HOLDER_STATUS, ORDER_STATUS]).length > 0;
+  return !isOfSales && columnsHeaded(columns, SKU).length > 0;
 }
 
 function proposeFurther(free, { services, definitions, database: { columnNames } }) {

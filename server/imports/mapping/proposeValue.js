@@ -13,15 +13,16 @@ export function proposeValue(columns) {
   const named = likeliestCodeColumns(columns);
   const others = [...named, ...likelyColumns(columns.filter(hasCells), PERHAPS_CODE)];
   const own = findColumn(columns, 'value');
-  if (own && (others.length === 0 || isOurValue(own, columns))) {
-    return { column: own, isSure: true };
-  }
+  const isOnlyCandidate = own && others.length === 0 && !holdsMoney(own);
+  if (isOnlyCandidate || (own && isOurValue(own, columns))) return { column: own, isSure: true };
 
   const distinct = named.filter(isDistinct);
-  const best = distinct.length > 0 ? distinct : named;
-  const valueMayBeCodes = own && (own === columns[0] || isDistinct(own) || !holdsWorth(own));
-  const hasRival = best.length > 1 || valueMayBeCodes;
-  if (best.length > 0) return { column: best[0], isSure: !hasRival };
+  const [best, ...asGood] = fullest(distinct.length > 0 ? distinct : named);
+  if (best) {
+    const valueMayBeCodes = own && (own === columns[0] || isDistinct(own) || !holdsWorth(own));
+    const hasRival = asGood.length > 0 || valueMayBeCodes || hasFullerRival(best, columns);
+    return { column: best, isSure: !hasRival };
+  }
 
   const column = others.find(isDistinct) ?? columns.find(looksLikeCodes) ?? columns[0];
   return { column, isSure: false };
@@ -37,10 +38,25 @@ export function proposeSecondValue(candidates, value) {
 
 /** A shop's first items may all lack a barcode, so there an empty column still counts. */
 function likeliestCodeColumns(columns) {
-  const isShop = columnsHeaded(columns, SKU).length > 0;
-  const candidates = isShop || !columns.some(hasCells) ? columns : columns.filter(hasCells);
+  const candidates =
+    isShop(columns) || !columns.some(hasCells) ? columns : columns.filter(hasCells);
   const found = CODE.map((pattern) => columnsHeaded(candidates, pattern));
   return found.find(({ length }) => length > 0) ?? [];
+}
+
+function isShop(columns) {
+  return columnsHeaded(columns, SKU).length > 0;
+}
+
+/** Leaves out the columns that are at most half as full as another. */
+function fullest(columns) {
+  const counts = columns.map(({ cells }) => cells.filter(Boolean).length);
+  const most = Math.max(...counts);
+  return columns.filter((_, index) => most === 0 || counts[index] > most / 2);
+}
+
+function hasFullerRival(column, columns) {
+  return !isShop(columns) && !fullest(likelyColumns(columns, CODE)).includes(column);
 }
 
 /** Beside a heading such as Code, "Value" may be what a coupon or an asset is worth. */
@@ -56,6 +72,12 @@ function holdsWorth({ cells }) {
   const filled = cells.filter(Boolean);
   const worths = filled.filter((cell) => AMOUNT.test(cell) || /[a-z] | [a-z]/.test(cell));
   return worths.length >= filled.length / 2;
+}
+
+/** Whether all cells are like 2.50 or $10, which no code is. */
+function holdsMoney(column) {
+  const isMoney = (cell) => AMOUNT.test(cell) && /[$€£%]|[.,]\d\d?$/.test(cell);
+  return hasCells(column) && column.cells.filter(Boolean).every(isMoney);
 }
 
 function isDistinct({ cells }) {

@@ -25,6 +25,7 @@ describe('the code', () => {
     ['Reference,Tracking No.,Consignee', 'PO-7,1Z999,Lind Bakery', 'Tracking No.'],
     ['Title;Value;Voucher code', 'Five off;5;SPRING\nFive off;5;AUTUMN', 'Voucher code'],
     ['Code,Value', 'SPRING,Free coffee\nAUTUMN,Free coffee', 'Code'],
+    ['Promo Code,Ticket Number,Name', ',8801,Ada\nEARLY,8802,Bo', 'Ticket Number'],
     ['sku,value', 'T,9520000000011\nU,9520000000011', 'value'],
     ['value,barcode', '1,9520000000011', 'value'],
   ])('under %s is found without asking', async (header, rows, valueColumn) => {
@@ -37,6 +38,8 @@ describe('the code', () => {
     ['Inner barcode,Outer barcode', '9520000000011,19520000000018', 'Inner barcode'],
     ['SKU,Value', 'T,9520000000011\nU,9520000000011', 'SKU'],
     ['Code,Value', 'SPRING,5\nAUTUMN,8', 'Code'],
+    ['Name,Value', 'SAVE10,-10.0\nBIG25,-25.0', 'Name'],
+    ['Member ID,Voucher code', '41,\n42,SPRING', 'Voucher code'],
   ])('under %s is only a guess', async (header, rows, valueColumn) => {
     const question = expect.stringContaining(valueColumn);
 
@@ -92,6 +95,18 @@ test('of two status columns, the one that refuses somebody is taken', async () =
   const lines = ['Barcode,Ticket status,Order status', 'T1,Valid,Paid', 'T2,Valid,Refunded'];
 
   expect(await proposalFor('tickets', ...lines)).toMatchObject({ statusColumn: 'Order status' });
+});
+
+test("an order's status is taken also where the tickets have a SKU", async () => {
+  const lines = ['Ticket ID,SKU,Order Status', 'T1,GA,Processing'];
+
+  expect(await proposalFor(null, ...lines)).toMatchObject({ statusColumn: 'Order Status' });
+});
+
+test("a staff list's private columns are not proposed", async () => {
+  const lines = ['Badge Number,SSN,Pay rate,Ethnicity,Marital Status,Floor', '7,000,25,A,Single,2'];
+
+  expect((await proposalFor(null, ...lines)).columns).toEqual({ Floor: 'Floor' });
 });
 
 test('renaming only the heading of the codes still brings the refunds', async () => {
