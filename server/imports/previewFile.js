@@ -2,7 +2,7 @@ import { DAY_OR_MONTH_FIRST } from '@scanstead/core/cells/dates.js';
 import { storableText } from '@scanstead/core/common/text.js';
 import { mergeRows } from '../databases/mergeRows.js';
 import { isFilled } from './files/openTable.js';
-import { meaningOf, plainWord } from './mapping/statusWords.js';
+import { plainWord } from './mapping/statusWords.js';
 import { findMissingRows } from './missingRows.js';
 import { rowsToStore } from './rowsToStore.js';
 import { surveyRows } from './surveyRows.js';
@@ -51,19 +51,16 @@ async function tryRows(pool, file) {
     missing: missing.count,
     missingSample: missing.sample,
     skipped: survey.skipped,
-    statusWords: listStatusWords(survey.statusCounts, file.mapping),
+    statusWords: listStatusWords(survey.statusWords),
     needsDateOrder: survey.skipped.some(({ reason }) => reason.includes(DAY_OR_MONTH_FIRST)),
   };
 }
 
-function listStatusWords(statusCounts, mapping) {
+/** One entry for all spellings of a word. */
+function listStatusWords(statusWords) {
   const words = new Map();
-  for (const [word, count] of statusCounts) {
-    const listed = words.get(plainWord(word)) ?? {
-      word,
-      status: meaningOf(word, mapping),
-      count: 0,
-    };
+  for (const { word, status, count } of statusWords.values()) {
+    const listed = words.get(plainWord(word)) ?? { word, status, count: 0 };
     listed.count += count;
     words.set(plainWord(word), listed);
     if (words.size === MOST_STATUS_WORDS) break;

@@ -2,7 +2,7 @@ import { DAY_OR_MONTH_FIRST } from '@scanstead/core/cells/dates.js';
 import { unmistakable } from '@scanstead/core/cells/numbers.js';
 import { readCell } from '@scanstead/core/cells/readCell.js';
 import { inBatches } from '../databases/mergeRows.js';
-import { asTypedCode } from './files/cellGuards.js';
+import { asTypedCode, withoutPlaceholder } from './files/cellGuards.js';
 import { isFilled } from './files/openTable.js';
 import { PERHAPS_DATE } from './mapping/layOut.js';
 import { createStatusReader } from './readStatus.js';
@@ -16,20 +16,18 @@ const TYPES_THAT_ARE_NO_NUMBER = ['text', 'date', 'dateAndTime'];
  *
  * - `value`, and with `anotherCode` the `otherValue` that finds the same row;
  * - `response`, `status` and `reason`, each undefined when the file does not say;
- * - `statusWord`, as the file has it;
+ * - the `statusWords` that `createStatusReader` found;
  * - `useCaseCells` in their one spelling, or the `cellProblem` of one that cannot be read;
  * - `line` and all its raw `cells`.
  */
 export function* readRows(file) {
-  const fillFromGroup = createGroupFiller(file);
   const readStatus = createStatusReader(file);
 
   function readRow(row) {
     if (!isFilled(row)) return { line: row.line, isEmpty: true };
     const { line, cells } = row;
-    fillFromGroup(cells);
     const [value, otherValue] = readValues(cells, file);
-    const { statusWord, status, reason } = readStatus(cells);
+    const { statusWords, status, reason } = readStatus(cells);
     const { useCaseCells, cellProblem } = readUseCaseCells(row, file);
     const response = readResponse(cells, file);
     return {
@@ -38,24 +36,31 @@ export function* readRows(file) {
       value,
       otherValue,
       response,
-      statusWord,
+      statusWords,
       status,
       reason,
       useCaseCells,
       cellProblem,
     };
   }
-  for (const piece of file.table.pieces()) {
-    for (const rows of inBatches(piece)) yield rows.map(readRow);
+  for (const rows of batchesOfLines(file)) yield rows.map(readRow);
+}
+
+/** Yields a table's lines, some at a time, as `{ line, cells }`. */
+export function* batchesOfLines({ table, layout }) {
+  const fillFromGroup = createGroupFiller(layout);
+  for (const piece of table.pieces()) {
+    if (layout.group) piece.filter(isFilled).forEach(fillFromGroup);
+    yield* inBatches(piece);
   }
 }
 
 /** A line that goes on with the product above it has that product's title and status. */
-function createGroupFiller({ layout: { group, response, status } }) {
+function createGroupFiller({ group, response, status }) {
   const shared = [response[0], status].filter(Boolean);
   let above = [];
-  return (cells) => {
-    const isSameProduct = group && cells[group.at] && cells[group.at] === above[group.at];
+  return ({ cells }) => {
+    const isSameProduct = cells[group.at] && cells[group.at] === above[group.at];
     if (isSameProduct) {
       for (const { at } of shared) cells[at] = cells[at]?.trim() || (above[at] ?? '');
     }
@@ -73,7 +78,7 @@ function readValues(cells, { table, layout, mapping }) {
   return [first, mapping.secondValueUse === 'anotherCode' ? second : ''];
 }
 
-function readResponse(cells, { table, layout }) {
+export function readResponse(cells, { table, layout }) {
   if (layout.response.length === 0) return undefined;
   const parts = layout.response.map(({ at }) => table.textOf(cells[at]));
   return parts.filter((part, index) => part && (index === 0 || !NO_OPTION.test(part))).join(' ');
@@ -86,7 +91,8 @@ function readUseCaseCells({ cells, numbers }, { table, layout, mapping, timeZone
     const type = typeOfColumn === PERHAPS_DATE ? dateOrText(table.textOf(cells[at])) : typeOfColumn;
     const isNumber = numbers?.[at] !== undefined && !TYPES_THAT_ARE_NO_NUMBER.includes(type);
     const text = isNumber ? digitsOf(numbers[at], cells[at], table) : table.textOf(cells[at]);
-    const { value, problem } = readCell(type, text, { dateOrder: mapping.dateOrder, timeZone });
+    const typed = type === 'text' ? text : withoutPlaceholder(text);
+    const { value, problem } = readCell(type, typed, { dateOrder: mapping.dateOrder, timeZone });
     if (problem) return { useCaseCells, cellProblem: `${heading}: ${problem}` };
     useCaseCells[name] = value;
   }

@@ -1,50 +1,59 @@
-import { MAX_NAME_LENGTH } from '@scanstead/core/common/limits.js';
-import { storableText } from '@scanstead/core/common/text.js';
-import { meaningOf, mentionsRefusal, reasonFor } from './mapping/statusWords.js';
+import { REASONS } from '@scanstead/core/verdict/results.js';
+import { isSameHeading } from './mapping/headings.js';
+import { meaningOf, plainWord, shortened } from './mapping/statusWords.js';
+import { readStatusCell } from './readStatusCell.js';
 
-const YES = /^(yes|true|y|x|1)$/i;
+/** A column with more different cells holds no status, and remembering them all would fill the heap. */
+const MOST_REMEMBERED_CELLS = 200;
+/** A quick way past the numbers, codes and long texts in a column that is no status. */
+const FEW_WORDS = /^[^\d@]{4,30}$/;
 
 /**
- * Makes the function that gives a line's `{ statusWord, status, reason }`. An export may say
- * "Attending" of the guest and "Refunded" of the order, so a refusal counts in any status column.
- * Next comes a word that may be one, such as "Partially refunded", which the admin must explain.
+ * Makes the function that gives a line's `{ statusWords, status, reason }`. One refusal makes it
+ * invalid. It is valid when the chosen column says so, and no word of it is unknown.
  */
-export function createStatusReader({ table, layout, mapping }) {
-  const textIn = (cells, column) => (column ? table.textOf(cells[column.at]) : '');
-  const wordIn = (cells, column) => shortened(textIn(cells, column).trim());
-  // A file has few words and many rows, so each word is looked up once.
-  const byWord = new Map([['', { statusWord: '' }]]);
-
-  function lookUp(word) {
-    if (!byWord.has(word)) byWord.set(word, describeWord(word, layout, mapping));
-    return byWord.get(word);
-  }
-
-  function otherWordIn(cells, column) {
-    const word = wordIn(cells, column);
-    // A yes under the heading "Refunded" says "Refunded".
-    return YES.test(word) ? shortened(column.label) : word;
-  }
+export function createStatusReader(file) {
+  const { table, layout } = file;
+  const readers = layout.statuses.map((column) => createCellReader(column, file));
 
   return (cells) => {
-    const chosen = lookUp(wordIn(cells, layout.status));
-    const others = layout.otherStatuses.map((column) => lookUp(otherWordIn(cells, column)));
-    const read =
-      [chosen, ...others].find(({ status }) => status === 'invalid') ??
-      others.find(({ mayRefuse }) => mayRefuse) ??
-      chosen;
-    if (!layout.reason) return read;
-    return { ...read, reason: shortened(textIn(cells, layout.reason)) || (read.reason ?? '') };
+    const statusWords = readers.map((read) => read(cells)).filter(Boolean);
+    const deciding =
+      statusWords.find(({ status }) => status === 'invalid') ??
+      statusWords.find(({ status }) => !status) ??
+      statusWords.find(({ isChosen }) => isChosen);
+    const reason = layout.reason
+      ? shortened(table.textOf(cells[layout.reason.at])) || (deciding?.reason ?? '')
+      : deciding?.reason;
+    return { statusWords, status: deciding?.status ?? undefined, reason };
   };
 }
 
-function describeWord(statusWord, layout, mapping) {
-  const status = meaningOf(statusWord, mapping) ?? undefined;
-  const reason = status === 'invalid' ? reasonFor(statusWord, layout) : undefined;
-  const mayRefuse = !status && mentionsRefusal(statusWord);
-  return { statusWord, status, reason: reason && shortened(reason), mayRefuse };
+/** A file has few status words and many rows, so each word is worked out once. */
+function createCellReader(column, { table, layout, mapping }) {
+  const { at, isChosen, isStatus, yesMeans } = column;
+  const remembered = new Map();
+
+  function describe(cell) {
+    const read = cell && readStatusCell(cell, column, mapping);
+    if (!read) return null;
+    const reason = read.status === 'invalid' ? reasonFor(cell, read.word, layout) : undefined;
+    return { ...read, reason, isChosen };
+  }
+
+  return (cells) => {
+    const cell = cells[at] ?? '';
+    if (!isStatus && !yesMeans && !FEW_WORDS.test(cell)) return null;
+    if (remembered.has(cell)) return remembered.get(cell);
+    const described = describe(shortened(table.textOf(cell).trim()));
+    if (remembered.size < MOST_REMEMBERED_CELLS) remembered.set(cell, described);
+    return described;
+  };
 }
 
-function shortened(text) {
-  return storableText(text.slice(0, MAX_NAME_LENGTH));
+/** What the card says of a refused row. In our own layout the response may say it. */
+function reasonFor(cell, word, { response }) {
+  if (plainWord(cell) !== 'invalid') return meaningOf(cell) === 'invalid' ? cell : word;
+  const isNamed = response.some(({ heading }) => !isSameHeading(heading, 'response'));
+  return isNamed ? REASONS.markedInvalid : undefined;
 }

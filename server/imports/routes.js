@@ -43,5 +43,6 @@ function givenMapping({ mapping, valueColumn, statusColumn }) {
   const given = { ...mapping };
   if (valueColumn) given.valueColumn = valueColumn;
   if (statusColumn !== undefined) given.statusColumn = statusColumn || null;
+  if (statusColumn === '') given.ignoresStatuses = true;
   return given;
 }

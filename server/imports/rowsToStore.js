@@ -1,28 +1,36 @@
 import { indexKeyOfValue } from '../databases/rowQueries.js';
-import { readRows } from './readRows.js';
+import { batchesOfLines, readResponse } from './readRows.js';
 
-/** Reads the file again, and yields batches for `mergeRows` of the lines that the survey let count. */
-export function* rowsToStore(file, survey) {
-  for (const rows of readRows(file)) {
-    yield rows.flatMap((row) => (row.isEmpty ? [] : rowsOfLine(row, file, survey)));
+/** Yields batches for `mergeRows`: the lines that the survey let count, with their texts read again. */
+export function* rowsToStore(file, { lines, otherLines }) {
+  const byLine = new Map();
+  for (const counting of lines.values()) byLine.set(counting.line, counting);
+
+  for (const batch of batchesOfLines(file)) {
+    const rows = [];
+    for (const { line, cells } of batch) {
+      const counting = byLine.get(line);
+      if (!counting) continue;
+      rows.push(mainRow(counting, cells, file));
+
+      const { value, otherValue } = counting;
+      const key = otherValue && indexKeyOfValue(otherValue);
+      if (otherLines.get(key) !== line) continue;
+      rows.push({ key, line, value: otherValue, columns: { sameAs: value } });
+    }
+    yield rows;
   }
 }
 
-function rowsOfLine(row, { table, layout, mapping }, { lines, otherLines }) {
-  const { line, cells, value, otherValue, response, status, reason } = row;
-  const key = indexKeyOfValue(value);
-  const counting = lines.get(key);
-  if (counting?.line !== line) return [];
+function mainRow({ key, line, value, status, reason, useCaseCells, isOnlyStatus }, cells, file) {
+  if (isOnlyStatus) return { key, line, value, status, reason };
+  const { table, layout, mapping } = file;
 
   // A code that was another row's second one, and now has its own line, stops pointing there.
   const hasOtherCodes = layout.secondValue && mapping.secondValueUse === 'anotherCode';
   const columns = hasOtherCodes ? { sameAs: '' } : {};
   for (const { name, at, type } of layout.further) {
-    columns[name] = type ? counting.useCaseCells[name] : table.textOf(cells[at]);
+    columns[name] = type ? useCaseCells[name] : table.textOf(cells[at]);
   }
-  const main = { key, line, value, response, status, reason, columns };
-
-  const otherKey = otherValue && indexKeyOfValue(otherValue);
-  if (otherLines.get(otherKey) !== line) return [main];
-  return [main, { key: otherKey, line, value: otherValue, columns: { sameAs: value } }];
+  return { key, line, value, status, reason, response: readResponse(cells, file), columns };
 }

@@ -7,17 +7,16 @@ export const EMPTY_VALUE = 'The value is empty.';
 const DAMAGED =
   /^(?:\d(?:[.,]\d+)?E\+\d+|\d[.,]\d+E\d+|\d{8,}[.,]0+|#(?:N\/A|NAME\?|(?:REF|VALUE|NUM|DIV\/0)!))$/i;
 const TOTALS_LABEL = /^(?:grand |sub)?total:?$/i;
-const LONGEST_QUOTE = 40;
+const LONGEST_QUOTE = 60;
 
-/** Why a line from `readRows` cannot be stored, or undefined. */
+/** Why nothing can be stored of a line from `readRows`, or undefined. */
 export function skipReason(row, file) {
-  return (
-    widthProblem(row, file) ??
-    valueProblem(row, file) ??
-    statusProblem(row) ??
-    lengthProblem(row, file) ??
-    row.cellProblem
-  );
+  return widthProblem(row, file) ?? valueProblem(row, file) ?? statusProblem(row);
+}
+
+/** Why its response and further cells cannot be stored, or undefined. */
+export function cellsProblem(row, file) {
+  return lengthProblem(row, file) ?? row.cellProblem;
 }
 
 function widthProblem({ cells }, { table: { reading, header, columns } }) {
@@ -44,9 +43,11 @@ export function codeProblem(code) {
   return `${quoted(code)} was damaged by a spreadsheet. Format the column as Text and enter the codes again.`;
 }
 
-function statusProblem({ statusWord, status }) {
-  if (!statusWord || status) return undefined;
-  return `Unknown status ${quoted(statusWord)}. Say whether it means valid or invalid.`;
+function statusProblem({ statusWords, status }) {
+  const unknown = status ? undefined : statusWords.find((one) => !one.status);
+  return (
+    unknown && `Unknown status ${quoted(unknown.word)}. Say whether it means valid or invalid.`
+  );
 }
 
 function lengthProblem({ response = '', cells }, { table, layout }) {

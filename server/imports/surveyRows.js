@@ -4,17 +4,17 @@ import { mergeLines } from '@scanstead/core/useCases/setup.js';
 import { indexKeyOfValue } from '../databases/rowQueries.js';
 import { tooManyRows } from './files/refusals.js';
 import { readRows } from './readRows.js';
-import { codeProblem, EMPTY_VALUE, quoted, skipReason } from './skipReason.js';
+import { cellsProblem, codeProblem, EMPTY_VALUE, quoted, skipReason } from './skipReason.js';
 
 /**
  * Goes through a file once before anything is stored, because a later line can overrule an earlier
  * one. It keeps no rows, which would not fit in memory, and lets other requests in between pieces.
  *
  * @returns {Promise<object>}
- * - `lines`: for each key, the `{ line, status, useCaseCells }` that counts;
+ * - `lines`: for each key, what `readRows` found on the line that counts, but for its texts;
  * - `otherLines`: for the key of each other code, the line whose row it finds;
  * - `skipped`, each `{ line, reason }`, and the `skippedKeys` on those lines;
- * - `statusCounts`: how many lines have each status word.
+ * - `statusWords`: for each word, its `{ word, status, count }`.
  */
 export async function surveyRows(file) {
   const survey = {
@@ -22,7 +22,7 @@ export async function surveyRows(file) {
     otherLines: new Map(),
     skipped: [],
     skippedKeys: [],
-    statusCounts: new Map(),
+    statusWords: new Map(),
   };
   const emptyLines = [];
   let rowCount = 0;
@@ -51,19 +51,33 @@ export async function surveyRows(file) {
 }
 
 function noteRow(survey, row, file) {
-  const { lines, skipped, skippedKeys, statusCounts } = survey;
-  const { line, value, otherValue, statusWord, status, useCaseCells } = row;
-  if (value && statusWord) statusCounts.set(statusWord, (statusCounts.get(statusWord) ?? 0) + 1);
+  const { lines, skipped, skippedKeys } = survey;
+  const { line, value, otherValue, status, reason, useCaseCells } = row;
+  if (value) countWords(survey.statusWords, row.statusWords);
 
   const key = indexKeyOfValue(value);
-  const reason = skipReason(row, file);
-  if (reason) {
-    skipped.push({ line, reason });
+  const ofCells = cellsProblem(row, file);
+  // Skipping a refund for the sake of another cell would leave its ticket valid.
+  const problem = skipReason(row, file) ?? (status === 'invalid' ? undefined : ofCells);
+  if (problem) {
+    skipped.push({ line, reason: problem });
     skippedKeys.push(key, indexKeyOfValue(otherValue));
     return;
   }
-  const later = { line, status, useCaseCells, otherValue };
+  if (ofCells) {
+    skipped.push({ line, reason: `Stored as invalid, without its other cells. ${ofCells}` });
+  }
+
+  const isOnlyStatus = Boolean(ofCells);
+  const later = { key, line, value, otherValue, status, reason, useCaseCells, isOnlyStatus };
   lines.set(key, lines.has(key) ? settleRepeat(lines.get(key), later, skipped, file) : later);
+}
+
+function countWords(counted, words) {
+  for (const { word, status } of words) {
+    if (!counted.has(word)) counted.set(word, { word, status, count: 0 });
+    counted.get(word).count += 1;
+  }
 }
 
 /** Of two lines with one value the first counts, unless only the later one says that it is invalid. */

@@ -47,7 +47,7 @@ export const importWords = {
     },
     statusColumn: {
       label: 'Status',
-      hint: 'A refund in another status column counts too. With None, each new value is valid.',
+      hint: 'Other status columns count too. With None, you are only asked about refusals.',
     },
     secondValueColumn: { label: 'Second code', hint: 'Such as a SKU or a serial number.' },
     secondValueUse: {

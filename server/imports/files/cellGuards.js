@@ -2,8 +2,8 @@
 const AS_FORMULA = /^="([^"]*)"$/;
 const APOSTROPHE_BEFORE_NUMBER = /^'(?=[+-]?\d[\d .,-]*$)/;
 const APOSTROPHE_BEFORE_CODE = /^'(?=\d[^']*$)/;
-/** What people and programs write where they have no code. */
-const NO_CODE = /^(?:[-–—_.?`]+|n\/a|null)$/i;
+/** What people and programs write where they have no code, date or number. */
+const PLACEHOLDER = /^(?:[-–—_.?`]+|n\/a|null)$/i;
 
 /** A cell without the spaces around it, and without a guard against spreadsheets. */
 export function asTyped(cell) {
@@ -14,5 +14,9 @@ export function asTyped(cell) {
 
 /** A code such as '12E5 is guarded too, whereas in other cells '90s is a word. */
 export function asTypedCode(cell) {
-  return NO_CODE.test(cell) ? '' : cell.replace(APOSTROPHE_BEFORE_CODE, '');
+  return withoutPlaceholder(cell).replace(APOSTROPHE_BEFORE_CODE, '');
+}
+
+export function withoutPlaceholder(cell) {
+  return PLACEHOLDER.test(cell) ? '' : cell;
 }

@@ -4,8 +4,8 @@ import { MAX_EXTRA_COLUMNS, MAX_NAME_LENGTH } from '@scanstead/core/common/limit
 import { columnsInUse } from '../../databases/columnsInUse.js';
 import { TOO_MANY_COLUMNS } from '../../databases/mergeRows.js';
 import { badFile } from '../files/refusals.js';
-import { findColumn, isSameHeading, likelyColumns, listHeadings } from './headings.js';
-import { STATUS } from './headingWords.js';
+import { findColumn, isSameHeading, listHeadings } from './headings.js';
+import { statusColumns } from './statusColumns.js';
 
 /** The type of a column that a check reads. Only a date with two meanings is respelled in it. */
 export const PERHAPS_DATE = 'perhapsDate';
@@ -37,19 +37,16 @@ export function layOut(table, mapping, { definitions, database, services }) {
     const type = definitions.find((definition) => definition.name === name)?.type;
     return { ...columnOf(heading), name, type: type ?? (isChecked ? PERHAPS_DATE : undefined) };
   });
-  const status = columnOf(mapping.statusColumn);
-  // A download's other columns are old copies, which the admin may have overruled since.
-  const statuses = status && !table.isDownload ? likelyColumns(table.columns, STATUS) : [];
-  return {
+  const layout = {
     value: columnOf(mapping.valueColumn),
     secondValue: columnOf(mapping.secondValueColumn),
     response: mapping.responseColumns.map(columnOf),
     group: columnOf(mapping.groupColumn),
-    status,
-    otherStatuses: statuses.filter((column) => column !== status),
+    status: columnOf(mapping.statusColumn),
     reason: columnOf(mapping.reasonColumn),
     further,
   };
+  return { ...layout, statuses: statusColumns(table, layout, mapping) };
 }
 
 /** A name takes the spelling that the database knows. A shop's own "Status" must not pass for ours. */

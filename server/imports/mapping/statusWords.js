@@ -1,6 +1,6 @@
+import { MAX_NAME_LENGTH } from '@scanstead/core/common/limits.js';
 import { plainLetters } from '@scanstead/core/common/search.js';
-import { REASONS } from '@scanstead/core/verdict/results.js';
-import { isSameHeading } from './headings.js';
+import { storableText } from '@scanstead/core/common/text.js';
 
 /** Words such as "active" or "checked in" mean one thing here and another there, so they are asked. */
 const VALID =
@@ -8,8 +8,8 @@ const VALID =
 const REFUSAL =
   'invalid|not valid|refund(ed)?|cancell?ed|revoked|void(ed)?|not (attending|going)|declined|rejected|denied|withdrawn|deleted|expired|blocked|banned|suspended|disabled|deactivated|terminated|lost|stolen|lost stolen|charge(d )?back|ungultig|storniert|erstattet|gesperrt|annulee?|remboursee?|cancelad[oa]|reembolsad[oa]';
 const INVALID = new RegExp(`^((ticket|order|fully) )?(${REFUSAL})$`);
-const MENTIONS_REFUSAL = new RegExp(`\\b(${REFUSAL})\\b`);
-const SAYS_LITTLE = /^(yes|no|true|false|\w)$/;
+const DOUBT = 'inactive|unpaid|not paid|disputed|transferred|resold|refund [a-z]+';
+const PERHAPS_INVALID = new RegExp(`^((?!not? )[a-z]+ )?(${REFUSAL}|${DOUBT})$`);
 
 /** "Not_Attending" and "not attending" are one word. */
 export function plainWord(cell) {
@@ -21,22 +21,27 @@ export function plainWord(cell) {
 }
 
 /** `valid` or `invalid`, by the admin's word or else by ours. Null when nobody has said. */
-export function meaningOf(cell, { validWords = [], invalidWords = [] } = {}) {
+export function meaningOf(cell, mapping = {}) {
+  const answer = answerAbout(cell, mapping);
+  if (answer) return answer;
   const word = plainWord(cell);
-  if (invalidWords.map(plainWord).includes(word)) return 'invalid';
-  if (validWords.map(plainWord).includes(word)) return 'valid';
   if (INVALID.test(word)) return 'invalid';
   return VALID.test(word) ? 'valid' : null;
 }
 
-export function mentionsRefusal(cell) {
-  return MENTIONS_REFUSAL.test(plainWord(cell));
+/** What the admin has said that a word means, or null. */
+export function answerAbout(word, { validWords = [], invalidWords = [] }) {
+  const isIt = (known) => plainWord(known) === plainWord(word);
+  if (invalidWords.some(isIt)) return 'invalid';
+  return validWords.some(isIt) ? 'valid' : null;
 }
 
-/** What the card says of a row with this invalid status. In our own layout the response may say it. */
-export function reasonFor(cell, { status, response }) {
-  const word = plainWord(cell);
-  if (word !== 'invalid') return SAYS_LITTLE.test(word) ? `${status.label}: ${cell}` : cell;
-  const isNamed = response.some(({ heading }) => !isSameHeading(heading, 'response'));
-  return isNamed ? REASONS.markedInvalid : undefined;
+/** Cut to the length of a status word or a reason. */
+export function shortened(text) {
+  return storableText(text.slice(0, MAX_NAME_LENGTH));
+}
+
+/** Whether a cell is a refusal, or close to one, such as "Partially refunded". */
+export function mayRefuse(cell) {
+  return PERHAPS_INVALID.test(plainWord(cell));
 }

@@ -109,6 +109,14 @@ describe('a second code', () => {
   });
 });
 
+test.each(['-', 'N/A', 'NULL'])('%s in the place of a date is an empty cell', async (cell) => {
+  const list = await newDatabase('tickets');
+
+  const reply = await list.import(`Barcode,Valid until\nT1,${cell}`);
+
+  expect(reply).toMatchObject({ added: 1, skipped: [] });
+});
+
 test('cells of several lines are read whole throughout a long file', async () => {
   const list = await newDatabase();
   const note = 'Zoë 入場\n'.repeat(20).trim();
