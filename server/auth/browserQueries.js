@@ -2,22 +2,19 @@ import sql from 'sql-template-tag';
 
 export async function insertBrowserSignIn(db, signIn, now) {
   const { stateHash, method, orgId, challenge, returnUrl, expiresAt } = signIn;
-  await db.query('delete from browser_sign_ins where expires_at <= $1', [now]);
-  await db.query(
-    `insert into browser_sign_ins (state_hash, method, org_id, challenge, return_url, expires_at)
-     values ($1, $2, $3, $4, $5, $6)`,
-    [stateHash, method, orgId, challenge, returnUrl, expiresAt],
-  );
+  await db.query(sql`delete from browser_sign_ins where expires_at <= ${now}`);
+  await db.query(sql`
+    insert into browser_sign_ins (state_hash, method, org_id, challenge, return_url, expires_at)
+    values (${stateHash}, ${method}, ${orgId}, ${challenge}, ${returnUrl}, ${expiresAt})`);
 }
 
 /** Gives the sign-in its code. Of all the replies that name one state, only the first gets a row. */
 export async function claimBrowserSignIn(db, { stateHash, method, codeHash, expiresAt }, now) {
-  const { rows } = await db.query(
-    `update browser_sign_ins set code_hash = $3, expires_at = $4
-     where state_hash = $1 and method = $2 and code_hash is null and expires_at > $5
-     returning org_id as "orgId", return_url as "returnUrl"`,
-    [stateHash, method, codeHash, expiresAt, now],
-  );
+  const { rows } = await db.query(sql`
+    update browser_sign_ins set code_hash = ${codeHash}, expires_at = ${expiresAt}
+    where state_hash = ${stateHash} and method = ${method}
+      and code_hash is null and expires_at > ${now}
+    returning org_id as "orgId", return_url as "returnUrl"`);
   return rows[0];
 }
 

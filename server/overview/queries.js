@@ -4,26 +4,21 @@ const MOST_PHONES = 100;
 
 /** Counts of scans by day, service and result. Each of `days` is `{ day, from, to }`. */
 export async function countScans(db, serviceIds, days) {
-  const { rows } = await db.query(
-    `select span.day, service.id as "serviceId", counts.*
-     from unnest($1::uuid[]) as service(id),
-          unnest($2::text[], $3::timestamptz[], $4::timestamptz[]) as span(day, starts, ends),
-          lateral (
-            select result, count(*) as scans,
-                   count(*) filter (where conflict) as conflicts,
-                   count(*) filter (where unchecked) as unchecked,
-                   count(*) filter (where over_limit) as "overLimit"
-            from scans
-            where service_id = service.id and scanned_at >= span.starts and scanned_at < span.ends
-            group by result
-          ) as counts`,
-    [
-      serviceIds,
-      days.map(({ day }) => day),
-      days.map(({ from }) => from),
-      days.map(({ to }) => to),
-    ],
-  );
+  const { rows } = await db.query(sql`
+    select span.day, service.id as "serviceId", counts.*
+    from unnest(${serviceIds}::uuid[]) as service(id),
+         unnest(${days.map(({ day }) => day)}::text[],
+                ${days.map(({ from }) => from)}::timestamptz[],
+                ${days.map(({ to }) => to)}::timestamptz[]) as span(day, starts, ends),
+         lateral (
+           select result, count(*) as scans,
+                  count(*) filter (where conflict) as conflicts,
+                  count(*) filter (where unchecked) as unchecked,
+                  count(*) filter (where over_limit) as "overLimit"
+           from scans
+           where service_id = service.id and scanned_at >= span.starts and scanned_at < span.ends
+           group by result
+         ) as counts`);
   return rows;
 }
 

@@ -25,9 +25,8 @@ export async function insertOrder(db, user, order, now) {
 }
 
 export async function listOrders(db, orgId) {
-  const { rows } = await db.query(
-    `select ${ORDER_COLUMNS} from plan_orders p where org_id = $1 order by ordered_at desc`,
-    [orgId],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(ORDER_COLUMNS)} from plan_orders p
+    where org_id = ${orgId} order by ordered_at desc`);
   return rows;
 }

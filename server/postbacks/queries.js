@@ -29,11 +29,9 @@ export async function findDelivery(db, orgId, id) {
 
 /** A test is never retried, so it counts as failed until it has been delivered. */
 export async function insertTest(db, service) {
-  const { rows } = await db.query(
-    `insert into postbacks (org_id, service_id, event, url, state)
-     values ($1, $2, 'test', $3, 'failed') returning id`,
-    [service.orgId, service.id, service.postbackUrl],
-  );
+  const { rows } = await db.query(sql`
+    insert into postbacks (org_id, service_id, event, url, state)
+    values (${service.orgId}, ${service.id}, 'test', ${service.postbackUrl}, 'failed') returning id`);
   return rows[0].id;
 }
 
@@ -52,20 +50,16 @@ export async function recordTry(db, id, { url, status, problem }) {
 }
 
 export async function putOff(db, id, delayMs) {
-  await db.query(
-    `update postbacks
-     set scheduled_tries = scheduled_tries + 1, next_at = now() + $2 * interval '1 millisecond'
-     where id = $1 and state = 'pending'`,
-    [id, delayMs],
-  );
+  await db.query(sql`
+    update postbacks
+    set scheduled_tries = scheduled_tries + 1, next_at = now() + ${delayMs} * interval '1 millisecond'
+    where id = ${id} and state = 'pending'`);
 }
 
 export async function markFailed(db, id, problem) {
-  await db.query(
-    `update postbacks set state = 'failed', problem = $2, next_at = null
-     where id = $1 and state = 'pending'`,
-    [id, problem],
-  );
+  await db.query(sql`
+    update postbacks set state = 'failed', problem = ${problem}, next_at = null
+    where id = ${id} and state = 'pending'`);
 }
 
 /** It was resent because the customer lacks it, so an earlier delivery no longer counts. */
@@ -106,10 +100,8 @@ export async function listPostbacks(db, organisation, { cursor, limit, ...filter
 }
 
 export async function countFailedPostbacks(db, orgId, since) {
-  const { rows } = await db.query(
-    `select count(*) from postbacks
-     where org_id = $1 and state = 'failed' and event <> 'test' and created_at >= $2`,
-    [orgId, since],
-  );
+  const { rows } = await db.query(sql`
+    select count(*) from postbacks
+    where org_id = ${orgId} and state = 'failed' and event <> 'test' and created_at >= ${since}`);
   return rows[0].count;
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { selectList } from '../db/columns.js';
 
 const COLUMNS = selectList('c', [
@@ -13,17 +13,14 @@ const COLUMNS = selectList('c', [
 ]);
 
 export async function findConnection(db, orgId) {
-  const { rows } = await db.query(`select ${COLUMNS} from sso_connections c where org_id = $1`, [
-    orgId,
-  ]);
+  const { rows } = await db.query(sql`
+    select ${raw(COLUMNS)} from sso_connections c where org_id = ${orgId}`);
   return rows[0];
 }
 
 export async function findProvedConnection(db, domain) {
-  const { rows } = await db.query(
-    `select ${COLUMNS} from sso_connections c where domain = $1 and proved`,
-    [domain],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(COLUMNS)} from sso_connections c where domain = ${domain} and proved`);
   return rows[0];
 }
 
@@ -41,24 +38,20 @@ export async function upsertConnection(db, connection, now) {
 }
 
 export async function updateProvider(db, { orgId, metadataUrl }, provider, now) {
-  await db.query(
-    'update sso_connections set provider = $3, read_at = $4 where org_id = $1 and metadata_url = $2',
-    [orgId, metadataUrl, provider, now],
-  );
+  await db.query(sql`
+    update sso_connections set provider = ${provider}, read_at = ${now}
+    where org_id = ${orgId} and metadata_url = ${metadataUrl}`);
 }
 
 /** Takes the domain from an organisation whose record is no longer among its `txtRecords`. */
 export async function markProved(db, { orgId, domain }, txtRecords) {
-  await db.query(
-    'update sso_connections set proved = false where domain = $1 and txt_record <> all($2)',
-    [domain, txtRecords],
-  );
-  await db.query('update sso_connections set proved = true where org_id = $1 and domain = $2', [
-    orgId,
-    domain,
-  ]);
+  await db.query(sql`
+    update sso_connections set proved = false
+    where domain = ${domain} and txt_record <> all(${txtRecords})`);
+  await db.query(sql`
+    update sso_connections set proved = true where org_id = ${orgId} and domain = ${domain}`);
 }
 
 export async function deleteConnection(db, orgId) {
-  await db.query('delete from sso_connections where org_id = $1', [orgId]);
+  await db.query(sql`delete from sso_connections where org_id = ${orgId}`);
 }

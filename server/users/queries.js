@@ -13,7 +13,7 @@ export const USER_COLUMNS = selectList('u', [
   'serviceIds',
 ]);
 
-const WRITTEN_COLUMNS = 'username, username_key, is_email, display_name, role, status, service_ids';
+const WRITTEN_COLUMNS = sql`username, username_key, is_email, display_name, role, status, service_ids`;
 
 /** Usernames are unique whatever their letter case, and however a keyboard composes accents. */
 export function usernameKey(username) {
@@ -34,38 +34,33 @@ function asRow({ username, displayName, role, status, serviceIds }) {
 }
 
 export async function insertUser(db, orgId, user, passwordHash) {
-  const { rows } = await db.query(
-    `insert into users as u (org_id, password_hash, ${WRITTEN_COLUMNS})
-     select $1, $2, ${WRITTEN_COLUMNS} from json_populate_record(null::users, $3)
-     returning ${USER_COLUMNS}`,
-    [orgId, passwordHash, asRow(user)],
-  );
+  const { rows } = await db.query(sql`
+    insert into users as u (org_id, password_hash, ${WRITTEN_COLUMNS})
+    select ${orgId}, ${passwordHash}, ${WRITTEN_COLUMNS}
+    from json_populate_record(null::users, ${asRow(user)})
+    returning ${raw(USER_COLUMNS)}`);
   return rows[0];
 }
 
 /** A null `passwordHash` keeps the password. A new username is no longer tied to a Google account. */
 export async function updateUser(db, user, passwordHash) {
-  const { rows } = await db.query(
-    `with given as (select * from json_populate_record(null::users, $3))
-     update users u
-     set (${WRITTEN_COLUMNS}) = (select ${WRITTEN_COLUMNS} from given),
-         password_hash = coalesce($2, u.password_hash),
-         auth_subject = case when u.username_key = given.username_key then u.auth_subject end,
-         former_usernames = u.former_usernames || array_remove(array[u.username], given.username)
-     from given
-     where u.id = $1 and not u.deleted
-     returning ${USER_COLUMNS}`,
-    [user.id, passwordHash, asRow(user)],
-  );
+  const { rows } = await db.query(sql`
+    with given as (select * from json_populate_record(null::users, ${asRow(user)}))
+    update users u
+    set (${WRITTEN_COLUMNS}) = (select ${WRITTEN_COLUMNS} from given),
+        password_hash = coalesce(${passwordHash}, u.password_hash),
+        auth_subject = case when u.username_key = given.username_key then u.auth_subject end,
+        former_usernames = u.former_usernames || array_remove(array[u.username], given.username)
+    from given
+    where u.id = ${user.id} and not u.deleted
+    returning ${raw(USER_COLUMNS)}`);
   return rows[0];
 }
 
 /** Whoever has the mailbox owns the account, so any Google account tied to it earlier is let go. */
 export async function resetPasswordHash(db, id, passwordHash) {
-  await db.query('update users set password_hash = $2, auth_subject = null where id = $1', [
-    id,
-    passwordHash,
-  ]);
+  await db.query(sql`
+    update users set password_hash = ${passwordHash}, auth_subject = null where id = ${id}`);
 }
 
 export async function tieToSubject(db, id, subject) {
@@ -73,28 +68,22 @@ export async function tieToSubject(db, id, subject) {
 }
 
 export async function listUsers(db, orgId) {
-  const { rows } = await db.query(
-    `select ${USER_COLUMNS} from users u where org_id = $1 and not deleted
-     order by status, username_key`,
-    [orgId],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(USER_COLUMNS)} from users u where org_id = ${orgId} and not deleted
+    order by status, username_key`);
   return rows;
 }
 
 export async function findUser(db, orgId, id) {
-  const { rows } = await db.query(
-    `select ${USER_COLUMNS} from users u where org_id = $1 and id = $2 and not deleted`,
-    [orgId, id],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(USER_COLUMNS)} from users u where org_id = ${orgId} and id = ${id} and not deleted`);
   return rows[0];
 }
 
 /** Deleted users too, whose unsent scans an administrator's phone may still bring. */
 export async function findUsers(db, orgId, ids) {
-  const { rows } = await db.query(
-    `select ${USER_COLUMNS} from users u where org_id = $1 and id = any($2)`,
-    [orgId, ids],
-  );
+  const { rows } = await db.query(sql`
+    select ${raw(USER_COLUMNS)} from users u where org_id = ${orgId} and id = any(${ids})`);
   return rows;
 }
 
@@ -119,10 +108,8 @@ async function findLoginWhere(db, condition) {
 
 /** Locks them, so that two admins cannot each remove the other at the same moment. */
 export async function lockActiveAdminIds(db, orgId) {
-  const { rows } = await db.query(
-    `select id from users where org_id = $1 and role = 'admin' and status = 'active'
-     order by id for no key update`,
-    [orgId],
-  );
+  const { rows } = await db.query(sql`
+    select id from users where org_id = ${orgId} and role = 'admin' and status = 'active'
+    order by id for no key update`);
   return rows.map(({ id }) => id);
 }
