@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
 
 export async function insertBrowserSignIn(db, signIn, now) {
-  const { stateHash, method, orgId, challenge, returnUrl, expiresAt } = signIn;
+  const { stateHash, method, orgId, challenge, expiresAt } = signIn;
   await db.query(sql`delete from browser_sign_ins where expires_at <= ${now}`);
   await db.query(sql`
-    insert into browser_sign_ins (state_hash, method, org_id, challenge, return_url, expires_at)
-    values (${stateHash}, ${method}, ${orgId}, ${challenge}, ${returnUrl}, ${expiresAt})`);
+    insert into browser_sign_ins (state_hash, method, org_id, challenge, expires_at)
+    values (${stateHash}, ${method}, ${orgId}, ${challenge}, ${expiresAt})`);
 }
 
 /** Gives the sign-in its code. Of all the replies that name one state, only the first gets a row. */
@@ -14,7 +14,7 @@ export async function claimBrowserSignIn(db, { stateHash, method, codeHash, expi
     update browser_sign_ins set code_hash = ${codeHash}, expires_at = ${expiresAt}
     where state_hash = ${stateHash} and method = ${method}
       and code_hash is null and expires_at > ${now}
-    returning org_id as "orgId", return_url as "returnUrl"`);
+    returning org_id as "orgId"`);
   return rows[0];
 }
 

@@ -1,7 +1,6 @@
 import { invalidField, Refusal } from '../errors.js';
 import { findLoginById, tieToSubject } from '../users/queries.js';
 import { deleteBrowserSignIn, findBrowserSignIn } from './browserQueries.js';
-import { EXPIRED } from './browserSignIn.js';
 import { hashSecret } from './secrets.js';
 import { checkPassword, openSession } from './sessions.js';
 
@@ -34,5 +33,6 @@ async function requirePassword(pool, { user, organisationName }, password, addre
 }
 
 function expired() {
-  return new Refusal(400, 'sign_in_expired', EXPIRED);
+  const message = 'This sign-in has expired or was already used. Start it again.';
+  return new Refusal(400, 'sign_in_expired', message);
 }

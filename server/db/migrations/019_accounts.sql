@@ -12,6 +12,8 @@ delete from tokens using users where users.id = user_id and status = 'disabled';
 
 -- A Google account that is new to the user. It is tied to them once they have given their password.
 alter table browser_sign_ins add new_subject text;
+-- A sign-in's state says where it returns to.
+alter table browser_sign_ins drop return_url;
 
 alter table sso_connections
   alter metadata_url drop not null,

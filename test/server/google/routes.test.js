@@ -11,6 +11,8 @@ import {
 import { newAdmin, newEmail, newOperator, PASSWORD } from '../../support/callers.js';
 import { serverForTests } from '../../support/server.js';
 
+const EXPIRED = { code: 'sign_in_expired' };
+
 const provider = await startOpenIdProvider([]);
 const server = serverForTests({
   settings: {
@@ -177,18 +179,24 @@ describe("Google's token is refused", () => {
 
 describe('the way back from the provider', () => {
   test('works once', async () => {
-    const { callbackUrl } = await chooseAccount(await knownEmail());
+    const { callbackUrl, finish } = await chooseAccount(await knownEmail());
     await visit(callbackUrl);
 
-    expect(await (await visit(callbackUrl)).text()).toContain('expired or was already used');
+    await expect(finish(await redirectOf(callbackUrl))).rejects.toMatchObject(EXPIRED);
   });
 
-  test('expires after fifteen minutes', async () => {
+  test('leads to the app with no code after fifteen minutes', async () => {
     const { callbackUrl } = await chooseAccount(await knownEmail());
 
     letMinutesPass(15);
 
-    expect((await visit(callbackUrl)).status).toBe(400);
+    expect(await redirectOf(callbackUrl)).toBe(APP_RETURN_URL);
+  });
+
+  test('leads to the console when it names no sign-in', async () => {
+    const returnedUrl = await redirectOf(`${server.url}/auth/google/callback?state=lost`);
+
+    expect(returnedUrl).toBe(`${server.url}/console/sign-in/return`);
   });
 
   test('leads to a rebranded app that the settings list', async () => {
@@ -209,8 +217,6 @@ describe('the way back from the provider', () => {
 });
 
 describe('the one-time code', () => {
-  const EXPIRED = { code: 'sign_in_expired' };
-
   test('is worth nothing to an app without the verifier', async () => {
     const { returnedUrl } = await backInApp(await knownEmail());
 

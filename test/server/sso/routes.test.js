@@ -4,6 +4,7 @@ import { startSamlProvider } from '../../../dev/standIns/samlProvider.js';
 import { startTxtRecords } from '../../../dev/standIns/txtRecords.js';
 import {
   apiKeyOf,
+  APP_RETURN_URL,
   appWithVerifier,
   letMinutesPass,
   publicSettings,
@@ -107,7 +108,7 @@ describe('a response is refused', () => {
     const answer = await answerFor(await organisationWithSso());
     await signInWith(answer);
 
-    expect((await post(answer)).status).toBe(400);
+    expect((await post(answer)).headers.get('location')).toBe(APP_RETURN_URL);
   });
 
   test('when it answers another sign-in', async () => {
