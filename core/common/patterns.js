@@ -4,16 +4,22 @@ import { RE2JS } from 're2js';
 const MAX_PATTERN_STEPS = 600;
 const TOO_LARGE = `This pattern is too large: with its repeats written out, it can have at most ${MAX_PATTERN_STEPS} steps. Use + or smaller numbers in { }.`;
 const MAX_CACHED_PATTERNS = 200;
-const compiledPatterns = new Map();
+/** The server asks for the size of all a service's patterns at every scan. */
+const MAX_CACHED_SIZES = 10_000;
+
+function cached(most, work) {
+  const results = new Map();
+  return (pattern) => {
+    if (!results.has(pattern)) {
+      if (results.size >= most) results.clear();
+      results.set(pattern, work(pattern));
+    }
+    return results.get(pattern);
+  };
+}
 
 // Admins write these patterns, so they run on RE2, whose time is linear in the text.
-function compile(pattern) {
-  if (!compiledPatterns.has(pattern)) {
-    if (compiledPatterns.size >= MAX_CACHED_PATTERNS) compiledPatterns.clear();
-    compiledPatterns.set(pattern, RE2JS.compile(pattern));
-  }
-  return compiledPatterns.get(pattern);
-}
+const compile = cached(MAX_CACHED_PATTERNS, (pattern) => RE2JS.compile(pattern));
 
 export function matchesWhole(pattern, text) {
   return compile(pattern).matcher(text).matches();
@@ -34,9 +40,7 @@ export function hasGroup(pattern) {
 }
 
 /** Matching takes at most this many steps for each character. */
-export function stepsOf(pattern) {
-  return compile(pattern).programSize();
-}
+export const stepsOf = cached(MAX_CACHED_SIZES, (pattern) => compile(pattern).programSize());
 
 /** Why the pattern cannot be used, or null when it can. */
 export function patternProblem(pattern) {

@@ -17,30 +17,47 @@ export function possibleCodes(scan, service) {
   return spellingsOf(scan, service).map(canonicalCode);
 }
 
+/** The `possibleCodes` of each `{ value, captureType, service }`. */
+export function possibleCodesOfEach(lookUps) {
+  return lookUps.map((lookUp) => possibleCodes(lookUp, lookUp.service));
+}
+
 /**
  * Finds the database row and the code of each `{ value, captureType }`, in order.
- * `loadRows(codes)` resolves to the database's rows that have those codes.
+ * `loadRows(codes)` resolves to the database's rows that have those codes. The server hands in a
+ * `findCodes` that can run a slow pattern on another thread.
  *
  * @returns {Promise<Array<{ code: string, row: object | null, rowInOtherCase: object | null }>>}
  *   `rowInOtherCase` is no match. It is what a typed value would have found in another letter case.
  */
-export async function identifyScans(scans, service, loadRows) {
-  const codesOf = (scan) => possibleCodes(scan, service);
-  const mainCodesOf = ({ columns }) => (columns.sameAs ? codesOf({ value: columns.sameAs }) : []);
-  const wanted = scans.map((scan) => ({
-    codes: codesOf(scan),
-    otherCases: inOtherCases(scan).flatMap((value) => codesOf({ value })),
-  }));
+export async function identifyScans(scans, service, loadRows, findCodes = possibleCodesOfEach) {
+  const spelled = await findCodes(
+    scans.map(({ value, captureType }) => ({ value, captureType, service })),
+  );
+  const rows = await loadByCode(spelled.flat(), loadRows);
+  const found = spelled.map((codes) => firstFound(codes, rows));
 
-  const allCodes = wanted.flatMap(({ codes, otherCases }) => [...codes, ...otherCases]);
-  const rows = await loadByCode(allCodes, loadRows);
-  const mainRows = await loadByCode([...rows.values()].flatMap(mainCodesOf), loadRows);
+  // A row may name its main row, and a value without a row may have one in another letter case.
+  const nextValues = scans.flatMap((scan, index) =>
+    found[index] ? found[index].columns.sameAs || [] : inOtherCases(scan),
+  );
+  const nextSpelled = await findCodes(nextValues.map((value) => ({ value, service })));
+  const nextRows = await loadByCode(nextSpelled.flat(), loadRows);
+  const rowOf = new Map(
+    nextValues.map((value, index) => [value, firstFound(nextSpelled[index], nextRows)]),
+  );
 
-  return wanted.map(({ codes, otherCases }) => {
-    const found = firstFound(codes, rows);
-    if (!found) return { code: codes[0], row: null, rowInOtherCase: firstFound(otherCases, rows) };
-    const main = firstFound(mainCodesOf(found), mainRows);
-    const row = main ? mainRowThrough(found, main) : found;
+  return found.map((own, index) => {
+    if (!own) {
+      const inOtherCase = inOtherCases(scans[index]).map((value) => rowOf.get(value));
+      return {
+        code: spelled[index][0],
+        row: null,
+        rowInOtherCase: inOtherCase.find(Boolean) ?? null,
+      };
+    }
+    const main = rowOf.get(own.columns.sameAs);
+    const row = main ? mainRowThrough(own, main) : own;
     return { code: canonicalCode(row.value), row, rowInOtherCase: null };
   });
 }

@@ -13,7 +13,7 @@ export async function findByName(phone, service, text, signal) {
     .filter(Boolean)
     .slice(0, MOST_WORDS);
   if (words.length === 0) return [];
-  const exact = await findRows(phone.db, service.databaseId, codesOfSearch(text, [service]));
+  const exact = await findRows(phone.db, service.databaseId, await codesOfSearch(text, [service]));
   const rows = await searchRows(phone.db, service.databaseId, words, {
     limit: MOST_ROWS_FOUND,
     signal,

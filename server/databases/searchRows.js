@@ -7,6 +7,7 @@ import { indexKey } from '../db/columns.js';
 import { readCursor } from '../db/cursors.js';
 import { pageOf } from '../db/pages.js';
 import { searchPattern } from '../db/searchPattern.js';
+import { findCodesWithoutStalling } from '../scans/slowPatterns.js';
 import { listServicesUsing } from './queries.js';
 import { indexKeyOfValue } from './rowQueries.js';
 
@@ -18,7 +19,7 @@ const START = { isExact: true, key: '' };
  * comes first, and the others follow in the order of their codes.
  */
 export async function searchRows(db, database, { q, status, from, cursor, skip = 0, limit }) {
-  const exactKeys = q ? codesOfSearch(q, await listServicesUsing(db, database)).map(indexKey) : [];
+  const exactKeys = q ? await keysOfSearch(db, database, q) : [];
   const ofDatabase = sql`from database_values
     where database_id = ${database.id} and not deleted ${status ? sql`and status = ${status}` : empty}
       ${from ? sql`and key >= ${indexKeyOfValue(from)}` : empty}`;
@@ -42,6 +43,11 @@ export async function searchRows(db, database, { q, status, from, cursor, skip =
     sql`select (select count(*) ${exact}) + (select count(*) ${others}) as total`,
   );
   return { values, total: counted.rows[0].total, ...page };
+}
+
+async function keysOfSearch(db, database, q) {
+  const services = await listServicesUsing(db, database);
+  return (await codesOfSearch(q, services, findCodesWithoutStalling)).map(indexKey);
 }
 
 function holding(part) {

@@ -1,4 +1,4 @@
-import { possibleCodes } from '@scanstead/core/verdict/matching.js';
+import { findCodesWithoutStalling } from '../scans/slowPatterns.js';
 import { listDatabases } from '../databases/queries.js';
 import { listServices } from '../services/queries.js';
 import { findRowsOfPerson, findScansOfPerson, listCodesAround } from './findQueries.js';
@@ -32,7 +32,7 @@ export async function listGroups(db, orgId) {
  * by `sameAs` and, among leads, badges with the same contact, which is an e-mail address or a name
  * with its phone number. So each code and contact that comes up is looked for in its turn.
  */
-export function findPerson(db, group, value) {
+export async function findPerson(db, group, value) {
   const areLeads = group.services.some(({ matchOn }) => matchOn === 'contact');
 
   async function lookFor(codes) {
@@ -47,17 +47,21 @@ export function findPerson(db, group, value) {
       ...(areLeads ? [...rows, ...scans].flatMap((found) => found.contacts) : []),
       ...(await formerCodes(db, group, codes)),
     ]);
-    const allCodes = distinct([...codes, ...codesOf(ownValues, group)]);
+    const allCodes = distinct([...codes, ...(await codesOf(ownValues, group))]);
     return allCodes.length > codes.length ? lookFor(allCodes) : { rows, scans, codes };
   }
 
-  return lookFor(codesOf([value], group));
+  return lookFor(await codesOf([value], group));
 }
 
 /** A scan made before its service matched on a part of the value may still have all of it as its code. */
 async function formerCodes(db, group, codes) {
-  const longer = await listCodesAround(db, group, codes);
-  return longer.filter((code) => codesOf([code], group).some((part) => codes.includes(part)));
+  const former = [];
+  for (const longer of await listCodesAround(db, group, codes)) {
+    const parts = await codesOf([longer], group);
+    if (parts.some((part) => codes.includes(part))) former.push(longer);
+  }
+  return former;
 }
 
 function distinct(texts) {
@@ -65,9 +69,10 @@ function distinct(texts) {
 }
 
 /** Each value as it is written, and every code that a service of the group would make of it. */
-function codesOf(values, { services }) {
-  const codes = [BY_WHOLE_VALUE, ...services].flatMap((service) =>
-    values.flatMap((value) => possibleCodes({ value }, service)),
+async function codesOf(values, { services }) {
+  const lookUps = [BY_WHOLE_VALUE, ...services].flatMap((service) =>
+    values.map((value) => ({ value, service })),
   );
-  return distinct([...values, ...codes]);
+  const codes = await findCodesWithoutStalling(lookUps);
+  return distinct([...values, ...codes.flat()]);
 }

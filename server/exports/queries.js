@@ -7,7 +7,7 @@ const FIXED_CELLS = raw(FIXED_COLUMNS.map((column) => column.sql).join(', '));
 
 function isExported(scope, filters) {
   const { q } = filters;
-  const andFound = q ? sql`and (${hasCode(scope.services, q)} or ${holdsText(q)})` : empty;
+  const andFound = q ? sql`and (${hasCode(scope)} or ${holdsText(q)})` : empty;
   return sql`${passesFilters(scope, filters)} ${andFound}`;
 }
 

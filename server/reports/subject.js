@@ -1,9 +1,8 @@
-import { identifyScans } from '@scanstead/core/verdict/matching.js';
 import sql from 'sql-template-tag';
 import { findDatabase } from '../databases/queries.js';
-import { findRows } from '../databases/rowQueries.js';
 import { indexKey } from '../db/columns.js';
 import { invalidField } from '../errors.js';
+import { identifyWithoutStalling } from '../scans/slowPatterns.js';
 import { columnsOf } from './columns.js';
 import { findReport } from './findReport.js';
 import { periodOf } from './period.js';
@@ -36,8 +35,6 @@ export async function loadSubject(db, { service, timeZone, query, now }) {
 
 /** Any spelling that a scan would match finds the code's lines. */
 async function keyOfCode(db, service, value) {
-  const [{ code }] = await identifyScans([{ value }], service, (keys) =>
-    findRows(db, service.databaseId, keys),
-  );
+  const [{ code }] = await identifyWithoutStalling(db, service, [{ value }]);
   return indexKey(code);
 }

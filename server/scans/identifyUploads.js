@@ -1,17 +1,15 @@
 import { serviceAt } from '@scanstead/core/intake/factsAtTheTime.js';
-import { identifyScans } from '@scanstead/core/verdict/matching.js';
 import { REASONS } from '@scanstead/core/verdict/results.js';
-import { findRows, findRowsWithHistory } from '../databases/rowQueries.js';
+import { findRowsWithHistory } from '../databases/rowQueries.js';
 import { listFormerServices } from './formerServices.js';
+import { identifyWithoutStalling } from './slowPatterns.js';
 
 /**
  * The `{ code, row, rowInOtherCase, formerServices }` of each of a service's uploads, in order. A scan
  * that was already shown gets the row that it had then, even if that is no longer the service's.
  */
 export async function identifyUploads(db, service, uploads) {
-  const identities = await identifyScans(uploads, service, (codes) =>
-    findRows(db, service.databaseId, codes),
-  );
+  const identities = await identifyWithoutStalling(db, service, uploads);
 
   const shown = uploads.filter((upload) => upload.shown);
   const [earliest] = shown.map(({ scannedAt }) => scannedAt).sort();
@@ -24,10 +22,10 @@ export async function identifyUploads(db, service, uploads) {
   const formerRows = new Map();
   for (const version of new Set(outdated.map(versionOf))) {
     const scans = outdated.filter((upload) => versionOf(upload) === version);
-    const rows = await findFormerRows(db, version, scans);
+    const found = await identifyWithoutStalling(db, version, scans, findFormerRows);
     const wasSwapped = version.databaseId && version.databaseId !== service.databaseId;
     scans.forEach((scan, index) => {
-      formerRows.set(scan, rows[index] ?? (wasSwapped ? unknownRow(scan, version) : null));
+      formerRows.set(scan, found[index].row ?? (wasSwapped ? unknownRow(scan, version) : null));
     });
   }
 
@@ -39,12 +37,9 @@ export async function identifyUploads(db, service, uploads) {
   }));
 }
 
-async function findFormerRows(db, service, scans) {
-  const identities = await identifyScans(scans, service, async (codes) => {
-    const rows = await findRowsWithHistory(db, service.databaseId, codes);
-    return rows.map((row) => (row.deleted ? asRefused(row) : row));
-  });
-  return identities.map(({ row }) => row);
+async function findFormerRows(db, databaseId, codes) {
+  const rows = await findRowsWithHistory(db, databaseId, codes);
+  return rows.map((row) => (row.deleted ? asRefused(row) : row));
 }
 
 function asRefused(deletedRow) {

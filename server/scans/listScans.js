@@ -46,7 +46,7 @@ function pageOfScans(scans, limit, { isExact }) {
 async function listExact(db, scope, filters, { after, count }) {
   const { rows } = await db.query(sql`
     select ${raw(SCAN_COLUMNS)} from scans s
-    where ${hasCode(scope.services, filters.q)} and ${passesFilters(scope, filters)}
+    where ${hasCode(scope)} and ${passesFilters(scope, filters)}
       ${andOlderThan(after)}
     order by s.scanned_at desc, s.id desc limit ${count}`);
   return rows;
@@ -55,7 +55,7 @@ async function listExact(db, scope, filters, { after, count }) {
 /** Each service's index gives its share in order. */
 async function listOthers(db, scope, filters, { after, count }) {
   const { q } = filters;
-  const andFound = q ? sql`and ${holdsText(q)} and not ${hasCode(scope.services, q)}` : empty;
+  const andFound = q ? sql`and ${holdsText(q)} and not ${hasCode(scope)}` : empty;
   const { rows } = await db.query(sql`
     select ${raw(SCAN_COLUMNS)} from unnest(${scope.serviceIds}::uuid[]) as service(id), lateral (
       select * from scans

@@ -15,6 +15,12 @@ test('long values are split in order, at 8,000 characters', () => {
   expect(splitByValueLength(posts)).toEqual([[posts[0]], [posts[1], posts[2]], [posts[3]]]);
 });
 
+test('long answers count like long values', () => {
+  const post = { item: { value: 'T1', answers: [{ value: 'a'.repeat(5_000) }] } };
+
+  expect(splitByValueLength([post, post])).toEqual([[post], [post]]);
+});
+
 test('items that are no scans are kept, so that each gets its refusal', () => {
   const posts = [{ item: null }, { item: { value: { length: 9_000 } } }, postOf(1)];
 

@@ -1,7 +1,5 @@
 import { earlierScansScope, earlierScansWanted } from '@scanstead/core/verdict/earlierScans.js';
-import { identifyScans, possibleCodes } from '@scanstead/core/verdict/matching.js';
 import { listServicesUsing } from '../databases/queries.js';
-import { findRows } from '../databases/rowQueries.js';
 import { listFormerServices } from './formerServices.js';
 import { takeLocks } from './queries.js';
 import {
@@ -10,6 +8,7 @@ import {
   listUnvoidedScansAfter,
   updateCodes,
 } from './recodeQueries.js';
+import { findCodesWithoutStalling, identifyWithoutStalling } from './slowPatterns.js';
 
 // Duplicates are counted by code. When an edit gives a value another code, the value's stored scans
 // must follow, or a used ticket would be valid again. Call these in the edit's transaction.
@@ -30,8 +29,8 @@ export async function recodeScansOfRows(db, database, values) {
 
   for (const service of services) {
     if (!(await hasScans(db, service.id))) continue;
-    const codes = values.flatMap((value) => possibleCodes({ value }, service));
-    const scans = await listScansOfCodes(db, service.id, [...new Set(codes)]);
+    const codes = await findCodesWithoutStalling(values.map((value) => ({ value, service })));
+    const scans = await listScansOfCodes(db, service.id, [...new Set(codes.flat())]);
     await recode(db, service, scans, codeAfterRowEdit);
   }
 }
@@ -73,10 +72,9 @@ function codeAfterServiceEdit({ byCode, byValue }) {
 }
 
 async function recode(db, service, scans, newCodeOf) {
-  const loadRows = (codes) => findRows(db, service.databaseId, codes);
   const storedCodes = scans.map(({ code }) => ({ value: code }));
-  const byValues = await identifyScans(scans, service, loadRows);
-  const byCodes = await identifyScans(storedCodes, service, loadRows);
+  const byValues = await identifyWithoutStalling(db, service, scans);
+  const byCodes = await identifyWithoutStalling(db, service, storedCodes);
 
   const moved = scans.flatMap((scan, index) => {
     const code = newCodeOf({ scan, byCode: byCodes[index], byValue: byValues[index] });

@@ -1,6 +1,4 @@
-import { possibleCodes } from '@scanstead/core/verdict/matching.js';
 import sql, { join } from 'sql-template-tag';
-import { indexKey } from '../db/columns.js';
 import { searchPattern } from '../db/searchPattern.js';
 
 /* The conditions on `scans` that the list and the export share, so that both find the same scans. */
@@ -28,10 +26,7 @@ export function passesFilters({ from, to }, { userId, runId, result, flag }) {
 }
 
 /** Accepted and other scans are asked for apart, because each kind has an index of its own. */
-export function hasCode(services, value) {
-  const keys = services.flatMap((service) =>
-    possibleCodes({ value }, service).map((code) => service.id + indexKey(code)),
-  );
+export function hasCode({ searchedKeys: keys }) {
   return sql`((service_id::text || code_key = any(${keys}) and counts_as_use) or
               (service_id::text || code_key = any(${keys}) and not counts_as_use))`;
 }

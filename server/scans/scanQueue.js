@@ -45,7 +45,7 @@ export function createScanQueue({ pool, now }) {
       return await gatherByOrganisation(orgId, post);
     } catch (error) {
       if (!(error instanceof LockIsHeld)) throw error;
-      return gatherByValue(`${orgId} ${postedValue(post)}`, post);
+      return gatherByValue(`${orgId} ${postedValue(post.item)}`, post);
     }
   }
 

@@ -1,6 +1,5 @@
 import { readGs1Fields } from '@scanstead/core/barcodes/gs1.js';
 import { serverFacts } from '@scanstead/core/intake/takeInScans.js';
-import { decideScan } from '@scanstead/core/verdict/decideScan.js';
 import { createScanIndex, earlierScansWanted } from '@scanstead/core/verdict/earlierScans.js';
 import { wantsOnlineAnswer } from '@scanstead/core/verdict/methods.js';
 import { isAccepted } from '@scanstead/core/verdict/results.js';
@@ -8,6 +7,7 @@ import { Refusal } from '../errors.js';
 import { askCustomer } from './askCustomer.js';
 import { identifyUploads } from './identifyUploads.js';
 import { findEarlierScans } from './queries.js';
+import { decideWithoutStalling } from './slowPatterns.js';
 
 /** Answers `POST /validate` with the verdict that a live scan would get now. Nothing is stored. */
 export async function validateValue(parts, { user, organisation }, service, request) {
@@ -28,7 +28,8 @@ export async function validateValue(parts, { user, organisation }, service, requ
 
   const earlierScans = await loadEarlierScans(parts.pool, service, scan);
   const incoming = { ...identity, service, upload: { ...scan, onlineAnswer } };
-  const verdict = decideScan(serverFacts(incoming, earlierScans, organisation.timeZone));
+  const facts = serverFacts(incoming, earlierScans, organisation.timeZone);
+  const verdict = await decideWithoutStalling(facts);
   const { result, reason, warning, validatedBy } = verdict;
   const response = verdict.response || reason;
   return {
