@@ -30,11 +30,11 @@ export async function exportScans({ pool, downloadPool, config }, request, reply
 
 async function* readScans(db, scope, filters) {
   for (const service of scope.services) {
-    for await (const row of streamScans(db, service, scope, filters)) {
-      const fixedCells = row.slice(0, FIXED_COLUMNS.length);
-      const [id] = fixedCells;
-      const [details, gs1, answers] = row.slice(FIXED_COLUMNS.length);
-      yield { id, serviceId: service.id, fixedCells, details, gs1, answers };
+    for await (const rows of streamScans(db, service, scope, filters)) {
+      yield rows.map((row) => {
+        const [details, gs1, answers] = row.splice(FIXED_COLUMNS.length);
+        return { id: row[0], serviceId: service.id, fixedCells: row, details, gs1, answers };
+      });
     }
   }
 }

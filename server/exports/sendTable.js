@@ -1,19 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { formatCount } from '@scanstead/core/common/text.js';
 import { TABLE_MEDIA_TYPES } from '@scanstead/core/schemas/export.js';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { Refusal } from '../errors.js';
 import { writeCsv } from './writeCsv.js';
 import { writeXlsx } from './xlsx/writeXlsx.js';
-
-/**
- * A live scan waits for the thread after each of its statements. So all downloads together write only
- * one small batch before the server looks for other work.
- */
-const ROWS_PER_BATCH = 25;
-const oneAtATime = pLimit(1);
-const letOthersRun = () => oneAtATime(setImmediate);
 
 /** One of a sheet's 1,048,576 rows holds the headings. */
 export const MAX_SHEET_ROWS = 1_048_575;
@@ -40,7 +30,7 @@ export const TABLE_REPLY = {
  * @param {'csv' | 'xlsx'} table.format
  * @param {string} table.timeZone whose wall clock the times are shown on
  * @param {{ heading: string, type?: string }[]} table.columns with the types of cellTypes.js
- * @param {AsyncIterable | Iterable} table.rows
+ * @param {AsyncIterable<any[]>} table.rows in batches, as `streamRows` gives them
  * @param {(row: any) => any[]} table.cellsOf a cell for each column
  */
 export function sendTable(reply, table) {
@@ -49,7 +39,7 @@ export function sendTable(reply, table) {
   return reply
     .type(contentType)
     .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(write(table, inBatches(table)));
+    .send(write(table, cellsInBatches(table)));
 }
 
 /** Call this before the first byte of an XLSX: a spreadsheet would drop the rows past its limit. */
@@ -60,15 +50,6 @@ export function refuseOverSheetLimit(rowCount) {
   throw new Refusal(400, 'too_many_rows', message);
 }
 
-async function* inBatches({ rows, cellsOf }) {
-  let batch = [];
-  for await (const row of rows) {
-    batch.push(cellsOf(row));
-    if (batch.length === ROWS_PER_BATCH) {
-      yield batch;
-      batch = [];
-      await letOthersRun();
-    }
-  }
-  if (batch.length > 0) yield batch;
+async function* cellsInBatches({ rows, cellsOf }) {
+  for await (const batch of rows) yield batch.map(cellsOf);
 }

@@ -29,10 +29,11 @@ export function createWallClock(timeZone) {
 /** Makes a function that writes an instant as ISO 8601 in the zone, with its offset. */
 export function createTimeWriter(timeZone) {
   const readWallClock = createWallClock(timeZone);
+  const offsetTexts = {};
 
   return function writeTime(instant) {
     const { offset, local } = readWallClock(instant);
-    const offsetText = FixedOffsetZone.instance(offset).formatOffset(0, 'short');
-    return local.toISOString().replace('Z', offsetText);
+    offsetTexts[offset] ??= FixedOffsetZone.instance(offset).formatOffset(0, 'short');
+    return local.toISOString().slice(0, -'Z'.length) + offsetTexts[offset];
   };
 }
