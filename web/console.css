@@ -76,6 +76,12 @@ h1 {
   background: var(--card);
 }
 
+.pinned-last-column tbody tr:hover > :last-child {
+  @media (hover: hover) {
+    background: inherit;
+  }
+}
+
 .mantine-NavLink-root {
   min-height: 44px;
   border-radius: var(--mantine-radius-md);

@@ -109,7 +109,7 @@ function Cell({ row, column, timeZone }) {
 function Correction({ words }) {
   if (!words) return null;
   return (
-    <Text size="xs" c="warning" fw={500} w={200} mt={2} lineClamp={3} title={words}>
+    <Text size="xs" c="warning" fw={500} w={200} mt={2} lineClamp={6} title={words}>
       <IoCreateOutline aria-hidden /> {words}
     </Text>
   );
