@@ -2,7 +2,6 @@
 import { readConfig } from '../server/config.js';
 import { createPool } from '../server/db/pool.js';
 import { openServer } from '../server/openServer.js';
-import { updatePlan } from '../server/organisations/queries.js';
 import { realExternals } from '../server/realExternals.js';
 import { ADDRESSES, PORTS } from './addresses.js';
 import { allowPreview } from './allowPreview.js';
@@ -26,7 +25,7 @@ const app = await openServer(config, externals);
 await app.listen({ port: config.PORT, host: config.HOST });
 
 const pool = createPool(config.DATABASE_URL);
-await seedDemo({ url: ADDRESSES.server, setPlan: (orgId, plan) => updatePlan(pool, orgId, plan) });
+await seedDemo({ url: ADDRESSES.server, db: pool });
 await pool.end();
 
 const { admin, operator } = DEMO_LOGINS;

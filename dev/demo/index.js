@@ -1,4 +1,5 @@
 import { createApi } from '@scanstead/client/api.js';
+import { updatePlan } from '../../server/organisations/queries.js';
 import { postHistory } from './postHistory.js';
 import { TIME_ZONE } from './sampleData.js';
 import * as doors from './services/doors.js';
@@ -19,15 +20,16 @@ const OPERATORS = [
 ];
 
 /** Builds the demo organisation through the API of the server at `url`, unless it is there already. */
-export async function seedDemo({ url, setPlan }) {
+export async function seedDemo({ url, db }) {
   let session = null;
   const api = createApi({ baseUrl: url, getToken: () => session?.token });
   session = await register(api);
   if (!session) return;
-  await setPlan(session.organisation.id, 'paid');
+  await updatePlan(db, session.organisation.id, 'paid');
 
   const serviceIds = [];
   for (const demo of DEMO_SERVICES) serviceIds.push(await createService(api, demo));
+  await backdateRows(db, session.organisation.id);
   const userIds = {};
   for (const operator of OPERATORS) {
     userIds[operator.username] = (await api.post('/users', { ...operator, serviceIds })).id;
@@ -58,6 +60,15 @@ async function createService(api, { service, rows }) {
     : await createBlankService(api, service);
   await api.post(`/databases/${databaseId}/values`, { values: rows });
   return id;
+}
+
+/** The demo's history lies before today, and reports miss no row before it was added. */
+function backdateRows(db, orgId) {
+  return db.query(
+    `update database_values set added_at = 'epoch'
+     where database_id in (select id from databases where org_id = $1)`,
+    [orgId],
+  );
 }
 
 async function createBlankService(api, service) {

@@ -3,7 +3,7 @@ import { formatCount } from '@scanstead/core/common/text.js';
 import { roundsOn } from '@scanstead/core/useCases/parts/rounds.js';
 import sql from 'sql-template-tag';
 import { invalidField } from '../errors.js';
-import { listPastSchedules } from './pastRounds.js';
+import { listFormerServices } from '../scans/formerServices.js';
 import { EARLIEST, LATEST } from './period.js';
 
 const MOST_DAYS_OF_ROUNDS = 366;
@@ -13,12 +13,12 @@ const MOST_CHECKS = 2_000_000;
 export async function listRounds(db, { service, period, timeZone, database }) {
   const days = daysSoFar(period);
   if (days.length === 0) return [];
-  const present = { settings: service.settings, replacedAt: LATEST };
-  const schedules = [...(await listPastSchedules(db, service)), present];
+  const present = { ...service, replacedAt: LATEST };
+  const versions = [...(await listFormerServices(db, service, EARLIEST)), present];
   const beginnings = await findBeginnings(db, service);
 
   // The day before may end with a round that runs into a new schedule's first.
-  const rounds = withoutOverlaps(roundsUnder(schedules, [addDays(days[0], -1), ...days], timeZone))
+  const rounds = withoutOverlaps(roundsUnder(versions, [addDays(days[0], -1), ...days], timeZone))
     .filter((round) => round.day >= days[0] && round.from <= period.asOf)
     .filter((round) => couldBeWalked(round, beginnings));
   if (rounds.length * (database?.rowCount ?? 0) > MOST_CHECKS) {
@@ -37,10 +37,11 @@ function daysSoFar({ firstDay, asOfDay }) {
   return Array.from({ length }, (_, index) => addDays(start, index));
 }
 
-/** Each schedule's rounds that were under way while it held. */
-function roundsUnder(schedules, days, timeZone) {
-  return schedules.flatMap(({ settings, replacedAt }, index) => {
-    const heldSince = schedules[index - 1]?.replacedAt ?? EARLIEST;
+/** The rounds that were under way while each version of the service held. */
+function roundsUnder(versions, days, timeZone) {
+  return versions.flatMap(({ settings, archived, replacedAt }, index) => {
+    if (archived) return [];
+    const heldSince = versions[index - 1]?.replacedAt ?? EARLIEST;
     // In any zone, a day's rounds lie between the day before and the third day after it.
     const isNear = (day) => addDays(day, -1) <= replacedAt && addDays(day, 3) >= heldSince;
     return days

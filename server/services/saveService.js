@@ -4,7 +4,6 @@ import { archivedAfter } from '@scanstead/core/questions/prompts.js';
 import { checkStoredCells } from '../databases/checkStoredCells.js';
 import { inTransaction } from '../db/pool.js';
 import { found, parseOrRefuse } from '../errors.js';
-import { keepPastRounds } from '../reports/pastRounds.js';
 import { recodeScansOfService } from '../scans/recodeScans.js';
 import { forStorage } from './forStorage.js';
 import { checkColumnsExist, databaseIdFor, explainMissingDatabase } from './linkDatabase.js';
@@ -84,6 +83,5 @@ async function replaceService(db, current, input, now) {
   }
   await checkColumnsExist(db, service, current);
   await recodeScansOfService(db, service, current, now);
-  await keepPastRounds(db, current, service, now);
   return service;
 }

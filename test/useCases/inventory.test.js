@@ -176,3 +176,13 @@ test('a pack that is scanned before the list has arrived still counts twelve', a
 
   expect((await day.report()).figures.counted).toBe(12);
 });
+
+test('an item that only an open count has found is being counted, by item too', async () => {
+  const { counter, report } = await countingA1();
+
+  await counter.scan(NUTS);
+
+  expect((await report({ view: 'totals', code: NUTS })).rows).toMatchObject([
+    { status: 'Being counted' },
+  ]);
+});

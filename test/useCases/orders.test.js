@@ -151,3 +151,16 @@ test.each([
 
   expect((await seller.runSummary()).lines).toMatchObject([line]);
 });
+
+test.each([
+  ['2027-03-01', { orders: 1, total: '23.99' }],
+  ['2027-03-02', { orders: 0, total: '0.00' }],
+])('an order that goes on overnight counts whole on its first day: %s', async (day, figures) => {
+  const { seller, report } = await openOrder();
+  await seller.scan('Gloves');
+  await seller.scanAt('03-02 08:00', 'Tape');
+
+  await seller.closeRun();
+
+  expect((await report({ from: day, to: day })).figures).toMatchObject(figures);
+});

@@ -109,3 +109,14 @@ describe.each(CONNECTIONS)('the report of two days that were scanned %s', (conne
     ]);
   });
 });
+
+test('a check that replaced an undone one carries no mark', async () => {
+  const { north, report } = await grocer();
+  await north.undo(await north.scan(TEA, onShelf('24.90')));
+
+  await north.scanAt('03-05 10:01', TEA, onShelf('2.49'));
+
+  expect((await report({ view: 'items', code: TEA })).table.rows).toMatchObject([
+    { correction: '' },
+  ]);
+});

@@ -192,3 +192,16 @@ describe.each(CONNECTIONS)('the report of a weekend that was scanned %s', (conne
     expect((await report(SATURDAY)).unsyncedPhones).toMatchObject([{ station: 'Gate B' }]);
   });
 });
+
+test('a type has one line of totals, whatever its letter case', async () => {
+  const rows = [row('T1', '', { type: 'Weekend' }), row('T2', '', { type: 'weekend' })];
+  const { report } = await festival({ rows });
+
+  expect((await report({ view: 'types' })).rows).toMatchObject([{ label: 'Weekend', expected: 2 }]);
+});
+
+test('a ticket whose sameAs names itself is expected', async () => {
+  const { report } = await festival({ rows: [row('T1', 'Ada', { sameAs: 'T1' })] });
+
+  expect((await report()).figures.expected).toBe(1);
+});

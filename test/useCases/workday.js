@@ -20,6 +20,12 @@ import { phoneFor } from '../support/phone.js';
 import { serverForTests } from '../support/server.js';
 
 const TIME_ZONE = 'Europe/Berlin';
+const DATES_OF_EDITS = [
+  ['database_values', 'added_at'],
+  ['database_values', 'refused_since'],
+  ['database_values', 'cells_changed_at'],
+  ['former_services', 'replaced_at'],
+];
 
 export const CONNECTIONS = ['online', 'offline'];
 /** Stands for a photo or signature among answers. */
@@ -43,6 +49,19 @@ export function serverWithClock(settings) {
   return serverForTests({ settings, externals: { now: () => new Date(now) } });
 }
 
+/** PostgreSQL dates edits by its own clock. This wraps `edit`, and gives its dates the test's time. */
+export function onTestClock({ db }, edit) {
+  return async (...given) => {
+    const { rows } = await db.query('select now() as began');
+    const reply = await edit(...given);
+    for (const [table, column] of DATES_OF_EDITS) {
+      const change = `update ${table} set ${column} = $1 where ${column} between $2 and now()`;
+      await db.query(change, [new Date(now), rows[0].began]);
+    }
+    return reply;
+  };
+}
+
 export function row(value, response, columns, status) {
   return { value, response, columns, status };
 }
@@ -58,7 +77,9 @@ export async function setUpUseCase(
   at(`${on} 12:00`);
   const admin = await newAdmin(server);
   const service = await admin.post('/services/from-use', choice);
-  const saveRows = (values) => admin.post(`/databases/${service.databaseId}/values`, { values });
+  const saveRows = onTestClock(server, (values) =>
+    admin.post(`/databases/${service.databaseId}/values`, { values }),
+  );
   await saveRows(rows);
 
   async function phoneAt(station, username) {
@@ -78,6 +99,9 @@ export async function setUpUseCase(
     return admin.post('/scans/missed', { ...scan, note: 'Forgot to scan' });
   }
 
+  const changeService = onTestClock(server, (fields) =>
+    admin.patch(`/services/${service.id}`, fields),
+  );
   const card = (scan, lines) => cardFor(service, scan, { timeZone: TIME_ZONE, lines });
   return {
     admin,
@@ -87,8 +111,11 @@ export async function setUpUseCase(
     report,
     addMissedScan,
     card,
-    importFile: (file, params) => importCsv(admin, service.databaseId, file, params),
-    changeSettings: (settings) => admin.patch(`/services/${service.id}`, { settings }),
+    importFile: onTestClock(server, (file, params) =>
+      importCsv(admin, service.databaseId, file, params),
+    ),
+    changeService,
+    changeSettings: (settings) => changeService({ settings }),
     voidScan: ({ id }) => admin.post(`/scans/${id}/void`, { reason: 'A mistake' }),
     cancelRun: ({ id }) => admin.post(`/runs/${id}/cancel`, { reason: 'A mistake' }),
   };

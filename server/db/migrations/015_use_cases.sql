@@ -9,13 +9,9 @@ create index on runs (org_id, started_at, id);
 -- Reports mark the lines that were corrected. An ordinary scan does not enter this index.
 create index on scans (service_id, scanned_at) where voided is not null or capture_type = 'manual';
 
--- The settings that a patrol service had until each change, by which its earlier rounds are reported.
-create table past_schedules (
-  service_id uuid not null references services on delete cascade,
-  replaced_at timestamptz not null,
-  settings jsonb not null
-);
-create index on past_schedules (service_id, replaced_at);
+-- A row is not missed at a time before it was added. Those that are there already have always been.
+alter table database_values add added_at timestamptz not null default 'epoch';
+alter table database_values alter added_at set default now();
 
 update services
 set settings = case use

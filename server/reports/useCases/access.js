@@ -12,17 +12,13 @@ function withVisits({ period }) {
       from scans_so_far where is_accepted
       order by code_key, time desc, received_at desc
     ),
-    corrected as (
-      select code_key, max(correction) as correction, max(time) as corrected_at
-      from scans_so_far where is_corrected group by code_key
-    ),
     inside as (
       select code_key, code, name, scan_id, time, station,
              case when corrected_at >= time then correction end as correction
-      from badges left join corrected using (code_key) where is_inside
+      from badges left join corrected_codes using (code_key) where is_inside
     ),
     moves as (
-      select code_key, code, name, scan_id, time, correction, details ->> 'direction' as direction,
+      select code_key, code, name, scan_id, time, day, correction, details ->> 'direction' as direction,
              lag(details ->> 'direction') over in_turn as last_direction,
              lead(details ->> 'direction') over in_turn as next_direction,
              lead(time) over in_turn as next_time,
@@ -31,7 +27,7 @@ function withVisits({ period }) {
       window in_turn as (partition by code_key order by time, received_at)
     ),
     voids as (
-      select code_key as voided_key, time::date as voided_day, max(correction) as void
+      select code_key as voided_key, day as voided_day, max(correction) as void
       from period_scans where is_voided group by 1, 2
     ),
     -- Each entry with the exit that followed it, and each exit that followed no entry.
@@ -44,7 +40,7 @@ function withVisits({ period }) {
                   when next_direction = 'out' then 'Left'
                   when next_direction = 'in' then 'No exit scanned'
                   else 'Inside' end as status
-      from moves left join voids on voided_key = code_key and voided_day = time::date
+      from moves left join voids on voided_key = code_key and voided_day = day
       where (direction = 'in' or last_direction is distinct from 'in')
         and time >= ${period.from} and time < ${period.to}
     ),

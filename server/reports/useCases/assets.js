@@ -19,24 +19,22 @@ function withAssets({ period }) {
       where is_accepted and answers <> '[]' and answers_by_id(answers) ? 'condition'
       order by code_key, time desc, received_at desc
     ),
-    corrected as (
-      select code_key, max(correction) as correction, max(time) as corrected_at
-      from scans_so_far where is_corrected group by code_key
-    ),
     assets as (
       select code_key, scan_id, run_id, time, holder, due, condition, ${IS_FINAL} as is_final,
-             coalesce(listed_rows.code, hand_overs.code) as code,
-             coalesce(listed_rows.name, hand_overs.name) as name,
+             coalesce(main_rows.code, hand_overs.code) as code,
+             coalesce(main_rows.name, hand_overs.name) as name,
              case when (corrected_at < time) is not true then correction end as correction,
              case when scan_id is null then 'Never seen'
+                  when not is_listed then 'No longer listed'
                   when due < ${period.asOfDay} then 'Overdue'
                   when direction = 'in' then 'In'
                   when direction = 'out' then 'Out'
                   else 'Seen' end as status
-      from listed_rows
+      from main_rows
       full join hand_overs using (code_key)
       left join conditions using (code_key)
-      left join corrected using (code_key)
+      left join corrected_codes using (code_key)
+      where scan_id is not null or (is_listed and not is_added_later)
     ),
     asset_lines as not materialized (
       select *, case when status = 'Overdue' then ${period.asOfDay}::date - as_day(due) end as days_overdue,
@@ -91,7 +89,8 @@ export const assets = {
     {
       id: 'holders',
       title: 'Holders',
-      sql: sql`select * from asset_lines where status in ('Out', 'Overdue') order by code_key`,
+      sql: sql`
+        select * from asset_lines where status in ('Out', 'Overdue') order by lower(holder), code_key`,
       ...WHEREABOUTS,
     },
     {

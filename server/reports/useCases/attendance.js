@@ -16,7 +16,7 @@ function withShifts({ period }) {
         and time < ${shifted(period.to, LONGEST_SHIFT_MS)}
     ),
     moves as (
-      select code_key, code, name, scan_id, time, correction, direction, lapses_at,
+      select code_key, code, name, scan_id, time, day, correction, direction, lapses_at,
              lag(lapses_at) over in_turn as last_lapses_at,
              lead(direction) over in_turn as next_direction,
              lead(time) over in_turn as next_time,
@@ -29,12 +29,12 @@ function withShifts({ period }) {
       window in_turn as (partition by code_key order by time, received_at)
     ),
     voids as (
-      select code_key as voided_key, time::date as voided_day, max(correction) as void
+      select code_key as voided_key, day as voided_day, max(correction) as void
       from nearby_scans where is_voided group by 1, 2
     ),
     -- Each In with the Out that followed before it lapsed, and each Out that had no such In.
     nearby_shifts as (
-      select code_key, code, name, scan_id, time, correction, next_time, next_correction,
+      select code_key, code, name, scan_id, time, day, correction, next_time, next_correction,
              case when direction = 'out' then 'Missing clock-in'
                   when next_direction = 'out' and next_time <= lapses_at then 'Complete'
                   when next_time is not null or lapses_at < ${period.asOf} then 'Missing clock-out'
@@ -52,11 +52,11 @@ function withShifts({ period }) {
              greatest(correction, void, case when status = 'Complete' then next_correction end) as correction,
              case when status <> 'Missing clock-in' then time end as in_at,
              case status when 'Complete' then next_time when 'Missing clock-in' then time end as out_at
-      from shifts left join voids on voided_key = code_key and voided_day = time::date
+      from shifts left join voids on voided_key = code_key and voided_day = day
     ),
     absent as (
       select code_key, code, name, cells ->> 'team' as team from listed_rows
-      where not exists (
+      where not is_added_later and not exists (
         select from nearby_shifts
         where nearby_shifts.code_key = listed_rows.code_key
           and (time >= ${period.from} or status = 'In now'
@@ -69,10 +69,10 @@ function withShifts({ period }) {
       from shifts group by code_key
     ),
     days as (
-      select time::date as day, coalesce(sum(minutes), 0) as minutes,
+      select day, coalesce(sum(minutes), 0) as minutes,
              count(*) filter (where status = 'In now') as in_now,
              count(*) filter (where status = 'Missing clock-out') as missing_outs
-      from shifts group by 1
+      from shifts group by day
     )`;
 }
 

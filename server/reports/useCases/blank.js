@@ -10,8 +10,8 @@ import { logView, SCAN_COUNTS, SCAN_FIGURES } from '../shared/scanLog.js';
 export const blank = {
   with: () => sql`
     stations as (
-      select coalesce(nullif(station, ''), username) as label, ${SCAN_COUNTS}
-      from period_scans group by 1
+      select min(station_or_user collate "C") as label, ${SCAN_COUNTS}
+      from period_scans group by lower(station_or_user)
     )`,
 
   figures: { list: SCAN_FIGURES, sql: sql`select ${SCAN_COUNTS} from period_scans` },
@@ -21,8 +21,8 @@ export const blank = {
     series: [{ id: 'scans', label: 'Scans' }],
     isTimeline: true,
     sql: sql`
-      select to_char(time::date, 'FMDD Mon') as label, count(*) as scans
-      from period_scans group by time::date order by time::date desc`,
+      select to_char(day, 'FMDD Mon') as label, count(*) as scans
+      from period_scans group by day order by day desc`,
   },
 
   views: [
@@ -30,7 +30,7 @@ export const blank = {
     {
       id: 'stations',
       title: 'By station',
-      sql: sql`select * from stations order by label`,
+      sql: sql`select * from stations order by lower(label)`,
       columns: totalsColumns('Station', SCAN_FIGURES),
     },
   ],

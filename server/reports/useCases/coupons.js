@@ -4,23 +4,19 @@ import { CONFLICTS, logView } from '../shared/scanLog.js';
 
 const WITH_STORES_AND_CARDS = sql`
   stores as (
-    select coalesce(nullif(station, ''), username) as label,
+    select min(station_or_user collate "C") as label,
            count(*) filter (where details ->> 'action' = 'redeem') as redemptions,
            coalesce(sum(as_number(details ->> 'worth')) filter (where details ->> 'action' = 'redeem'), 0) as worth,
            count(*) filter (where details ->> 'action' = 'stamp') as stamps,
            count(*) filter (where details ->> 'action' = 'reward') as rewards,
            count(*) filter (where conflict) as conflicts
-    from period_scans where is_accepted group by 1
+    from period_scans where is_accepted group by lower(station_or_user)
   ),
   visits as (
     select code_key, scan_id, time, lead(scan_id) over so_far is null as is_latest,
            sum(as_number(details ->> 'stamps')) over so_far as gained
     from scans_so_far where is_accepted and details ? 'stamps'
     window so_far as (partition by code_key order by time, received_at rows unbounded preceding)
-  ),
-  corrected as (
-    select code_key, max(correction) as correction, max(time) as corrected_at
-    from scans_so_far where is_corrected group by code_key
   ),
   -- A stamp that is voided after it was spent leaves no debt, so the deepest debt is forgiven.
   cards as (
@@ -31,7 +27,7 @@ const WITH_STORES_AND_CARDS = sql`
     left join (select * from visits where is_latest) as latest using (code_key)
     left join (select code_key, min(gained) as least_gained from visits
                where gained < 0 group by code_key) as lowest using (code_key)
-    left join corrected using (code_key)
+    left join corrected_codes using (code_key)
     where cells ->> 'stamps' <> ''
   )`;
 
@@ -60,14 +56,14 @@ export const coupons = {
   chart: {
     title: 'Redemptions by store',
     series: [REDEMPTIONS],
-    sql: sql`select * from stores order by label`,
+    sql: sql`select * from stores order by lower(label)`,
   },
 
   views: [
     {
       id: 'stores',
       title: 'By store',
-      sql: sql`select *, round(worth, 2) as value from stores order by label`,
+      sql: sql`select *, round(worth, 2) as value from stores order by lower(label)`,
       columns: totalsColumns('Store', FIGURES),
     },
     {

@@ -82,7 +82,7 @@ function withStock({ period, runId }) {
     ),
     -- A scan's own copy of the expected quantity and the cost comes before the row's present cells.
     compared as (
-      select bin_key, code_key, scan_id, correction, stock.code is null as is_extra,
+      select bin_key, code_key, scan_id, correction, stock.code is not null as is_listed_here,
              coalesce(stock.bin, found.bin) as section,
              coalesce(stock.code, found.code) as code, coalesce(stock.name, found.name) as name,
              coalesce(run_id, latest_run_id) as run_id,
@@ -103,7 +103,7 @@ function withStock({ period, runId }) {
              case when not is_final then 'Open' when run_id is not null then 'Closed' end as run_state,
              case when is_final is null then 'Not started'
                   when not is_final then 'Being counted'
-                  when is_extra then 'Extra'
+                  when not is_listed_here and coalesce(expected, 0) = 0 then 'Extra'
                   when difference = 0 then 'Correct'
                   when difference > 0 then 'Over'
                   when scan_id is not null then 'Short'
@@ -124,7 +124,8 @@ function withStock({ period, runId }) {
              sum(expected) as expected, sum(counted) filter (where is_final) as counted,
              case when every(is_final is true) then sum(difference) end as difference,
              case when every(is_final is true) then sum(value) end as value,
-             case when count(difference) = 0 then 'Not started'
+             case when count(is_final) = 0 then 'Not started'
+                  when count(difference) = 0 then 'Being counted'
                   when count(difference) < count(*) then 'Partly counted'
                   when sum(difference) = 0 then 'Correct'
                   when sum(difference) > 0 then 'Over'

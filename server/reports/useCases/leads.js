@@ -21,10 +21,6 @@ const WITH_PEOPLE = sql`
           where details ? 'phone' and name_and_phone is not null) as card
     group by badge_key
   ),
-  corrected as (
-    select code_key, max(correction) as correction, max(time) as corrected_at
-    from period_scans where is_corrected group by code_key
-  ),
   -- The latest filled value of each field wins, and what was typed comes before any badge.
   -- "offset 0" has the answers read once, not again wherever they are named.
   people as (
@@ -80,7 +76,7 @@ export const leads = {
                contact || jsonb_build_object('notes', notes) as answers,
                (select string_agg(distinct name, ', ') from unnest(usernames) as name) as username,
                case when corrected_at >= time then correction end as correction
-        from people left join corrected using (code_key)
+        from people left join corrected_codes using (code_key)
         order by person_key`,
       columns: [
         answerColumn('name', 'Name'),

@@ -6,8 +6,7 @@ import { IS_FINAL } from '../shared/sources.js';
 
 const IS_WRONG_ROUTE = sql`details @> '{"wrongRoute": true}' and not is_voided`;
 
-function withParcels({ service, period, runId }) {
-  const dayStart = sql`make_interval(hours => ${service.limit.dayStartsAt})`;
+function withParcels({ period, runId }) {
   return sql`
     -- A parcel that was delivered before the period, or before the one run asked for, is finished.
     finished as (
@@ -16,7 +15,7 @@ function withParcels({ service, period, runId }) {
         and time < greatest(${period.from}, (select started_at from service_runs where run_id = ${runId}))
     ),
     parcel_scans as not materialized (
-      select code_key, code, name, scan_id, run_id, time, details ->> 'stage' as stage,
+      select code_key, code, name, scan_id, run_id, time, day, details ->> 'stage' as stage,
              trim(details ->> 'route') as route, details ->> 'address' as address, ${IS_FINAL} as is_final
       from scans_so_far where is_accepted
     ),
@@ -36,12 +35,13 @@ function withParcels({ service, period, runId }) {
     ),
     route_runs as (
       select *, lower(trim(answer ->> 'route')) collate "C" as route_key
-      from (select run_id, run_state, started_at, database_version, answers_by_id(answers) as answer
+      from (select run_id, run_state, started_at, start_day, database_version,
+                   answers_by_id(answers) as answer
             from period_runs where run_state <> 'Cancelled') as run
     ),
     latest_loads as (
       select distinct on (route_key) route_key, run_id as latest_load_id, database_version,
-             (started_at - ${dayStart})::date as load_day, answer ->> 'missingReason' as missing_reason
+             start_day as latest_load_day, answer ->> 'missingReason' as missing_reason
       from route_runs where run_state = 'Closed' and answer ->> 'stage' = 'Load'
       order by route_key, started_at desc
     ),
@@ -52,11 +52,11 @@ function withParcels({ service, period, runId }) {
              coalesce(listed_rows.name, loads.name, deliveries.name) as name,
              coalesce(cells ->> 'address', loads.address, deliveries.address) as address,
              loads.scan_id as load_scan_id, loads.run_id as load_run_id, loads.time as loaded_at,
-             loads.route as loaded_on, loads.is_final as is_loaded,
+             loads.day as load_day, loads.route as loaded_on, loads.is_final as is_loaded,
              deliveries.scan_id as delivery_scan_id, deliveries.run_id as delivery_run_id,
              deliveries.time as delivered_at, deliveries.is_final as is_delivered
       from listed_rows full join loads using (code_key) full join deliveries using (code_key)
-      where version is not null or greatest(loads.time, deliveries.time) >= ${period.from}
+      where not is_added_later or greatest(loads.time, deliveries.time) >= ${period.from}
     ),
     -- A parcel that came back undelivered must be loaded again on the day of its route's next load.
     parcels as (
@@ -64,7 +64,7 @@ function withParcels({ service, period, runId }) {
              case when is_loaded and is_delivered then 'Loaded'
                   when is_delivered then 'Never loaded'
                   when is_loaded and lower(loaded_on) = lower(section)
-                    and ((loaded_at - ${dayStart})::date < load_day) is not true then 'Loaded'
+                    and (load_day < latest_load_day) is not true then 'Loaded'
                   when latest_load_id is not null and (version > database_version) is not true then 'Missing'
                   when not is_loaded then 'Being loaded'
                   else 'Not started' end as load_status

@@ -2,28 +2,36 @@ import sql from 'sql-template-tag';
 import { answerColumn, column, detailColumn } from '../columns.js';
 import { RUNS_VIEW } from '../shared/runsView.js';
 import { logView } from '../shared/scanLog.js';
-import { IS_FINAL } from '../shared/sources.js';
 
-const WITH_ORDERS = sql`
-  -- A scan outside any run is an order of its own. It is the whole line that is rounded.
-  lines as (
-    select *, case when run_id is null then null when ${IS_FINAL} then 'Closed' else 'Open' end as run_state
-    from (select code_key, run_id, case when run_id is null then scan_id end as scan_id,
-                 details ->> 'price' collate "C" as price,
-                 min(code collate "C") as code, min(name collate "C") as name, min(time) as time,
-                 min(username collate "C") as username, max(correction) as correction,
-                 sum(as_number(details ->> 'units')) filter (where is_accepted) as units,
-                 round(sum(as_number(details ->> 'amount')) filter (where is_accepted), 2) as amount
-          from period_scans where is_accepted or is_voided
-          group by 1, 2, 3, 4 having bool_or(is_accepted)) as line
-  ),
-  orders as (
-    select run_id, scan_id, run_state, min(time) as time, min(username) as username,
-           count(*) as lines, coalesce(sum(amount), 0) as total
-    from lines group by run_id, scan_id, run_state
-  ),
-  closed_orders as (select * from orders where run_state is distinct from 'Open'),
-  run_answers as (select run_id, answers_by_id(answers) as answers from period_runs)`;
+function withOrders({ period }) {
+  return sql`
+    -- An order counts whole on the day of its start. A scan outside any run is an order of its own.
+    order_scans as not materialized (
+      select all_scans.*, least(started_at, time) as ordered_at, least(start_day, day) as order_day,
+             case when run_state = 'Closed' then 'Closed' when run_id is not null then 'Open' end as run_state
+      from all_scans left join service_runs using (run_id)
+      where time >= ${period.from} and (is_accepted or is_voided)
+    ),
+    -- It is the whole line that is rounded.
+    lines as (
+      select code_key, run_id, run_state, case when run_id is null then scan_id end as scan_id,
+             details ->> 'price' collate "C" as price,
+             min(code collate "C") as code, min(name collate "C") as name, min(time) as time,
+             min(ordered_at) as ordered_at, min(order_day) as order_day,
+             min(username collate "C") as username, max(correction) as correction,
+             sum(as_number(details ->> 'units')) filter (where is_accepted) as units,
+             round(sum(as_number(details ->> 'amount')) filter (where is_accepted), 2) as amount
+      from order_scans where ordered_at >= ${period.from} and ordered_at < ${period.to}
+      group by 1, 2, 3, 4, 5 having bool_or(is_accepted)
+    ),
+    orders as (
+      select run_id, scan_id, run_state, min(ordered_at) as time, min(order_day) as day,
+             min(username) as username, count(*) as lines, coalesce(sum(amount), 0) as total
+      from lines group by run_id, scan_id, run_state
+    ),
+    closed_orders as (select * from orders where run_state is distinct from 'Open'),
+    run_answers as (select run_id, answers_by_id(answers) as answers from period_runs)`;
+}
 
 const TOTAL = { id: 'total', label: 'Total', type: 'money' };
 const CUSTOMER = answerColumn('customer', 'Customer');
@@ -31,7 +39,7 @@ const ORDER_STATE = column('runState', 'Order');
 
 /** @type {import('../findReport.js').Report} */
 export const orders = {
-  with: () => WITH_ORDERS,
+  with: withOrders,
 
   figures: {
     list: [{ id: 'orders', label: 'Orders' }, { id: 'lines', label: 'Lines' }, TOTAL],
@@ -45,8 +53,8 @@ export const orders = {
     series: [TOTAL],
     isTimeline: true,
     sql: sql`
-      select to_char(time::date, 'FMDD Mon') as label, sum(total) as total
-      from closed_orders group by time::date order by time::date desc`,
+      select to_char(day, 'FMDD Mon') as label, sum(total) as total
+      from closed_orders group by day order by day desc`,
   },
 
   views: [

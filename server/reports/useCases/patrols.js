@@ -25,7 +25,7 @@ async function withChecks(subject, db) {
     ),
     -- Of a checkpoint's scans in one round, the one that best proves the visit counts.
     visits as (
-      select distinct on (code_key, round) round, code_key, code, name, scan_id, time, username,
+      select distinct on (code_key, round) round, code_key, code, name, scan_id, time, username, result,
              details ->> 'location' as location, details @> '{"offSite": true}' as is_off_site,
              strpos(warning, ${NO_LOCATION}) > 0 as lacks_location
       from round_scans where is_accepted
@@ -35,16 +35,21 @@ async function withChecks(subject, db) {
       select round, code_key, max(correction) as correction
       from round_scans where is_corrected group by round, code_key
     ),
+    -- A round asks for the checkpoints that were in use at its end.
+    due as (
+      select round, code_key, code, name from main_rows, rounds
+      where not is_deleted and added_at < ends_at and (is_listed or refused_since >= ends_at)
+    ),
     checks as (
       select round, code_key, section, scan_id, time, username, location,
              coalesce(due.code, visits.code) as code, coalesce(due.name, visits.name) as name,
-             case when due.code is null then 'Not in the database'
+             case when due.code is null and result <> 'valid' then 'Not in the database'
                   when is_off_site then 'Off-site'
                   when lacks_location then 'No location'
                   when scan_id is not null then 'Scanned'
                   when is_over then 'Missed'
                   else 'Still due' end as status
-      from (select round, code_key, code, name from listed_rows, rounds) as due
+      from due
       full join visits using (round, code_key)
       join rounds using (round)
     ),
@@ -122,6 +127,7 @@ export const patrols = {
       id: 'checkpoints',
       title: 'Checkpoints',
       sql: sql`select * from checks left join corrected using (round, code_key) order by round, code_key`,
+      countSql: sql`select count(*) from checks`,
       columns: [
         ...CHECK,
         column('time', 'Time', 'time'),

@@ -2,43 +2,39 @@ import sql from 'sql-template-tag';
 import { column, detailColumn, totalsColumns } from '../columns.js';
 import { logView } from '../shared/scanLog.js';
 
-const WITH_LABELS = sql`
-  comparisons as not materialized (
-    select *, lower(trim(station)) collate "C" as station_key
-    from period_scans where details -> 'compared' = 'true'
-  ),
-  -- Each station has its own label for an item, and that label's latest check counts.
-  checks as (
-    select distinct on (code_key, station_key) code_key, station_key, station, code, name, scan_id,
-           time, details, answers
-    from comparisons where is_accepted
-    order by code_key, station_key, time desc, received_at desc
-  ),
-  corrected as (
-    select code_key, max(correction) as correction
-    from comparisons where is_corrected group by code_key
-  ),
-  labels as (
-    select code_key, station_key, station, scan_id, time, details, answers,
-           cells ->> 'price' as price,
-           coalesce(listed_rows.code, checks.code) as code, coalesce(listed_rows.name, checks.name) as name,
-           case when listed_rows.code is null then 'No longer listed'
-                when scan_id is null then 'Not checked'
-                when details -> 'mismatch' = 'true' then 'Mismatch'
-                else 'Match' end as status
-    from listed_rows full join checks using (code_key)
-  ),
-  label_lines as not materialized (
-    select code_key, station_key, station, code, name, scan_id, null::uuid as run_id, time, details,
-           price, status, correction, answers_by_id(nullif(answers, '[]')) as answers
-    from labels left join corrected using (code_key)
-  ),
-  stations as (
-    select station_key, min(station) as label, count(*) as checked,
-           count(*) filter (where status = 'Mismatch') as mismatches,
-           round(100.0 * count(*) filter (where status = 'Match') / count(*), 1) as accuracy
-    from labels where status in ('Match', 'Mismatch') group by station_key
-  )`;
+function withLabels({ period }) {
+  return sql`
+    -- Each station has its own label for an item, and that label's latest check counts.
+    checks as (
+      select distinct on (code_key, station_key) code_key, station, code, name, scan_id, time, details,
+             answers, lower(trim(station)) collate "C" as station_key
+      from period_scans where is_accepted and details -> 'compared' = 'true'
+      order by code_key, station_key, time desc, received_at desc
+    ),
+    labels as (
+      select code_key, station_key, station, scan_id, time, details, answers,
+             cells ->> 'price' as price,
+             coalesce(listed_rows.code, checks.code) as code, coalesce(listed_rows.name, checks.name) as name,
+             case when listed_rows.code is null then 'No longer listed'
+                  when scan_id is null then 'Not checked'
+                  when details -> 'mismatch' = 'true' then 'Mismatch'
+                  else 'Match' end as status
+      from listed_rows full join checks using (code_key)
+      where scan_id is not null or not is_added_later
+    ),
+    label_lines as not materialized (
+      select code_key, station_key, station, code, name, scan_id, null::uuid as run_id, time, details,
+             price, status, answers_by_id(nullif(answers, '[]')) as answers,
+             case when corrected_at >= coalesce(time, ${period.from}) then correction end as correction
+      from labels left join corrected_codes using (code_key)
+    ),
+    stations as (
+      select station_key, min(station) as label, count(*) as checked,
+             count(*) filter (where status = 'Mismatch') as mismatches,
+             round(100.0 * count(*) filter (where status = 'Match') / count(*), 1) as accuracy
+      from labels where status in ('Match', 'Mismatch') group by station_key
+    )`;
+}
 
 const OF_CHECKS = [
   { id: 'checked', label: 'Checked' },
@@ -61,15 +57,15 @@ const CHECK = {
   ],
   tones: {
     Match: 'good',
-    Mismatch: 'warning',
+    Mismatch: 'bad',
     'No longer listed': 'warning',
-    'Not checked': 'bad',
+    'Not checked': 'warning',
   },
 };
 
 /** @type {import('../findReport.js').Report} */
 export const priceAudits = {
-  with: () => WITH_LABELS,
+  with: withLabels,
 
   figures: {
     list: [
@@ -80,7 +76,7 @@ export const priceAudits = {
     sql: sql`
       select *, items - not_checked as checked,
              round(100.0 * matches / nullif(matches + mismatches, 0), 1) as accuracy
-      from (select (select count(*) from listed_rows) as items,
+      from (select (select count(*) from listed_rows where not is_added_later) as items,
                    count(*) filter (where status = 'Match') as matches,
                    count(*) filter (where status = 'Mismatch') as mismatches,
                    count(*) filter (where status = 'Not checked') as not_checked

@@ -32,7 +32,7 @@ function withGuests({ service, period, timeZone }) {
     tickets as (
       select code_key, code, name, type,
              case when valid_from like '%:%' then valid_from < ${last.to}
-                  else valid_from <= ${last.day} end as is_expected,
+                  else valid_from <= ${last.day} end and not is_added_later as is_expected,
              case when valid_from like '%:%' then valid_from <= ${moment}
                   else valid_from <= ${period.asOfDay} end and ${period.from <= period.asOf} as is_due
       from (select *, cells ->> 'type' as type,
@@ -60,13 +60,13 @@ function withGuests({ service, period, timeZone }) {
          or (used_up.code_key is null and tickets.code is not null and (is_expected or ${!period.lastDay}))
     ),
     types as (
-      select type as label,
+      select min(type) as label,
              count(*) filter (where is_expected) as expected,
              count(first_entry) as arrived,
              count(*) filter (where is_inside) as inside,
              count(*) filter (where status = 'No-show') as no_shows,
              count(*) filter (where status = 'Still to come') as still_to_come
-      from guests group by type
+      from guests group by lower(type collate "default")
     ),
     guest_totals as (
       select coalesce(sum(expected), 0) as expected, coalesce(sum(arrived), 0) as arrived,
@@ -76,8 +76,9 @@ function withGuests({ service, period, timeZone }) {
       from types
     ),
     gates as (
-      select coalesce(details ->> 'gate', nullif(station, ''), username) as label, ${SCAN_COUNTS}
-      from period_scans group by 1
+      select min(gate collate "C") as label, ${SCAN_COUNTS}
+      from (select *, coalesce(details ->> 'gate', station_or_user) as gate from period_scans) as scan
+      group by lower(gate)
     ),
     -- Read only for the guests on the page, through the index of the duplicate check.
     entries as not materialized (
@@ -98,7 +99,7 @@ function withGuests({ service, period, timeZone }) {
 const GUEST_FIGURES = [
   { id: 'expected', label: 'Expected' },
   { id: 'arrived', label: 'Arrived', tone: 'good' },
-  { id: 'inside', label: 'Inside now' },
+  { id: 'inside', label: 'Inside' },
   { id: 'noShows', label: 'No-shows', tone: 'warning' },
   { id: 'stillToCome', label: 'Still to come' },
 ];
@@ -111,7 +112,7 @@ const TICKET = [
 const tones = {
   Arrived: 'good',
   'Arrived, not valid in the database': 'warning',
-  'No-show': 'bad',
+  'No-show': 'warning',
 };
 
 /** @type {import('../findReport.js').Report} */
@@ -155,13 +156,13 @@ export const tickets = {
     {
       id: 'types',
       title: 'By type',
-      sql: sql`select * from types order by label`,
+      sql: sql`select * from types order by lower(label)`,
       columns: totalsColumns('Type', GUEST_FIGURES),
     },
     {
       id: 'gates',
       title: 'By gate',
-      sql: sql`select * from gates order by label`,
+      sql: sql`select * from gates order by lower(label)`,
       columns: totalsColumns('Gate', SCAN_FIGURES),
     },
     scansView({

@@ -10,7 +10,7 @@ import {
   serviceWithRows,
 } from '../../support/callers.js';
 import { postPicture, send } from '../../support/dataFlow.js';
-import { at, instant, row, serverWithClock } from '../../useCases/workday.js';
+import { at, instant, onTestClock, row, serverWithClock } from '../../useCases/workday.js';
 
 const server = serverWithClock();
 const EACH_USE_CASE = USE_CASES.map((useCase) => useCase.id);
@@ -23,6 +23,8 @@ beforeEach(() => at('03-28 12:00'));
 
 const fromUseCase = (useCaseId, settings) =>
   admin.post('/services/from-use', { use: useCaseId, settings });
+const newPatrol = (settings) =>
+  onTestClock(server, serviceWithRows)(admin, ['C1'], { use: 'patrols', settings });
 const reportOf = ({ id }, params, caller = admin) =>
   caller.get(`/services/${id}/report`, { params, schema: reportSchema });
 const scanAtNine = (service, value, fields) =>
@@ -125,6 +127,40 @@ describe('a report', () => {
     expect((await csvLines(service))[1]).toBe(`,A,'=1+1,4,1,-3,-1.50,Short,,,,4,0.50`);
   });
 
+  test.each([
+    [null, 'stations'],
+    ['tickets', 'gates'],
+    ['coupons', 'stores'],
+  ])('of the use %s has one line for a station in any letter case', async (use, view) => {
+    const service = await serviceWithRows(admin, ['A', 'B'], { use });
+    await scanAtNine(service, 'A', { station: 'Main St' });
+    await scanAtNine(service, 'B', { station: 'main st' });
+
+    const { table } = await reportOf(service, { view });
+
+    expect(table.rows).toMatchObject([{ cells: { label: 'Main St' } }]);
+  });
+
+  test.each([null, 'attendance', 'orders'])(
+    'of the use %s charts a scan before the start of the day on the day before',
+    async (use) => {
+      const limit = { per: 'day', dayStartsAt: 10 };
+      const service = await serviceWithRows(admin, ['A'], { use, limit });
+      await scanAtNine(service, 'A');
+
+      const { chart } = await reportOf(service, { from: '2027-03-27' });
+
+      expect(chart.points).toMatchObject([{ label: '27 Mar' }]);
+    },
+  );
+
+  test('starts a day by the wall clock when the clocks have gone forward', async () => {
+    const service = await newService(admin, { limit: { per: 'day', dayStartsAt: 9 } });
+    await scanAtNine(service, 'A');
+
+    expect((await reportOf(service)).chart.points).toMatchObject([{ label: '28 Mar' }]);
+  });
+
   test('says who voided a scan, when and why', async () => {
     const service = await newService(admin);
     const { id } = await scanAtNine(service, 'A');
@@ -138,7 +174,7 @@ describe('a report', () => {
   test('has no rounds in the hour that the clocks skip', async () => {
     const settings = { firstRoundAt: '01:00', roundMinutes: 30, rounds: 6 };
     at('03-28 00:00');
-    const service = await serviceWithRows(admin, ['C1'], { use: 'patrols', settings });
+    const service = await newPatrol(settings);
 
     at('03-28 12:00');
 
@@ -147,7 +183,7 @@ describe('a report', () => {
 
   test('has no rounds from before the service was made', async () => {
     at('03-28 11:00');
-    const service = await serviceWithRows(admin, ['C1'], { use: 'patrols' });
+    const service = await newPatrol();
 
     at('03-28 14:30');
 
@@ -158,7 +194,7 @@ describe('a report', () => {
 
   test('has the round in which the service was made, once a guard has scanned in it', async () => {
     at('03-28 08:30');
-    const service = await serviceWithRows(admin, ['C1'], { use: 'patrols' });
+    const service = await newPatrol();
     at('03-28 09:00');
 
     await scanAtNine(service, 'C1');
