@@ -1,5 +1,5 @@
 import { addDays, dayOf, describeDay } from '../common/days.js';
-import { previousScan } from '../verdict/duplicates.js';
+import { findDuplicate, previousScan } from '../verdict/duplicates.js';
 import { column, findByName, SAME_AS, STATUS } from './parts/definitions.js';
 import {
   chose,
@@ -112,6 +112,8 @@ export const assets = {
   sharedAnswers: ['condition'],
   decide,
   alwaysAccepts: ({ details }) => details.direction === 'in',
+  // A scan outside any run, such as a missed one, is a hand-over of its own.
+  findDuplicate: (facts) => (facts.scan.runId ? findDuplicate(facts) : null),
 
   card: ({ details, scannedAt }, { timeZone }) => ({
     headline: details.direction === 'out' ? `Out to ${details.holder}` : 'In',

@@ -1,6 +1,7 @@
 import { formatPrice } from '../common/money.js';
 import { countOf } from '../common/text.js';
 import { earlierInPeriod, findDuplicate, scansWithin } from '../verdict/duplicates.js';
+import { isStillAccepted } from '../verdict/results.js';
 import { column, findByName, SAME_AS, STATUS, VALID_DAYS } from './parts/definitions.js';
 import { outsideValidity } from './parts/validity.js';
 import { cellsOf, chose, refuse } from './parts/verdicts.js';
@@ -118,6 +119,8 @@ function findDuplicateCouponOrStamp(facts) {
 
 function card(scan, { settings: { rewardStamps } }) {
   const { action, worth, usesLeft, balance } = scan.details;
+  // What is left was worked out as if the scan counted.
+  if (!isStillAccepted(scan)) return { facts: {} };
   if (action === 'stamp' && balance >= rewardStamps) {
     return { headline: 'A reward is due', facts: { Stamps: balance } };
   }

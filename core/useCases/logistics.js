@@ -1,7 +1,6 @@
-import { dayOf, spanOfDay } from '../common/days.js';
 import { findDuplicate, previousScan } from '../verdict/duplicates.js';
-import { column, findByName, SAME_AS, STATUS } from './parts/definitions.js';
-import { cellsOf, chose, isSameName, refuse, textInput } from './parts/verdicts.js';
+import { column, findByName, SAME_AS, spanOfToday, STATUS } from './parts/definitions.js';
+import { cellsOf, chose, dayOfScan, isSameName, refuse, textInput } from './parts/verdicts.js';
 
 const columns = [
   column('value', 'text', "The parcel's tracking number or 18-digit SSCC.", 'P-1001'),
@@ -61,15 +60,19 @@ function findRepeat(facts) {
   const isThisStop = Boolean(scan.runId) && delivery?.runId === scan.runId;
   if (delivery && !isThisStop) return { reason: 'Already delivered', lastScan: delivery };
 
-  const earlierScans = facts.earlierScans.filter(({ details }) => details.stage === stage);
+  // Scans outside any run, such as missed ones, make one load a day.
+  const isSameDay = (other) => dayOfScan({ ...facts, scan: other }) === dayOfScan(facts);
+  const earlierScans = facts.earlierScans.filter(
+    (other) => other.details.stage === stage && (scan.runId || isSameDay(other)),
+  );
   return findDuplicate({ ...facts, earlierScans });
 }
 
 /** The route's parcels that are not yet delivered. What today's other loads took is on the van. */
-function progress({ service: { limit }, runId, input, now, timeZone }) {
+function progress({ service, runId, input, now, timeZone }) {
   const route = textInput(input, 'route');
   const isLoading = stageOf(input) === 'Load';
-  const today = spanOfDay(dayOf(now, timeZone, limit.dayStartsAt), timeZone, limit.dayStartsAt);
+  const today = spanOfToday({ service, now, timeZone });
   return {
     label: isLoading ? 'loaded' : 'handed over',
     listsLeft: true,

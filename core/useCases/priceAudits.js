@@ -1,4 +1,3 @@
-import { dayOf, spanOfDay } from '../common/days.js';
 import { formatPrice, priceDifference } from '../common/money.js';
 import {
   column,
@@ -6,6 +5,7 @@ import {
   findByName,
   SAME_AS,
   SCALE_LABELS,
+  spanOfToday,
   STATUS,
 } from './parts/definitions.js';
 import { scaleLabelOf } from './parts/units.js';
@@ -80,8 +80,5 @@ export const priceAudits = {
     },
   }),
 
-  progress({ service: { limit }, now, timeZone }) {
-    const today = spanOfDay(dayOf(now, timeZone, limit.dayStartsAt), timeZone, limit.dayStartsAt);
-    return eachRowOnce('checked today', today.from);
-  },
+  progress: (moment) => eachRowOnce('checked today', spanOfToday(moment).from),
 };

@@ -159,3 +159,23 @@ test('a hand-over that uploads after a later one flags the later', async () => {
   ]);
   expect((await day.report()).rows).toMatchObject([{ holder: 'Crew 2' }]);
 });
+
+test('an admin adds a forgotten return after adding its loan', async () => {
+  const { addMissedScan, report } = await toolStore();
+  at('03-03 08:00');
+  await addMissedScan('A17', '03-01 08:00', TO_CREW_1);
+
+  await addMissedScan('A17', '03-02 08:00', { direction: 'In' });
+
+  expect((await report()).figures).toMatchObject({ in: 1, out: 0 });
+});
+
+test("the table of holders keeps each holder's assets together", async () => {
+  const { store, report } = await toolStore();
+  await store.runAt('03-01 08:00', TO_CREW_1, ['A17', 'A19']);
+  await store.runAt('03-01 09:00', TO_CREW_2, ['A18']);
+
+  const { rows } = await report({ view: 'holders' });
+
+  expect(rows.map(({ code }) => code)).toEqual(['A17', 'A19', 'A18']);
+});

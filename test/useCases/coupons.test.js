@@ -210,3 +210,11 @@ describe('a reward whose reply was lost', () => {
     });
   });
 });
+
+test('a stamp that is refused shows no balance with it', async () => {
+  const { phoneAt, card } = await setUpUseCase(server, LOYALTY);
+  const till = await phoneAt('North');
+  await till.scanAt('03-01 09:00', 'L1');
+
+  expect(card(await till.scanAt('03-01 09:01', 'L1')).facts).toEqual([]);
+});

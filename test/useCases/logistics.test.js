@@ -217,3 +217,14 @@ describe.each(CONNECTIONS)('the report of two days that were scanned %s', (conne
     });
   });
 });
+
+test.each([
+  ['03-01 09:00', 'duplicate'],
+  ['03-02 07:00', 'valid'],
+])('after a load outside any run on 03-01, another at %s is %s', async (moment, result) => {
+  const { addMissedScan } = await depot();
+  at('03-03 08:00');
+  await addMissedScan(P1, '03-01 07:00', LOAD);
+
+  expect(await addMissedScan(P1, moment, LOAD)).toMatchObject({ result });
+});

@@ -1,4 +1,6 @@
-/** Columns, settings, inputs and goals that several use cases share. */
+import { dayOf, spanOfDay } from '../../common/days.js';
+
+/* Columns, settings, inputs and goals that several use cases share. */
 
 export function column(name, type, help, example = '') {
   return { name, type, help, example };
@@ -61,6 +63,11 @@ export const SCALE_LABELS = {
   ],
   initial: 'nothing',
 };
+
+/** The instants at which the service's present day starts and the next one does. */
+export function spanOfToday({ service: { limit }, now, timeZone }) {
+  return spanOfDay(dayOf(now, timeZone, limit.dayStartsAt), timeZone, limit.dayStartsAt);
+}
 
 /** The goal of scanning every valid row once after this instant. */
 export function eachRowOnce(label, since) {
