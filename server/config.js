@@ -10,9 +10,11 @@ const commaList = (usual = '') =>
     .default(usual)
     .transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
-const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+const NO_ADDRESS = {
   error: ({ input }) => `"${input}" is not an IP address or a range such as 10.0.0.0/8`,
-});
+};
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], NO_ADDRESS);
+const namedRange = z.enum(['loopback', 'linklocal', 'uniquelocal']);
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -23,7 +25,9 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   OUTBOUND_ALLOW: commaList().pipe(z.array(addressOrRange)),
-  TRUST_PROXY: commaList(LOOPBACK_AND_PRIVATE),
+  TRUST_PROXY: commaList(LOOPBACK_AND_PRIVATE).pipe(
+    z.array(z.union([addressOrRange, namedRange], NO_ADDRESS)),
+  ),
   SIGN_IN_RETURN_URLS: commaList(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be a full web address' }).optional(),
   SMTP_URL: z

@@ -42,6 +42,12 @@ describe('npm start', () => {
     expect(() => readConfig(settings)).toThrow('OUTBOUND_ALLOW: "erp:8080" is not an IP address');
   });
 
+  test('names a proxy that is no address', () => {
+    const settings = { DATABASE_URL: server.databaseUrl, TRUST_PROXY: 'loopback, true' };
+
+    expect(() => readConfig(settings)).toThrow('TRUST_PROXY: "true" is not an IP address');
+  });
+
   test('names a setting that another one needs', () => {
     const settings = { DATABASE_URL: server.databaseUrl, SMTP_URL: 'smtp://mail.example' };
 
