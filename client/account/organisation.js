@@ -57,14 +57,14 @@ export function useSso() {
 }
 
 /** The form for single sign-on, and the two changes that a saved `connection` allows. */
-export function useSsoSettings(connection) {
+export function useSsoSettings(connection, onSaved) {
   const save = useChange((api, values) => api.post(SSO, values, SSO_REPLY), showSaved);
   const prove = useChange((api) => api.post(`${SSO}/prove`, {}, SSO_REPLY));
   const remove = useChange((api) => api.delete(SSO, SSO_REPLY), showSaved);
   const form = useSubmitForm({
     schema: ssoSettingsSchema,
     defaultValues: ssoValuesOf(connection),
-    onSubmit: save.mutateAsync,
+    onSubmit: (values) => save.mutateAsync(values).then(onSaved),
   });
 
   function showSaved(reply) {

@@ -100,6 +100,7 @@ export const accountWords = {
     metadataXmlHint:
       "If your provider gives a file, as Google Workspace does, paste all its text. Paste it again when the provider's certificate changes.",
     save: 'Save connection',
+    saved: 'Connection saved',
     proveDomain: '3. Prove that the domain is yours',
     txtRecord: (domain) => `DNS TXT record for ${domain}`,
     prove: 'Check the record',

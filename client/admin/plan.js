@@ -20,14 +20,15 @@ export function usePlanOffer() {
   return useRead('/plan-orders', { schema: planOrdersSchema });
 }
 
-export function usePlanOrderForm({ user, organisation }, onOrdered) {
+/** With an `openOrder`, the form starts from that one's details. */
+export function usePlanOrderForm({ user, organisation }, openOrder, onOrdered) {
   const order = useChange(
     (api, values) => api.post('/plan-orders', values, { schema: planOrderSchema }),
     onOrdered,
   );
   const form = useSubmitForm({
     schema: planOrderInputSchema,
-    defaultValues: {
+    defaultValues: openOrder ?? {
       company: organisation.name,
       contactName: user.displayName,
       email: user.isEmail ? user.username : '',

@@ -74,6 +74,16 @@ describe('Plan', () => {
     await expect.poll(textOn(page)).toContain('Ordered on');
   });
 
+  test("a correction starts from the order's details", async () => {
+    const page = await openOrderForm();
+    await fillIn(page, { 'Contact person': 'Ada', 'Billing address': '1 Quay' });
+    await press(page, 'Place order');
+
+    await press(page, 'Send other billing details');
+
+    expect(await page.getByLabel('Billing address').inputValue()).toBe('1 Quay');
+  });
+
   test('shows no old order after a return to the free plan', async () => {
     const admin = await newAdmin(server, { plan: 'free' });
     await admin.post('/plan-orders', {

@@ -27,10 +27,10 @@ async function pressForCode(page, button, email) {
 }
 
 describe('the first Google sign-in', () => {
-  async function backFromGoogle() {
+  async function backFromGoogle(path) {
     const email = await knownEmail();
     googleAccounts.push(email);
-    const page = await openConsole(null);
+    const page = await openConsole(null, path);
     await press(page, 'Google');
     await press(page, email);
     return page;
@@ -49,6 +49,15 @@ describe('the first Google sign-in', () => {
     await press(page, 'Continue');
 
     await expect.poll(() => page.title()).toMatch(/^Overview/);
+  });
+
+  test('leads to the page that was asked for', async () => {
+    const page = await backFromGoogle('/databases');
+    await fillIn(page, { "This account's password": PASSWORD });
+
+    await press(page, 'Continue');
+
+    await expect.poll(() => page.url()).toBe(`${server.url}/console/databases`);
   });
 });
 
@@ -92,12 +101,27 @@ test("the console's token is marked to lapse sooner", async () => {
   await expect.poll(async () => (await readTokens()).rows).toEqual([{ in_console: true }]);
 });
 
-test('single sign-on takes pasted metadata', async () => {
-  const metadata = await (await fetch(saml.metadataUrl)).text();
-  const page = await openConsole(await newAdmin(server), '/organisation');
-  await fillIn(page, { Domain: 'harbour.example', 'Or the metadata file': metadata });
+describe('single sign-on', () => {
+  async function pasteMetadata() {
+    const metadata = await (await fetch(saml.metadataUrl)).text();
+    const page = await openConsole(await newAdmin(server), '/organisation');
+    await fillIn(page, { Domain: 'harbour.example', 'Or the metadata file': metadata });
+    return page;
+  }
 
-  await press(page, 'Save connection');
+  test('takes pasted metadata', async () => {
+    const page = await pasteMetadata();
 
-  await expect.poll(textOn(page)).toContain('Prove that the domain is yours');
+    await press(page, 'Save connection');
+
+    await expect.poll(textOn(page)).toContain('Prove that the domain is yours');
+  });
+
+  test('says that it was saved', async () => {
+    const page = await pasteMetadata();
+
+    await press(page, 'Save connection');
+
+    await expect.poll(textOn(page)).toContain('Connection saved');
+  });
 });

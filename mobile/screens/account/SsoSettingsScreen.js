@@ -30,7 +30,7 @@ export function SsoSettingsScreen() {
 }
 
 function Steps({ entityId, replyUrl, connection }) {
-  const { form, prove, remove } = useSsoSettings(connection);
+  const { form, prove, remove } = useSsoSettings(connection, () => showNotice(words.saved));
   return (
     <>
       {connection?.proved ? (

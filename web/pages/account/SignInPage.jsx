@@ -8,7 +8,7 @@ import { Banner } from '../../components/Banner.jsx';
 import { FormField } from '../../components/Form.jsx';
 import { useSession } from '../../session/useSession.js';
 import { EmailField, FooterLink, GuestForm, PasswordField } from './GuestForm.jsx';
-import { visitProvider } from './visitProvider.js';
+import { useVisitProvider } from './visitProvider.js';
 
 const { signIn: words, ssoSignIn: ssoWords } = accountWords;
 
@@ -37,7 +37,7 @@ export function SignInPage() {
 }
 
 function OtherWays({ email, onSso }) {
-  const google = useGoogleForm(visitProvider);
+  const google = useGoogleForm(useVisitProvider());
   return (
     <>
       {email ? (
@@ -72,7 +72,7 @@ function OtherWays({ email, onSso }) {
 }
 
 function SsoForm({ email, onBack }) {
-  const form = useSsoSignInForm(email, visitProvider);
+  const form = useSsoSignInForm(email, useVisitProvider());
   const back = <FooterLink onClick={onBack}>Back to sign-in</FooterLink>;
   return (
     <GuestForm

@@ -7,23 +7,30 @@ import {
 import { accountWords } from '@scanstead/client/account/words.js';
 import { useApi } from '@scanstead/client/ApiContext.js';
 import { useQuery } from '@tanstack/react-query';
-import { Link } from 'react-router';
+import { Link, Navigate, useLocation } from 'react-router';
 import { Banner } from '../../components/Banner.jsx';
 import { LoadingState } from '../../components/States.jsx';
 import { useSession } from '../../session/useSession.js';
 import { FooterLink, GuestForm, PasswordField } from './GuestForm.jsx';
-import { savedVerifier } from './visitProvider.js';
+import { savedVisit } from './visitProvider.js';
 
 const words = accountWords.googlePassword;
 
 /** Where Google and single sign-on come back to, with a code that works once. */
 export function SignInReturnPage() {
+  const { search, state } = useLocation();
+  if (state) return <Exchange />;
+  // GuestLayout leads on to the page in the state, which the trip to the provider has lost.
+  return <Navigate to={{ search }} state={{ wanted: savedVisit().wanted }} replace />;
+}
+
+function Exchange() {
   const api = useApi();
   const { startSession } = useSession();
   const { error } = useQuery({
     queryKey: ['sign-in'],
     async queryFn() {
-      startSession(await exchangeCode(api, window.location.href, savedVerifier()));
+      startSession(await exchangeCode(api, window.location.href, savedVisit().verifier));
       return null;
     },
     refetchOnWindowFocus: false,
@@ -48,7 +55,7 @@ export function SignInReturnPage() {
 /** Ends a first Google sign-in. The server's `question` names the account's organisation. */
 function PasswordStep({ question }) {
   const { startSession } = useSession();
-  const form = useGooglePasswordForm(window.location.href, savedVerifier(), startSession);
+  const form = useGooglePasswordForm(window.location.href, savedVisit().verifier, startSession);
   const links = (
     <>
       <FooterLink to="/reset-password">{accountWords.signIn.forgot}</FooterLink>

@@ -15,6 +15,7 @@ import { IoCheckmark, IoCopyOutline } from 'react-icons/io5';
 import { Banner } from '../../components/Banner.jsx';
 import { Form, FormField } from '../../components/Form.jsx';
 import { GuardedButton } from '../../components/GuardedButton.jsx';
+import { showNotice } from '../../components/notices.js';
 import { Section } from '../../components/Page.jsx';
 import { Loaded } from '../../components/States.jsx';
 
@@ -36,7 +37,7 @@ export function SsoSection({ onDirty }) {
 }
 
 function Steps({ entityId, replyUrl, connection, onDirty }) {
-  const { form, prove, remove } = useSsoSettings(connection);
+  const { form, prove, remove } = useSsoSettings(connection, () => showNotice(words.saved));
   useEffect(() => onDirty(form.isDirty), [onDirty, form.isDirty]);
 
   return (

@@ -1,19 +1,25 @@
-const VERIFIER_KEY = 'signInVerifier';
+import { useLocation } from 'react-router';
 
-/** Leaves for the provider's page. The verifier waits in this tab for the way back. */
-export async function visitProvider(start) {
-  if (!window.isSecureContext) {
-    throw new Error('Open the console over https:// to sign in this way.');
-  }
-  const verifier = crypto.randomUUID() + crypto.randomUUID();
-  const returnUrl = `${window.location.origin}/console/sign-in/return`;
-  const { url } = await start({ challenge: await sha256(verifier), returnUrl });
-  sessionStorage.setItem(VERIFIER_KEY, verifier);
-  window.location.assign(url);
+const VISIT_KEY = 'providerVisit';
+
+/** Leaves for the provider's page. The verifier and the page that was asked for wait in this tab. */
+export function useVisitProvider() {
+  const wanted = useLocation().state?.wanted;
+
+  return async function visitProvider(start) {
+    if (!window.isSecureContext) {
+      throw new Error('Open the console over https:// to sign in this way.');
+    }
+    const verifier = crypto.randomUUID() + crypto.randomUUID();
+    const returnUrl = `${window.location.origin}/console/sign-in/return`;
+    const { url } = await start({ challenge: await sha256(verifier), returnUrl });
+    sessionStorage.setItem(VISIT_KEY, JSON.stringify({ verifier, wanted }));
+    window.location.assign(url);
+  };
 }
 
-export function savedVerifier() {
-  return sessionStorage.getItem(VERIFIER_KEY) ?? '';
+export function savedVisit() {
+  return JSON.parse(sessionStorage.getItem(VISIT_KEY)) ?? { verifier: '' };
 }
 
 async function sha256(text) {

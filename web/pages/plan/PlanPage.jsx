@@ -74,7 +74,9 @@ function Ordering({ account, offer }) {
       <Button variant={order ? 'default' : 'filled'} onClick={open}>
         {order ? 'Send other billing details' : 'Order the paid plan'}
       </Button>
-      {isOrdering ? <OrderDialog account={account} offer={offer} onClose={close} /> : null}
+      {isOrdering ? (
+        <OrderDialog account={account} offer={offer} order={order} onClose={close} />
+      ) : null}
     </>
   );
 }
@@ -97,11 +99,11 @@ function Offer({ price, terms }) {
   );
 }
 
-function OrderDialog({ account, offer, onClose }) {
+function OrderDialog({ account, offer, order, onClose }) {
   return (
     <FormDialog
       title="Order the paid plan"
-      form={usePlanOrderForm(account, onClose)}
+      form={usePlanOrderForm(account, order, onClose)}
       submitLabel="Place order"
       footer={<Offer {...offer} />}
       onClose={onClose}
