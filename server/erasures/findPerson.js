@@ -1,5 +1,6 @@
-import { findCodesWithoutStalling } from '../scans/slowPatterns.js';
+import { possibleCodes } from '@scanstead/core/verdict/matching.js';
 import { listDatabases } from '../databases/queries.js';
+import { findCodesWithoutStalling } from '../scans/slowPatterns.js';
 import { listServices } from '../services/queries.js';
 import { findRowsOfPerson, findScansOfPerson, listCodesAround } from './findQueries.js';
 
@@ -43,7 +44,7 @@ export async function findPerson(db, group, value) {
     const ownValues = distinct([
       ...contacts.filter((contact) => contact.includes('@')),
       ...rows.flatMap((row) => [row.value, row.sameAs]),
-      ...scans.filter(({ hasContact }) => hasContact).map(({ code }) => code),
+      ...scans.filter((scan) => scan.hasContact || isSameTag(scan, value)).map(({ code }) => code),
       ...(areLeads ? [...rows, ...scans].flatMap((found) => found.contacts) : []),
       ...(await formerCodes(db, group, codes)),
     ]);
@@ -52,6 +53,11 @@ export async function findPerson(db, group, value) {
   }
 
   return lookFor(await codesOf([value], group));
+}
+
+/** A tag's scan has its row's spelling of the id as its code. */
+function isSameTag({ code, captureType }, value) {
+  return possibleCodes({ value, captureType }, BY_WHOLE_VALUE).includes(code);
 }
 
 /** A scan made before its service matched on a part of the value may still have all of it as its code. */

@@ -23,7 +23,7 @@ export async function findRowsOfPerson(db, { databaseId }, { codes, contacts }) 
 
 export async function findScansOfPerson(db, { services }, { value, codes, contacts }) {
   const { rows } = await db.query(sql`
-    select id, service_id as "serviceId", run_id as "runId", code,
+    select id, service_id as "serviceId", run_id as "runId", code, capture_type as "captureType",
            ${SCAN_CONTACTS} as contacts, ${SCAN_CONTACTS} && ${contacts} as "hasContact"
     from scans
     where service_id = any(${services.map(({ id }) => id)}) and not erased

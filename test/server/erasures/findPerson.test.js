@@ -25,6 +25,16 @@ describe('whose data it is', () => {
     expect(await valuesScanned(admin)).toEqual(['E10', 'Erased', 'Erased']);
   });
 
+  test("a tag's id as it was read takes the row that spells it another way", async () => {
+    const admin = await newAdmin(server);
+    const service = await serviceWithRows(admin, ['04:7c:19:2e:6a:51:80']);
+    await admin.scan(service, '047C192E6A5180', { captureType: 'nfc' });
+
+    await erase(admin, '047C192E6A5180');
+
+    expect(await valuesListed(admin, service)).toEqual([]);
+  });
+
   test('two cards with one name and phone number are one lead', async () => {
     const admin = await newAdmin(server);
     const service = await admin.post('/services/from-use', { use: 'leads' });
