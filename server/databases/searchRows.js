@@ -22,7 +22,7 @@ export async function searchRows(db, database, { q, status, from, cursor, skip =
   const exactKeys = q ? await keysOfSearch(db, database, q) : [];
   const ofDatabase = sql`from database_values
     where database_id = ${database.id} and not deleted ${status ? sql`and status = ${status}` : empty}
-      ${from ? sql`and key >= ${indexKeyOfValue(from)}` : empty}`;
+      ${from ? startingAt(indexKeyOfValue(from)) : empty}`;
   const exact = sql`${ofDatabase} and key = any(${exactKeys})`;
   const others = sql`${ofDatabase} and key <> all(${exactKeys}) ${q ? holding(q) : empty}`;
 
@@ -48,6 +48,15 @@ export async function searchRows(db, database, { q, status, from, cursor, skip =
 async function keysOfSearch(db, database, q) {
   const services = await listServicesUsing(db, database);
   return (await codesOfSearch(q, services, findCodesWithoutStalling)).map(indexKey);
+}
+
+/** Codes that differ only in their last number are compared by it, so that T10 is not before T9. */
+function startingAt(firstKey) {
+  const prefixOf = (code) => sql`rtrim(${code}, '0123456789')`;
+  const numberOf = (code) => sql`('0' || substring(${code} from '[0-9]*$'))::numeric`;
+  const key = sql`key`;
+  return sql`and case when ${prefixOf(key)} = ${prefixOf(firstKey)}
+    then ${numberOf(key)} >= ${numberOf(firstKey)} else key >= ${firstKey} end`;
 }
 
 function holding(part) {

@@ -41,6 +41,18 @@ test('a second batch is printed without the first', async () => {
   expect(codesIn(await labelsOf(numbered(4), { from: 'T10003' }))).toEqual(['T10003', 'T10004']);
 });
 
+test.each([
+  ['HF-9', ['HF-10', 'HF-11', 'HF-9']],
+  ['HF-11', ['HF-11']],
+])(
+  'a batch from %s is found by its numbers, where they have no leading zeros',
+  async (from, codes) => {
+    const rows = [8, 9, 10, 11].map((number) => ({ value: `HF-${number}` }));
+
+    expect(codesIn(await labelsOf(rows, { from }))).toEqual(codes);
+  },
+);
+
 test('a reply holds 1,000 labels, and says that there are more', async () => {
   const { count, more } = await labelsOf(numbered(1_002), { symbology: 'code128' });
 
