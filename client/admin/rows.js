@@ -44,17 +44,19 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
   const [names] = useState(columnNames);
   const { columns } = useDatabaseGuide(id);
   const helpFor = (name) => columns.find((column) => column.name === name)?.help;
+  const storedCell = (name) => (row ? cellOf(row, name) : '');
 
-  function send(api, { value, cells, newColumn, ...typed }) {
-    const allNames = newColumn ? [...names, columnNameFor(columns, newColumn)] : names;
+  function send(api, { value, cells, newColumn: typedColumn, ...typed }) {
+    const newColumn = columnNameFor(columns, typedColumn);
+    const allNames = newColumn ? [...names, newColumn] : names;
     const entries = allNames.map((name, index) => [name, cells[index]]);
     const changed = entries.filter(
-      ([name, cell]) => !row || !names.includes(name) || cell !== cellOf(row, name),
+      ([name, cell]) => name === newColumn || cell !== storedCell(name),
     );
     const values = [
       { ...changedFields(row ?? {}, typed), value, columns: Object.fromEntries(changed) },
     ];
-    const params = row ? { onlyStored: true } : { onlyNew: true };
+    const params = row ? { onlyStored: true, newColumn } : { onlyNew: true, newColumn };
     return api
       .post(`/databases/${id}/values`, { values }, { params, schema: savedRowsSchema })
       .catch((error) => {
@@ -69,7 +71,7 @@ export function useValueForm({ id, columnNames }, row, onSaved) {
       response: row?.response ?? '',
       status: row?.status ?? 'valid',
       reason: row?.reason ?? '',
-      cells: [...names.map((name) => (row ? cellOf(row, name) : '')), ''],
+      cells: [...names.map(storedCell), ''],
       newColumn: '',
     },
     onSubmit: useChange(send, onSaved).mutateAsync,

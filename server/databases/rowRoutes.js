@@ -62,6 +62,10 @@ export async function rowRoutes(app, { pool, bulkPool }) {
       querystring: z.object({
         onlyNew: z.stringbool().default(false).describe('Refuse a value that is stored already.'),
         onlyStored: z.stringbool().default(false).describe('Refuse a value that is not stored.'),
+        newColumn: z
+          .string()
+          .optional()
+          .describe('The one column that may be new. Empty for none, as is usual with onlyStored.'),
       }),
       body: rowsInputSchema,
       response: { 200: savedRowsSchema },

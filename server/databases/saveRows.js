@@ -8,7 +8,7 @@ import { listServicesUsing } from './queries.js';
 import { findStoredRows, indexKeyOfValue } from './rowQueries.js';
 
 /** Stores all of the values or, when one is refused, none. */
-export function saveRows(pool, orgId, id, values, { onlyNew, onlyStored } = {}) {
+export function saveRows(pool, orgId, id, values, { onlyNew, onlyStored, newColumn } = {}) {
   const rows = values.map((row) => ({ ...row, key: indexKeyOfValue(row.value) }));
   refuseRepeats(rows);
   return changeDatabase(pool, { orgId, id }, async (db, database) => {
@@ -16,6 +16,9 @@ export function saveRows(pool, orgId, id, values, { onlyNew, onlyStored } = {}) 
     const checked = rows.map((row, index) => withCheckedColumns(definitions, row, index));
     if (onlyNew) refuseStored(await whichAreStored(db, id, rows));
     if (onlyStored) refuseNew(await whichAreStored(db, id, rows));
+    if (onlyStored || newColumn !== undefined) {
+      refuseOtherColumns(rows, [...database.columnNames, newColumn]);
+    }
 
     const { added, updated } = await mergeRows(db, database, inBatches(checked));
     return { added, updated };
@@ -53,6 +56,16 @@ function refuseStored(areStored) {
 function refuseNew(areStored) {
   if (areStored.every(Boolean)) return;
   throw new Refusal(404, 'not_found', 'This value no longer exists. Someone has deleted it.');
+}
+
+/** A form that was open during a rename would bring the old column back. */
+function refuseOtherColumns(rows, names) {
+  rows.forEach(({ columns = {} }, index) => {
+    const other = Object.keys(columns).find((name) => !names.includes(name));
+    if (!other) return;
+    const message = 'There is no such column. If it was renamed just now, open the form again.';
+    throw invalidField(`values.${index}.columns.${other}`, message);
+  });
 }
 
 export function deleteRows(pool, orgId, id, values) {

@@ -21,7 +21,7 @@ export async function importFile(pool, file, missingChoice) {
   }
 
   return changeDatabase(pool, file.database, async (db, database) => {
-    await refuseIfUseCasesChanged(db, file);
+    await refuseIfChanged(db, database, file);
     const { added, updated } = await mergeRows(db, database, rowsToStore(file, survey));
     const missing = await settleMissingRows(db, database, survey, missingChoice);
     if (survey.lines.size > 0 && !table.isDownload) {
@@ -39,10 +39,13 @@ function refuseIfUnclear({ table, problem, question }) {
   throw badFile(`${question} ${advice} ${listHeadings(table.columns)}`);
 }
 
-/** The cells were checked before the database was locked. */
-async function refuseIfUseCasesChanged(db, { database, definitions }) {
-  const current = columnsOfServices(await listServicesUsing(db, database));
-  if (isDeepStrictEqual(current, definitions)) return;
-  const message = "This database's services changed just now. Import the file again.";
+/** The columns were chosen and their cells checked before the database was locked. */
+async function refuseIfChanged(db, database, file) {
+  const definitions = columnsOfServices(await listServicesUsing(db, database));
+  const hasAllColumns = file.database.columnNames.every((name) =>
+    database.columnNames.includes(name),
+  );
+  if (hasAllColumns && isDeepStrictEqual(definitions, file.definitions)) return;
+  const message = "This database's columns or services changed just now. Import the file again.";
   throw new Refusal(409, 'services_changed', message);
 }

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { importFile } from '../../../server/imports/importFile.js';
+import { openFile } from '../../../server/imports/openFile.js';
 import { listMaker } from '../../support/databaseRows.js';
 import { serverForTests } from '../../support/server.js';
 
@@ -53,6 +55,41 @@ test("an editor that was open during a rename cannot bring back the card's old c
   const saving = admin.patch(`/services/${service.id}`, { cardColumns: ['Seat', 'Ends'] });
 
   await expect(saving).rejects.toThrow('cardColumns: The database has no column "Seat".');
+});
+
+test.each([
+  ['an edit', 'T1', { onlyStored: true }],
+  ['a new value', 'T2', { onlyNew: true, newColumn: '' }],
+])(
+  '%s that was typed during a rename cannot bring back the old column',
+  async (_, value, params) => {
+    const list = await seatedTickets();
+    await list.rename('Seat', 'Place');
+
+    const saving = list.save([{ value, columns: { Seat: '5B' } }], params);
+
+    await expect(saving).rejects.toMatchObject({ field: 'values.0.columns.Seat' });
+  },
+);
+
+test('an edit adds the column that it names as new', async () => {
+  const list = await seatedTickets();
+
+  await list.save([{ value: 'T1', columns: { Meal: 'Fish' } }], {
+    onlyStored: true,
+    newColumn: 'Meal',
+  });
+
+  expect(await list.cells()).toMatchObject({ Meal: 'Fish' });
+});
+
+test('a file that was opened before a rename cannot bring back the old column', async () => {
+  const { admin, id, rename } = await seatedTickets();
+  const wanted = { organisation: admin.organisation, databaseId: id, given: {} };
+  const file = await openFile(server.db, wanted, Buffer.from('value,Seat\nT1,5B'));
+  await rename('Seat', 'Place');
+
+  await expect(importFile(server.db, file, 'keep')).rejects.toThrow('Import the file again');
 });
 
 test('a new name takes the spelling that a check reads', async () => {
