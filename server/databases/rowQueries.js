@@ -2,11 +2,13 @@ import { canonicalCode } from '@scanstead/core/verdict/matching.js';
 import sql from 'sql-template-tag';
 import { indexKey, ONE_BY_ONE } from '../db/columns.js';
 
-const INSERT_SQL = `insert into database_values
-    (database_id, key, value, response, status, reason, columns, version)
-  select $1, * from json_to_recordset($2)
-    as given(key text, value text, response text, status text, reason text, columns jsonb,
-             version bigint)`;
+const FIELDS_AS_JSON = ['key', 'value', 'response', 'status', 'reason', 'columns'];
+/** PostgreSQL reads a list for each field almost as fast as COPY, and an object for each row not. */
+const INSERT_SQL = `insert into database_values (database_id, ${FIELDS_AS_JSON}, version)
+  select $1, * from rows from (
+    json_array_elements_text($2), json_array_elements_text($3), json_array_elements_text($4),
+    json_array_elements_text($5), json_array_elements_text($6), jsonb_array_elements($7),
+    unnest($8::bigint[]))`;
 
 export function indexKeyOfValue(value) {
   return indexKey(canonicalCode(value));
@@ -66,12 +68,26 @@ export async function hasCells(db, databaseId, name) {
 
 /** The values, responses and cells that have this part. */
 export async function listTextsHolding(db, databaseId, part) {
-  const { rows } = await db.query(sql`
-    select distinct text from database_values as v, lateral (
-      values (v.value), (v.response) union all select cell.value from jsonb_each_text(columns) as cell
-    ) as texts(text)
-    where database_id = ${databaseId} and not deleted and strpos(text, ${part}) > 0`);
+  const { rows } = await db.query(
+    sql`select distinct text from ${textsOf(databaseId)} and strpos(text, ${part}) > 0`,
+  );
   return rows.map(({ text }) => text);
+}
+
+/** How many `cells` a database has filled, and how many `bytes` of text they hold. */
+export async function measureRows(db, databaseId) {
+  const { rows } = await db.query(sql`
+    select count(*) as cells, coalesce(sum(octet_length(text)), 0) as bytes
+    from ${textsOf(databaseId)} and text <> ''`);
+  return rows[0];
+}
+
+function textsOf(databaseId) {
+  return sql`database_values as v, lateral (
+      values (v.value), (v.response), (v.status), (v.reason)
+      union all select cell.value from jsonb_each_text(columns) as cell
+    ) as texts(text)
+    where database_id = ${databaseId} and not deleted`;
 }
 
 /** How many rows meet a condition of changeRows.js, and the first of them. */
@@ -84,7 +100,7 @@ export async function countRows(db, databaseId, which, sampleSize) {
 }
 
 export async function insertRows(db, databaseId, rows) {
-  await db.query(INSERT_SQL, [databaseId, JSON.stringify(rows)]);
+  await db.query(INSERT_SQL, insertedValues(databaseId, rows));
 }
 
 /** As an upsert this always goes by the primary key, however old PostgreSQL's statistics are. */
@@ -93,6 +109,11 @@ export async function updateRows(db, databaseId, rows) {
     `${INSERT_SQL} on conflict (database_id, key) do update
      set (value, response, status, reason, columns, version, deleted) = (excluded.value,
        excluded.response, excluded.status, excluded.reason, excluded.columns, excluded.version, false)`,
-    [databaseId, JSON.stringify(rows)],
+    insertedValues(databaseId, rows),
   );
+}
+
+function insertedValues(databaseId, rows) {
+  const lists = FIELDS_AS_JSON.map((field) => JSON.stringify(rows.map((row) => row[field])));
+  return [databaseId, ...lists, rows.map(({ version }) => version)];
 }

@@ -70,6 +70,20 @@ describe.each(['csv', 'xlsx'])('a download as %s', (format) => {
   });
 });
 
+test('a workbook that would be too large to import again is refused, and CSV is advised', async () => {
+  const { admin, id } = await newDatabase();
+  await server.db.query(
+    `insert into database_values (database_id, key, value, response, status, columns, version)
+     select $1, place, place, repeat('x', 2000), 'valid', '{}', place
+     from generate_series(1, 20000) as place`,
+    [id],
+  );
+
+  const downloading = admin.get(`/databases/${id}/export`, { params: { format: 'xlsx' } });
+
+  await expect(downloading).rejects.toThrow('Download it as CSV');
+});
+
 test('a code that a spreadsheet damaged in a download is still reported', async () => {
   const list = await newDatabase();
 
