@@ -205,3 +205,14 @@ test('a ticket whose sameAs names itself is expected', async () => {
 
   expect((await report()).figures.expected).toBe(1);
 });
+
+test('a guest keeps their name and type when the ticket is refunded after entry', async () => {
+  const { gate, saveRows, report } = await festival();
+  await gate.scanAt('07-10 18:00', 'T1');
+
+  await saveRows([row('T1', 'Refunded', WEEKEND, 'invalid')]);
+
+  expect((await report({ code: 'T1' })).rows).toMatchObject([
+    { code: 'T1', name: 'Holder of T1', type: 'Weekend', station: 'Gate A' },
+  ]);
+});
