@@ -137,3 +137,13 @@ describe.each(CONNECTIONS)('the report of a weekend that was scanned %s', (conne
     expect(figures.minutes).toBe(900);
   });
 });
+
+test('hours by person are in the order of the names, whatever their letter case', async () => {
+  const { clock, saveRows, report } = await workplace();
+  await saveRows([row('E1', 'Park'), row('E2', 'de Vries')]);
+  at('03-01 09:00');
+
+  await clock.scanBatch(['E1', 'E2']);
+
+  expect((await report({ view: 'people' })).rows).toMatchObject([{ code: 'E2' }, { code: 'E1' }]);
+});

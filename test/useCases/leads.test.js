@@ -143,3 +143,11 @@ describe.each(CONNECTIONS)('the report of a fair that was scanned %s', (connecti
     });
   });
 });
+
+test('the log has the name on a badge', async () => {
+  const { phoneAt, report } = await setUpUseCase(server, { use: 'leads' });
+
+  await (await phoneAt('Stand')).scan('MECARD:N:Sato,Hana;EMAIL:hana@sato.example;;');
+
+  expect((await report({ view: 'log' })).rows).toMatchObject([{ name: 'Hana Sato' }]);
+});

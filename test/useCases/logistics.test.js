@@ -228,3 +228,16 @@ test.each([
 
   expect(await addMissedScan(P1, moment, LOAD)).toMatchObject({ result });
 });
+
+test('a delivery carries no mark of the stop that was cancelled the day before', async () => {
+  const { driver, report } = await afterFirstStop();
+  await driver.startRun(DELIVER);
+  await driver.scan(P2);
+  await driver.cancelRun();
+
+  await driver.runAt('03-02 10:00', DELIVER, [P2], SIGNED);
+
+  expect((await report({ view: 'delivery', code: P2 })).table.rows).toMatchObject([
+    { cells: { status: 'Delivered' }, correction: '' },
+  ]);
+});

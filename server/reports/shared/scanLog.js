@@ -28,13 +28,17 @@ const TONES = {
   Invalid: 'bad',
 };
 
-/** The period's scans for which `where` holds, with these columns of a use case's own. */
+/**
+ * The period's scans for which `where` holds, with these columns of a use case's own. A name among the
+ * details is the one on a visitor's badge.
+ */
 export function scansView({ id, title, where, columns = [] }) {
   return {
     id,
     title,
     sql: sql`
-      select scan_id, run_id, code_key, time, code, name, station, username, details, correction,
+      select scan_id, run_id, code_key, time, code, station, username, details, correction,
+             coalesce(details ->> 'name', name) as name,
              answers_by_id(nullif(answers, '[]')) as answers,
              coalesce(nullif(conflict_reason, ''), nullif(warning, ''), reason) as reason,
              case when is_voided then 'Voided'

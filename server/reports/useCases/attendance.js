@@ -124,7 +124,7 @@ export const attendance = {
     {
       id: 'people',
       title: 'Hours by person',
-      sql: sql`select * from people order by name, code_key`,
+      sql: sql`select * from people order by lower(name collate "default"), code_key`,
       columns: [...PERSON, WORKED, column('missingOuts', 'Missing clock-outs', 'number')],
     },
     {

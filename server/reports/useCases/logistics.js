@@ -29,9 +29,9 @@ function withParcels({ period, runId }) {
       order by code_key, is_final desc, time
     ),
     corrected as (
-      select code_key, max(correction) filter (where details ->> 'stage' = 'Load') as load_correction,
-             max(correction) filter (where details ->> 'stage' = 'Deliver') as delivery_correction
-      from period_scans where is_corrected group by code_key
+      select code_key as corrected_key, details ->> 'stage' as stage,
+             max(correction) as correction, max(time) as corrected_at
+      from period_scans where is_corrected group by 1, 2
     ),
     route_runs as (
       select *, lower(trim(answer ->> 'route')) collate "C" as route_key
@@ -74,10 +74,11 @@ function withParcels({ period, runId }) {
     ),
     loading as not materialized (
       select route_key, code_key, section, code, name, address, load_status as status,
-             load_correction as correction, load_scan_id as scan_id, missing_reason,
+             load_scan_id as scan_id, missing_reason,
+             case when (corrected_at < loaded_at) is not true then correction end as correction,
              case when load_status = 'Missing' then latest_load_id else load_run_id end as run_id,
              case when load_status <> 'Missing' then loaded_at end as time
-      from parcels left join corrected using (code_key)
+      from parcels left join corrected on corrected_key = code_key and stage = 'Load'
     ),
     routes as (
       select route_key, coalesce(manifests.label, attempts.label) as label,
@@ -168,12 +169,14 @@ export const logistics = {
       title: 'Delivery',
       sql: sql`
         select code_key, section, code, name, address, delivered_at as time, answer as answers,
-               delivery_scan_id as scan_id, delivery_run_id as run_id, delivery_correction as correction,
+               delivery_scan_id as scan_id, delivery_run_id as run_id,
+               case when (corrected_at < delivered_at) is not true then correction end as correction,
                case when is_delivered then 'Delivered'
                     when not is_delivered then 'Not signed for yet'
                     when parcels.route_key in (select route_key from routes where delivered > 0) then 'Not delivered'
                     else 'Not started' end as status
-        from parcels left join corrected using (code_key) left join route_runs on run_id = delivery_run_id
+        from parcels left join corrected on corrected_key = code_key and stage = 'Deliver'
+        left join route_runs on run_id = delivery_run_id
         order by parcels.route_key, code_key`,
       columns: [...PARCEL, answerColumn('signature', 'Signature', { type: 'link', isOfRun: true })],
       tones,

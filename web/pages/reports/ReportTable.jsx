@@ -93,7 +93,7 @@ function Cell({ row, column, timeZone }) {
         maw={240}
         lineClamp={3}
         title={words}
-        style={{ overflowWrap: 'break-word' }}
+        style={{ overflowWrap: 'break-word', whiteSpace: 'pre-line' }}
       >
         {words}
       </Text>
