@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { showToCamera } from '../support/camera.js';
 import { scanByKeyboard, scanIntoField } from '../support/keyboardScanner.js';
 import { KIOSK } from '../support/kiosk.js';
 import { openScan } from '../support/openScan.js';
@@ -69,6 +70,42 @@ describe("Bob's badge, read while Ada's questions are open,", () => {
     await scanByKeyboard('B200');
 
     expect(await stored()).toMatchObject(BOTH_UNANSWERED);
+  });
+});
+
+describe('at a Second scan question', () => {
+  const PARKING = { type: 'secondaryScan', prompt: 'Your parking ticket' };
+
+  test.each([
+    ['keyboard scanner', scanByKeyboard],
+    ['camera', showToCamera],
+  ])("Bob's listed badge is his own scan, by %s", async (_, scan) => {
+    const { storedValues } = await adaIsAsked(PARKING);
+
+    await scan('B200');
+
+    expect(await storedValues()).toEqual(['A100', 'B200']);
+  });
+
+  test.each([
+    ['a code that is not listed', 'P-77'],
+    ['her own badge', 'A100'],
+  ])("%s is Ada's answer", async (_, value) => {
+    const { stored } = await adaIsAsked(PARKING);
+    await scanByKeyboard(value);
+
+    await tap('Submit');
+
+    expect(await stored()).toMatchObject([{ value: 'A100', answers: [{ value }] }]);
+  });
+
+  test('a scanner that repeats her answer makes no scan of it', async () => {
+    const { storedValues } = await adaIsAsked(PARKING);
+    await scanByKeyboard('P-77');
+
+    await scanByKeyboard('P-77');
+
+    expect(await storedValues()).toEqual(['A100']);
   });
 });
 

@@ -37,7 +37,8 @@ function append(field, text) {
 }
 
 async function inScannerField(type) {
-  const field = await screen.findByLabelText('Scanner input');
+  // A question's own field comes last, and takes the focus from a kiosk's.
+  const field = (await screen.findAllByLabelText('Scanner input')).at(-1);
   await act(async () => {
     type(field);
     await jest.advanceTimersByTimeAsync(0);

@@ -10,6 +10,7 @@ import { useKeyboardPutAway } from '../../hooks/useKeyboardPutAway.js';
 import { useNow } from '../../hooks/useNow.js';
 import { strings } from '../../locales/index.js';
 import { noteActivity, STILL_THERE_MS } from '../../scanning/session/kioskVisit.js';
+import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { IconTile } from '../Icon.js';
 import { Text } from '../Text.js';
@@ -45,6 +46,7 @@ function WhenAsking() {
 function StillThere() {
   const session = useScanSession();
   const backgroundColor = usePalette().ground;
+  const problem = useScanState((state) => state.problem);
   const now = useNow(SECOND_MS);
   const [endsAt] = useState(now + STILL_THERE_MS);
   useKeyboardPutAway(true);
@@ -59,11 +61,10 @@ function StillThere() {
       <Text muted style={styles.centred}>
         {words.clearsIn(Math.max(Math.round((endsAt - now) / SECOND_MS), 1))}
       </Text>
-      <Button
-        label={words.confirm}
-        onPress={() => noteActivity(session)}
-        style={[columns.dialog, styles.button]}
-      />
+      <View style={columns.dialog}>
+        <Banner tone="warning" message={problem} />
+      </View>
+      <Button label={words.confirm} onPress={() => noteActivity(session)} style={columns.dialog} />
     </View>
   );
 }
@@ -79,5 +80,4 @@ const styles = StyleSheet.create({
     padding: spacing.inCard,
   },
   centred: { textAlign: 'center' },
-  button: { marginTop: spacing.betweenSections },
 });

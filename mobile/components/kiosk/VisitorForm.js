@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useScanService, useScanSession, useScanState } from '../../contexts/ScanSessionContext.js';
 import { KioskFieldContext } from '../../hooks/kiosk/useKioskField.js';
 import { noteActivity, setVisitorBusy } from '../../scanning/session/kioskVisit.js';
-import { scanRead } from '../../scanning/session/scanRead.js';
+import { scanRead, takeSecondScan } from '../../scanning/session/scanRead.js';
 import { lacksRun } from '../../scanning/session/selectors.js';
 import { readOfLine } from '../../scanning/typedReads.js';
 import { ScannerInput } from '../scan/ScannerInput.js';
@@ -34,6 +34,7 @@ export function VisitorForm({ children }) {
   const forFields = {
     onTyping: () => noteActivity(session),
     onScannedLine: takesScans ? (line) => scan(readOfLine(session.phone, service, line)) : null,
+    onSecondScan: (read, onAnswer) => takeSecondScan(session, read, onAnswer),
   };
   return (
     <>

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners } from '../../constants/metrics.js';
+import { KioskFieldContext } from '../../hooks/kiosk/useKioskField.js';
 import { strings } from '../../locales/index.js';
 import { Button } from '../Button.js';
 import { ListRow } from '../ListRow.js';
@@ -7,10 +9,14 @@ import { ListSection } from '../ListSection.js';
 import { CodeReader } from '../scan/CodeReader.js';
 
 export function ScannedAnswer({ service, answer, onChange }) {
+  const kiosk = useContext(KioskFieldContext);
+  const answerWith = ({ value }) => onChange({ value });
+  const take = kiosk ? (read) => kiosk.onSecondScan(read, answerWith) : answerWith;
+
   if (!answer.value) {
     return (
       <View style={styles.window}>
-        <CodeReader service={service} onRead={({ value }) => onChange({ value })} />
+        <CodeReader service={service} onRead={take} />
       </View>
     );
   }

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { usePhone } from '../../contexts/PhoneContext.js';
 import { createScannerDetector } from '../../scanning/scannerDetector.js';
 
-/** On a screen that a kiosk's visitor fills in, holds `{ onTyping, onScannedLine }`. */
+/** On a screen that a kiosk's visitor fills in, holds `{ onTyping, onScannedLine, onSecondScan }`. */
 export const KioskFieldContext = createContext(null);
 
 /** The keyboard would otherwise learn one visitor's name, and suggest it to the next. */

@@ -1,10 +1,11 @@
 /** A kiosk shows nothing of one visitor to the next. */
 
 import { SECOND_MS } from '@scanstead/core/common/days.js';
+import { identifyOnPhone } from '../decideOnPhone.js';
 import { clearResult } from './card.js';
 import { resetInputs } from './inputs.js';
 import { endAbandonedRun } from './openRun.js';
-import { hasVisitorRuns, isCovered } from './selectors.js';
+import { hasVisitorRuns, isCovered, lacksRun } from './selectors.js';
 import { runAfter } from './watchStore.js';
 
 const IDLE_MS = 15 * SECOND_MS;
@@ -47,6 +48,15 @@ export function clearForNextVisitor(session) {
   if (!store.getState().inFront) screen.bringToFront();
   store.setState({ sheet: null });
   noteActivity(session);
+}
+
+/** Whether a code that a question asked for is a scan of its own, such as another listed badge. */
+export async function isNextVisitorsCode({ phone, store }, read) {
+  const state = store.getState();
+  if (state.isAskingStillThere) return true;
+  if (lacksRun(state)) return false;
+  const [{ code, row }] = await identifyOnPhone(phone, state.service, [read]);
+  return row !== null && code !== state.outcome?.scan?.code;
 }
 
 export function noteActivity({ phone, store }) {

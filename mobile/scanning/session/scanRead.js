@@ -4,9 +4,9 @@ import { strings } from '../../locales/index.js';
 import { readOfRow } from '../findByName.js';
 import { closeBatch } from './batch.js';
 import { showNotSaved } from './card.js';
-import { clearForNextVisitor } from './kioskVisit.js';
+import { clearForNextVisitor, isNextVisitorsCode, noteActivity } from './kioskVisit.js';
 import { saveAndShow } from './save.js';
-import { isCovered, needsSetUp } from './selectors.js';
+import { hasVisitorRuns, isCovered, needsSetUp } from './selectors.js';
 import { closeSheet } from './sheets.js';
 
 /**
@@ -41,6 +41,17 @@ export function scanRow(session, row) {
   return saveAndShow(session, [readOfRow(row)], session.store.getState().inputs);
 }
 
+/** Gives a read at a kiosk's Second scan question to `onAnswer`, unless it is the next visitor's. */
+export async function takeSecondScan(session, read, onAnswer) {
+  if (await isNextVisitorsCode(session, read)) {
+    await scanRead(session, read);
+    return;
+  }
+  session.recentCodes.add(read.value, session.phone.device.now());
+  noteActivity(session);
+  onAnswer(read);
+}
+
 function isRepeat({ phone, store, recentCodes }, read) {
   if (!ignoresRepeats(store.getState(), read.captureType)) return false;
   const now = phone.device.now();
@@ -60,6 +71,7 @@ function ignoresRepeats({ service, tagsNeedPress }, captureType) {
 function reasonNotToSave(state, read) {
   // On a kiosk, whatever covers Scan was left open by the last visitor.
   const isBusy = isCovered(state) && !state.service.kiosk;
-  if (isBusy || needsSetUp(state)) return strings.scan.problems.notReady;
+  const mayBeOthersRun = state.isAskingStillThere && hasVisitorRuns(state);
+  if (isBusy || mayBeOthersRun || needsSetUp(state)) return strings.scan.problems.notReady;
   return passesRules(state.service, read) ? null : strings.scan.skipReasons.filtered;
 }

@@ -1,10 +1,12 @@
 import { inputsOf } from '@scanstead/core/useCases/inputs.js';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { startRun } from '../../../../mobile/scanning/runs.js';
 import { setInFront } from '../../../../mobile/scanning/session/controls.js';
 import { rememberInput, setInput } from '../../../../mobile/scanning/session/inputs.js';
 import { noteActivity } from '../../../../mobile/scanning/session/kioskVisit.js';
+import { takeSecondScan } from '../../../../mobile/scanning/session/scanRead.js';
 import { openSheet } from '../../../../mobile/scanning/session/sheets.js';
+import { readOfText } from '../../../../mobile/scanning/typedReads.js';
 import { lockKiosk } from '../../../../mobile/state/kiosk.js';
 import { KIOSK, letTimePass, openSession } from '../../../support/scanSession.js';
 
@@ -47,6 +49,15 @@ describe('with a visitor at the questions', () => {
     expect(screen.bringToFront).not.toHaveBeenCalled();
   });
 
+  test('once "Still there?" is asked, any second scan is a scan of its own', async () => {
+    const { session, handset } = await atQuestions();
+    await letTimePass(UNTIL_ASKED_MS);
+
+    await takeSecondScan(session, readOfText('Z9', 'keyboard'), vi.fn());
+
+    expect(await handset.storedScans()).toMatchObject([{ value: 'A1' }, { value: 'Z9' }]);
+  });
+
   test('a scanner that repeats their own badge does not close them', async () => {
     const { screen, scanByKeyboard } = await atQuestions();
 
@@ -76,6 +87,20 @@ describe('with an open run', () => {
     expect(state().run).toBeNull();
     expect(lastRunSent()).toMatchObject(CANCELLED);
   });
+
+  test.each(['orders', 'assets'])(
+    'in %s, a code scanned at "Still there?" is refused, and the run stays hidden',
+    async (use) => {
+      const { state, handset, scanByKeyboard } = await inRun(use);
+      await letTimePass(UNTIL_ASKED_MS);
+
+      await scanByKeyboard('A2');
+
+      expect(await handset.storedScans()).toMatchObject([{ value: 'A1' }]);
+      expect(state().problem).toMatch(/not saved/);
+      expect(state().isAskingStillThere).toBe(true);
+    },
+  );
 
   test('a restart cancels the order at once', async () => {
     const { lastRunSent, restartApp } = await inRun('orders');
