@@ -36,11 +36,7 @@ export function Button({ label, icon, kind = 'main', busy, disabled, onPress, st
     >
       {busy ? <ActivityIndicator color={color} /> : null}
       {icon && !busy ? <Icon name={icon} color={color} /> : null}
-      <Text
-        kind="strong"
-        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-        style={[styles.label, { color }]}
-      >
+      <Text kind="strong" largestScale={LARGEST_LABEL_SCALE} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Tappable>

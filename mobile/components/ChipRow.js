@@ -34,7 +34,7 @@ function Chip({ label, chosen, onPress }) {
   return (
     <Tappable role="radio" aria-checked={chosen} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, look]}>
-        <Text kind="section" numberOfLines={1} style={{ color: chosen ? card : text }}>
+        <Text kind="section" style={{ color: chosen ? card : text }}>
           {label}
         </Text>
       </View>
@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
   target: { minHeight: heights.touch, justifyContent: 'center' },
   chip: {
     minHeight: heights.chip,
-    maxWidth: 220,
     justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: corners.chip,

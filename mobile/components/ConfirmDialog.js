@@ -6,6 +6,7 @@ import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
+import { useShieldOnClose } from './TapShield.js';
 import { Text } from './Text.js';
 
 /** Large text scrolls past this share of the window, so that the buttons stay on screen. */
@@ -17,6 +18,7 @@ export function ConfirmDialog(props) {
   const { scheme } = usePalette();
   const maxHeight = useWindowDimensions().height * WORDS_SHARE_OF_HEIGHT;
   useKeyboardPutAway(visible);
+  useShieldOnClose(visible);
   if (!visible) return null;
 
   return (

@@ -2,6 +2,7 @@ import { listWords } from '@scanstead/client/admin/words/lists.js';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
+import { useHasRoomInRow } from '../hooks/useRoom.js';
 import { strings } from '../locales/index.js';
 import { Banner } from './Banner.js';
 import { Button } from './Button.js';
@@ -10,9 +11,10 @@ import { Text } from './Text.js';
 
 /** Fills a screen that has nothing to list. `action` holds the props of the next step's Button. */
 export function EmptyState({ icon, title, message, action }) {
+  const hasRoom = useHasRoomInRow();
   return (
-    <View style={styles.centred}>
-      <Icon name={icon} size={52} />
+    <View style={[styles.centred, !hasRoom && styles.toTheEdges]}>
+      {hasRoom ? <Icon name={icon} size={52} /> : null}
       <Text kind="heading" role="heading" style={styles.words}>
         {title}
       </Text>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     padding: spacing.inCard,
   },
+  toTheEdges: { paddingHorizontal: 0 },
   words: { textAlign: 'center', maxWidth: 320 },
   action: { marginTop: spacing.betweenSections, paddingHorizontal: 24 },
 });

@@ -9,11 +9,23 @@ import { Text } from './Text.js';
 
 /**
  * Icon tile, label and description, with `children` under them. At the end come `value` and
- * `trailing`, which is a chevron by default when the row has `onPress`.
+ * `trailing`, which is a chevron by default when the row has `onPress`. `aside` is for a tag or
+ * buttons, which go under the words when large text leaves no room beside them.
  */
 export function ListRow(props) {
-  const { icon, tone, label, labelKind, description, value, trailing, onPress, children, ...rest } =
-    props;
+  const {
+    icon,
+    tone,
+    label,
+    labelKind,
+    description,
+    value,
+    aside,
+    trailing,
+    onPress,
+    children,
+    ...rest
+  } = props;
   const hasRoom = useHasRoomInRow();
   const Row = onPress ? Tappable : View;
   const chevron = onPress ? <Icon name="chevron-forward" size={18} /> : null;
@@ -31,7 +43,9 @@ export function ListRow(props) {
           </Text>
         ) : null}
         {children}
+        {aside && !hasRoom ? <View style={styles.under}>{aside}</View> : null}
       </View>
+      {aside && hasRoom ? <View>{aside}</View> : null}
       {value ? (
         <Text muted style={styles.value}>
           {value}
@@ -74,6 +88,7 @@ const styles = StyleSheet.create({
   },
   twoLines: { minHeight: heights.twoLineRow },
   words: { flex: 1, gap: 2 },
+  under: { alignItems: 'flex-start', paddingTop: 4 },
   value: { maxWidth: '58%', textAlign: 'right' },
   untouchable: { pointerEvents: 'none' },
 });

@@ -3,13 +3,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { corners, heights } from '../constants/metrics.js';
 import { Banner } from './Banner.js';
+import { FittedText } from './Text.js';
 
 const TOP_GAP = 6;
 
 const config = {
   notice: ({ text1, props }) => (
     <View style={styles.notice}>
-      <Banner tone={props.tone} message={text1} />
+      <FittedText>
+        <Banner tone={props.tone} message={text1} />
+      </FittedText>
     </View>
   ),
 };

@@ -5,7 +5,7 @@ import { columns, heights, spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { strings } from '../locales/index.js';
 import { IconButton } from './Button.js';
-import { Text } from './Text.js';
+import { FittedText, Text } from './Text.js';
 
 /** Goes home when a link opened this screen with nothing behind it. */
 export function goBack() {
@@ -17,8 +17,10 @@ export function goBack() {
  * The frame of every screen but Scan: title, scrolling content and a `footer` that stays above the
  * keyboard. A `tab` has the large title and no back button, which an `onBack` of null also leaves
  * out. A screen that brings its own list sets `scrolls` to false and gives the list `contentStyle`.
+ * Each new `step` starts at the top.
  */
-export function Screen({ title, tab, action, onBack = goBack, scrolls = true, footer, children }) {
+export function Screen(props) {
+  const { title, tab, action, onBack = goBack, scrolls = true, step, footer, children } = props;
   const { ground, line } = usePalette();
   const insets = useSafeAreaInsets();
   const frame = {
@@ -38,13 +40,21 @@ export function Screen({ title, tab, action, onBack = goBack, scrolls = true, fo
         {title && tab ? <TabHeading title={title} action={action} /> : null}
         {title && !tab ? <TitleBar title={title} action={action} onBack={onBack} /> : null}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          <ScrollView
+            key={step}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, { borderTopColor: line }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderTopColor: line }]}>
+            <FittedText>{footer}</FittedText>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -69,7 +79,7 @@ function TitleBar({ title, action, onBack }) {
           <IconButton icon="chevron-back" label={strings.common.back} onPress={onBack} />
         ) : null}
       </View>
-      <Text inBar kind="title" role="heading" numberOfLines={1} style={styles.title}>
+      <Text inBar kind="title" role="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       <View style={styles.action}>{action}</View>

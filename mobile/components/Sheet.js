@@ -6,13 +6,15 @@ import { PaletteProvider, usePalette } from '../contexts/PaletteContext.js';
 import { useKeyboardPutAway } from '../hooks/useKeyboardPutAway.js';
 import { strings } from '../locales/index.js';
 import { IconButton } from './Button.js';
-import { Text } from './Text.js';
+import { useShieldOnClose } from './TapShield.js';
+import { FittedText, Text } from './Text.js';
 
 /** A panel from the bottom edge. Its close button, the backdrop and Android's back button close it. */
 export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { ground, line, scheme } = usePalette();
   const insets = useSafeAreaInsets();
   useKeyboardPutAway(visible);
+  useShieldOnClose(visible);
   if (!visible) return null;
 
   const panel = { backgroundColor: ground, borderColor: line, paddingBottom: insets.bottom };
@@ -33,7 +35,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               contentContainerStyle={[styles.panel, panel]}
             >
               <View style={styles.heading}>
-                <Text inBar kind="title" role="heading" style={styles.fill}>
+                <Text inBar kind="title" role="heading" numberOfLines={3} style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={strings.common.close} onPress={onClose} />
@@ -44,7 +46,11 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
               >
                 {children}
               </ScrollView>
-              {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+              {footer ? (
+                <View style={[styles.content, styles.footer]}>
+                  <FittedText>{footer}</FittedText>
+                </View>
+              ) : null}
             </Modal>
           </View>
         </KeyboardAvoidingView>

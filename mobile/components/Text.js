@@ -1,31 +1,48 @@
 import { valueText } from '@scanstead/client/valueText.js';
-import { Children } from 'react';
-import { Text as NativeText } from 'react-native';
-import { textStyles } from '../constants/metrics.js';
+import { Children, createContext, useContext } from 'react';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
+import { largestScales, textStyles } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 
-const LARGEST_TEXT_SCALE = 2;
-/** As in the system's own screens, text that starts large grows less. */
-const LARGEST_SCALE_OF_KIND = { tabTitle: 1.4, heading: 1.5, title: 1.75 };
-const LARGEST_SCALE_IN_BAR = 1.2;
+/** What cannot scroll fits a window of this height at the usual text size. */
+const HEIGHT_FOR_USUAL_TEXT = 480;
+
+const LargestScaleContext = createContext(largestScales.any);
 
 /**
  * `kind` is one of `textStyles`. `tone` is good, warning, bad, neutral or accent. Text `inBar` shares
  * one line with other things, so it grows less with the phone's text size. Any text may hold a scanned
  * value, so all of it goes through `valueText`.
  */
-export function Text({ kind = 'body', muted, tone, inBar, style, children, ...rest }) {
+export function Text(props) {
+  const { kind = 'body', muted, tone, inBar, largestScale, style, children, ...rest } = props;
   const palette = usePalette();
   const plain = muted ? palette.textMuted : palette.text;
   const color = tone ? palette[tone].ink : plain;
-  const largestScale = LARGEST_SCALE_OF_KIND[kind] ?? LARGEST_TEXT_SCALE;
+  const ownLimit = largestScale ?? largestScales[inBar ? 'inBar' : kind] ?? largestScales.any;
+  const limitHere = useContext(LargestScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={inBar ? LARGEST_SCALE_IN_BAR : largestScale}
+      maxFontSizeMultiplier={Math.min(ownLimit, limitHere)}
       style={[textStyles[kind], { color }, style]}
       {...rest}
     >
       {Children.map(children, (child) => (typeof child === 'string' ? valueText(child) : child))}
     </NativeText>
   );
+}
+
+/** Stands around what cannot scroll. Its text grows only as far as the window has room. */
+export function FittedText({ children }) {
+  const fitting = useWindowDimensions().height / HEIGHT_FOR_USUAL_TEXT;
+  return (
+    <LargestScaleContext value={Math.max(fitting, largestScales.inBar)}>
+      {children}
+    </LargestScaleContext>
+  );
+}
+
+/** Stands around a part that scrolls inside `FittedText`. */
+export function FullSizeText({ children }) {
+  return <LargestScaleContext value={largestScales.any}>{children}</LargestScaleContext>;
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, spacing } from '../constants/metrics.js';
+import { fonts, largestScales, spacing } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { useKioskField } from '../hooks/kiosk/useKioskField.js';
 import { strings } from '../locales/index.js';
@@ -75,6 +75,7 @@ export function SearchField({ label, value, onChangeText, ...input }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        maxFontSizeMultiplier={largestScales.inBar}
         enterKeyHint="search"
         {...AS_TYPED}
         {...input}
@@ -97,6 +98,7 @@ function BareInput({ style, ...input }) {
   const inKiosk = useKioskField({ ...input, ...ownText });
   return (
     <TextInput
+      maxFontSizeMultiplier={largestScales.any}
       placeholderTextColor={textMuted}
       style={[styles.input, { color: text }, style]}
       {...input}

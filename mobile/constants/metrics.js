@@ -45,3 +45,6 @@ export const textStyles = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   code: { fontFamily: fonts.code, fontSize: 15, lineHeight: 21 },
 };
+
+/** How far text follows the phone's text size. As in the system's screens, large kinds grow less. */
+export const largestScales = { any: 2, title: 1.75, heading: 1.5, tabTitle: 1.4, inBar: 1.2 };

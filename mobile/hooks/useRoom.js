@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const NARROWEST_FULL_BAR = 350;
 const NARROWEST_FULL_ROW = 260;
+const TALLEST_SHORT_WINDOW = 660;
 
 /** Text of twice the size leaves as little room as a window of half the width. */
 function useWidthForText() {
@@ -17,4 +18,8 @@ export function useHasRoomInBar() {
 /** Whether a row's words stay whole with an icon tile or a button beside them. */
 export function useHasRoomInRow() {
   return useWidthForText() >= NARROWEST_FULL_ROW;
+}
+
+export function useIsShortWindow() {
+  return useWindowDimensions().height <= TALLEST_SHORT_WINDOW;
 }

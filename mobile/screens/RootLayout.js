@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { StillThereFrame } from '../components/kiosk/StillThere.js';
 import { Notices } from '../components/Notices.js';
+import { TapShield } from '../components/TapShield.js';
 import { TABLET_SIDE } from '../constants/metrics.js';
 import { usePalette } from '../contexts/PaletteContext.js';
 import { useAccount } from '../contexts/PhoneContext.js';
@@ -42,6 +43,7 @@ export function RootLayout() {
           </Portal.Host>
         </StillThereFrame>
       </ScanSessionProvider>
+      <TapShield />
       <Notices />
     </GestureHandlerRootView>
   );

@@ -29,6 +29,11 @@
           max-height: none;
         }
       }
+      /* As on a phone, text shrinks only if its style says so, and then below its longest word. */
+      :where([dir]) {
+        flex-shrink: 0;
+        min-width: 0;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openScan } from '../support/openScan.js';
-import { tap } from '../support/renderApp.js';
+import { letTimePass, tap, typeInto } from '../support/renderApp.js';
 
 async function readText(text, service) {
   const scan = await openScan(service);
@@ -28,6 +28,27 @@ test('text that the database settles still waits for the operator', async () => 
 
   expect(await screen.findByDisplayValue('SN-104')).toBeOnTheScreen();
   expect(await stored()).toEqual([]);
+});
+
+test('the complaint about an empty text goes once it is corrected', async () => {
+  await readText('SN-104');
+  await typeInto('Text', '');
+  await tap('Save scan');
+  const complaint = screen.getByText('Enter the code.');
+
+  await typeInto('Text', 'SN-105');
+
+  expect(complaint).not.toBeOnTheScreen();
+});
+
+test('what lay under Save scan is shielded from a double tap, and only for a moment', async () => {
+  await readText('SN-104');
+  await tap('Save scan');
+  const shield = screen.getByTestId('tap-shield');
+
+  await letTimePass(300);
+
+  expect(shield).not.toBeOnTheScreen();
 });
 
 test('of two values that look like the text, the one tapped is saved', async () => {

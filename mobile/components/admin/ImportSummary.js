@@ -3,11 +3,11 @@ import { importWords as words } from '@scanstead/client/admin/words/imports.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { Card } from '../Card.js';
+import { resultTag } from '../history/scanTags.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection, SectionTitle } from '../ListSection.js';
-import { Tag } from '../Tag.js';
+import { TagRow } from '../TagRow.js';
 import { Text } from '../Text.js';
-import { StatusTag } from './ValueList.js';
 
 /** An import's figures and its skipped rows, with `children` between them. */
 export function ImportSummary({ figures, skipped, children }) {
@@ -45,11 +45,11 @@ export function FileSample({ columns }) {
         <ScrollView horizontal contentContainerStyle={styles.columns}>
           {columns.map(({ heading, cells }) => (
             <View key={heading} style={styles.column}>
-              <Text kind="section" numberOfLines={1}>
+              <Text inBar kind="section" numberOfLines={1}>
                 {heading}
               </Text>
               {cells.map((cell, row) => (
-                <Text key={row} kind="detail" muted numberOfLines={1}>
+                <Text key={row} inBar kind="detail" muted numberOfLines={1}>
                   {cell || '–'}
                 </Text>
               ))}
@@ -67,10 +67,7 @@ export function StoredSample({ sample }) {
     <ListSection title={words.sample}>
       {sample.map((row) => (
         <ListRow key={row.value} label={row.value} labelKind="code" description={describeRow(row)}>
-          <View style={styles.tags}>
-            <Tag {...words.changes[row.change]} />
-            <StatusTag result={row.status} />
-          </View>
+          <TagRow tags={[words.changes[row.change], resultTag({ result: row.status })]} />
         </ListRow>
       ))}
     </ListSection>
@@ -83,5 +80,4 @@ const styles = StyleSheet.create({
   file: { borderRadius: corners.rowGroup, padding: 0, overflow: 'hidden' },
   columns: { gap: spacing.inCard, padding: spacing.gutter },
   column: { maxWidth: 220, gap: 6 },
-  tags: { flexDirection: 'row', gap: 6, paddingTop: 4 },
 });

@@ -45,9 +45,9 @@ export function PostbackLog({ timeZone }) {
               key={id}
               label={name}
               description={postbackUrl}
-              trailing={
+              aside={
                 <Button
-                  kind="link"
+                  kind="secondary"
                   label={words.test}
                   busy={log.isSending(id)}
                   onPress={() => log.test(id)}
@@ -78,9 +78,9 @@ function Entry({ postback, timeZone, log }) {
     <ListRow
       label={title}
       description={`${when} · ${attempts}`}
-      trailing={
+      aside={
         <Button
-          kind="link"
+          kind="secondary"
           label={words.resend}
           busy={log.isSending(id)}
           onPress={() => log.resend(id)}

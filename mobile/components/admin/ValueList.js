@@ -1,11 +1,9 @@
 import { describeRow, STATUS_FILTERS, useValueSearch } from '@scanstead/client/admin/rows.js';
 import { databaseWords as words } from '@scanstead/client/admin/words/databases.js';
 import { listWords } from '@scanstead/client/admin/words/lists.js';
-import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
-import { RESULT_ICONS } from '@scanstead/client/scanFacts.js';
-import { View } from 'react-native';
 import { ChipRow } from '../ChipRow.js';
 import { EmptyState, Loaded } from '../EmptyState.js';
+import { resultTag } from '../history/scanTags.js';
 import { ListRow } from '../ListRow.js';
 import { ListSection } from '../ListSection.js';
 import { Tag } from '../Tag.js';
@@ -28,7 +26,8 @@ export function ValueList({ databaseId, onOpen }) {
               label={row.value}
               labelKind="code"
               description={describeRow(row)}
-              trailing={<StatusTag result={row.status} />}
+              aside={<Tag {...resultTag({ result: row.status })} />}
+              trailing={null}
               onPress={() => onOpen(row)}
             />
           ))}
@@ -45,17 +44,5 @@ export function ValueList({ databaseId, onOpen }) {
       <PrintLabelsButton databaseId={databaseId} valueSearch={valueSearch} />
       <Loaded query={query}>{list}</Loaded>
     </>
-  );
-}
-
-export function StatusTag({ result }) {
-  return (
-    <View>
-      <Tag
-        tone={toneOfScan({ result })}
-        icon={RESULT_ICONS[result]}
-        label={RESULT_LABELS[result]}
-      />
-    </View>
   );
 }

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
+import { useHasRoomInRow } from '../../hooks/useRoom.js';
 import { Icon, IconTile } from '../Icon.js';
 import { TagRow } from '../TagRow.js';
 import { Tappable } from '../Tappable.js';
@@ -17,18 +18,31 @@ const CHARACTERS_SHOWN = 100;
 /** The first and last rows of a day round off its card. */
 export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFirst, isLast }) {
   const { card, line } = usePalette();
+  const hasRoom = useHasRoomInRow();
   const result = resultTag(scan);
+  const tone = scan.voided ? 'neutral' : result.tone;
   const sync = syncTag(scan);
   const why = scan.result === 'invalid' ? scan.reason : scan.response;
   const edges = [styles.edges, isFirst && styles.first, isLast && styles.last];
+  // Without room, the time and the sync state each go to a line of their own.
+  const wide = hasRoom ? styles.fill : styles.wholeLine;
 
   return (
     <View style={[edges, { backgroundColor: card, borderColor: line }]}>
       <Tappable onPress={() => router.navigate(`/scans/${scan.id}`)} style={styles.row}>
-        <IconTile name={result.icon} tone={scan.voided ? 'neutral' : result.tone} />
+        {hasRoom ? (
+          <IconTile name={result.icon} tone={tone} />
+        ) : (
+          <Icon name={result.icon} tone={tone} />
+        )}
         <View style={styles.words}>
           <View style={styles.line}>
-            <Text kind="code" numberOfLines={1} style={[styles.fill, scan.voided && styles.struck]}>
+            <Text
+              kind="code"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={[wide, scan.voided && styles.struck]}
+            >
               {scan.value.slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
             </Text>
             <Text inBar kind="caption" muted>
@@ -36,7 +50,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
             </Text>
           </View>
           <View style={styles.line}>
-            <Text kind="detail" muted numberOfLines={2} style={styles.fill}>
+            <Text kind="detail" muted numberOfLines={2} style={wide}>
               {[result.label, why || serviceName].filter(Boolean).join(' · ')}
             </Text>
             <Icon name={sync.icon} tone={sync.tone} size={14} />
@@ -71,7 +85,8 @@ const styles = StyleSheet.create({
     padding: spacing.betweenSections,
   },
   words: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   fill: { flex: 1 },
+  wholeLine: { width: '100%' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -18,7 +18,7 @@ export function DigitPad({ disabled, maySubmit, onDigit, onErase, onSubmit }) {
       onPress={() => onDigit(digit)}
       style={[styles.key, styles.outlined, { backgroundColor: card, borderColor: line }]}
     >
-      <Text kind="tabTitle" maxFontSizeMultiplier={1.5} style={styles.digit}>
+      <Text kind="tabTitle" style={styles.digit}>
         {digit}
       </Text>
     </Tappable>

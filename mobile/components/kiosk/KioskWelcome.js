@@ -33,6 +33,11 @@ export function KioskWelcome() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 2, padding: spacing.inCard, borderRadius: corners.card },
+  panel: {
+    gap: 2,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.gutter,
+    borderRadius: corners.card,
+  },
   centred: { textAlign: 'center' },
 });

@@ -1,23 +1,23 @@
 import { MINUTE_MS, SECOND_MS } from '@scanstead/core/common/days.js';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, textStyles } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { usePhone, usePreferences } from '../../contexts/PhoneContext.js';
 import { useKioskService } from '../../hooks/kiosk/useKiosk.js';
 import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useNow } from '../../hooks/useNow.js';
+import { useIsShortWindow } from '../../hooks/useRoom.js';
 import { strings } from '../../locales/index.js';
 import { pinPauseLeft, pinTriesLeft, tryKioskPin } from '../../state/kiosk.js';
 import { IconTile } from '../Icon.js';
 import { Screen } from '../Screen.js';
-import { Text } from '../Text.js';
+import { FittedText, Text } from '../Text.js';
 import { DigitPad } from './DigitPad.js';
 
 const words = strings.kiosk;
 const SHORTEST_PIN = 4;
 const LONGEST_PIN = 8;
-const SHORT_SCREEN = 660;
 const IDLE_MS = 20 * SECOND_MS;
 const PAUSE_TICK_MS = 5 * SECOND_MS;
 
@@ -28,7 +28,7 @@ export function PinPrompt({ onRightPin, onLeave }) {
   const wrongPins = usePreferences((preferences) => preferences.wrongPins);
   const pauseLeft = pinPauseLeft(wrongPins, useNow(PAUSE_TICK_MS));
   const [pin, setPin] = useState('');
-  const hasRoomForIcon = useWindowDimensions().height > SHORT_SCREEN;
+  const hasRoom = !useIsShortWindow();
   useAndroidBack(onLeave);
 
   const mayLeave = Boolean(onLeave);
@@ -45,30 +45,39 @@ export function PinPrompt({ onRightPin, onLeave }) {
   }
 
   return (
-    <Screen title={words.title} onBack={onLeave}>
-      <View style={styles.together}>
-        <View style={styles.prompt}>
-          {hasRoomForIcon ? <IconTile name="lock-closed" size={56} /> : null}
-          <Text kind="heading" role="heading" style={styles.centred}>
-            {words.enterPin}
-          </Text>
-          <Text muted numberOfLines={2} style={styles.centred}>
-            {service ? words.lockedTo(service.name) : words.serviceGone}
-          </Text>
-          <Dots count={pin.length} />
-          <Text tone="bad" role="alert" aria-live="polite" style={[styles.centred, styles.problem]}>
-            {problemText(wrongPins, pauseLeft)}
-          </Text>
+    <FittedText>
+      <Screen title={words.title} onBack={onLeave}>
+        <View style={styles.together}>
+          <View style={styles.prompt}>
+            {hasRoom ? <IconTile name="lock-closed" size={56} /> : null}
+            <Text kind="heading" role="heading" style={styles.centred}>
+              {words.enterPin}
+            </Text>
+            {hasRoom || !service ? (
+              <Text muted style={styles.centred}>
+                {service ? words.lockedTo(service.name) : words.serviceGone}
+              </Text>
+            ) : null}
+            <Dots count={pin.length} />
+            <Text
+              tone="bad"
+              role="alert"
+              aria-live="polite"
+              style={[styles.centred, styles.problem]}
+            >
+              {problemText(wrongPins, pauseLeft)}
+            </Text>
+          </View>
+          <DigitPad
+            disabled={pauseLeft > 0}
+            maySubmit={pin.length >= SHORTEST_PIN}
+            onDigit={(digit) => setPin((typed) => (typed + digit).slice(0, LONGEST_PIN))}
+            onErase={() => setPin((typed) => typed.slice(0, -1))}
+            onSubmit={submit}
+          />
         </View>
-        <DigitPad
-          disabled={pauseLeft > 0}
-          maySubmit={pin.length >= SHORTEST_PIN}
-          onDigit={(digit) => setPin((typed) => (typed + digit).slice(0, LONGEST_PIN))}
-          onErase={() => setPin((typed) => typed.slice(0, -1))}
-          onSubmit={submit}
-        />
-      </View>
-    </Screen>
+      </Screen>
+    </FittedText>
   );
 }
 

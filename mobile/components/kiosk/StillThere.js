@@ -13,7 +13,7 @@ import { noteActivity, STILL_THERE_MS } from '../../scanning/session/kioskVisit.
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { IconTile } from '../Icon.js';
-import { Text } from '../Text.js';
+import { FittedText, Text } from '../Text.js';
 
 const words = strings.kiosk.stillThere;
 
@@ -33,7 +33,7 @@ export function StillThereFrame({ children }) {
       <View testID="touch-area" onStartShouldSetResponderCapture={noteTouch} style={styles.fill}>
         {children}
       </View>
-      {isWatching ? <WhenAsking /> : null}
+      <FittedText>{isWatching ? <WhenAsking /> : null}</FittedText>
     </>
   );
 }

@@ -17,15 +17,17 @@ export function AskedScans({ scans }) {
     return <Banner tone="accent" icon="layers" message={strings.questions.batch(scans.length)} />;
   }
 
+  // A lead's name comes from the badge, and not from a row.
+  const name = responseText(scan) || scan.details.name;
   const note = scan.warning || scan.reason;
   return (
     <View style={[styles.box, { backgroundColor }]}>
       <Icon name={RESULT_ICONS[scan.result]} tone={tone} size={26} />
       <View style={styles.words}>
-        <Text kind="strong" tone={tone} numberOfLines={2}>
-          {[RESULT_LABELS[scan.result], responseText(scan)].filter(Boolean).join(' · ')}
+        <Text inBar kind="strong" tone={tone} numberOfLines={3}>
+          {[RESULT_LABELS[scan.result], name].filter(Boolean).join(' · ')}
         </Text>
-        <Text kind="code" numberOfLines={1}>
+        <Text inBar kind="code" numberOfLines={1} ellipsizeMode="middle">
           {scan.value}
         </Text>
         {note ? (

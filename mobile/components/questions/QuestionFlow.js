@@ -67,7 +67,7 @@ export function QuestionFlow(props) {
   );
 
   return (
-    <Screen title={title} onBack={onLeave} footer={footer}>
+    <Screen title={title} onBack={onLeave} step={question?.id} footer={footer}>
       <Stack.Screen options={NO_SWIPE_BACK} />
       {header}
       {question ? (

@@ -7,7 +7,7 @@ import { countVerdicts, verdictOf } from '../../scanning/outcomeFacts.js';
 import { closeBatch } from '../../scanning/session/batch.js';
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
-import { Tag } from '../Tag.js';
+import { TagRow } from '../TagRow.js';
 import { BatchRow } from './BatchRow.js';
 import { NumberedPhoto } from './NumberedPhoto.js';
 import { ReadingNotes } from './ReadingNotes.js';
@@ -37,11 +37,7 @@ export function BatchResults({ batch, photoSize }) {
       {refused.length > 0 ? (
         <Banner message={words.notSaved(refused.length, refused[0].refusal.message)} />
       ) : null}
-      <View style={styles.counts}>
-        {countVerdicts(outcomes).map(({ kind, tone, icon, label }) => (
-          <Tag key={kind} tone={tone} icon={icon} label={label} />
-        ))}
-      </View>
+      <TagRow tags={countVerdicts(outcomes)} />
     </View>
   );
 
@@ -72,6 +68,5 @@ export function BatchResults({ batch, photoSize }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
   header: { gap: spacing.gap },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: 4 },
   done: { marginHorizontal: spacing.gutter, marginVertical: spacing.betweenSections },
 });

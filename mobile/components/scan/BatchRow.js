@@ -37,7 +37,7 @@ export function BatchRow({ row: { read, outcome, verdict, colours }, number, may
             <Tag tone={verdict.tone} icon={verdict.icon} label={verdict.word} />
           </View>
           {remarks.length > 0 ? (
-            <Text kind="detail" muted numberOfLines={3}>
+            <Text kind="detail" muted>
               {remarks.join(' · ')}
             </Text>
           ) : null}

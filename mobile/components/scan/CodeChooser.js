@@ -48,7 +48,9 @@ export function CodeChooser({ batch, photoSize }) {
           handleComponent={Grip}
         >
           <View style={styles.heading}>
-            <Text kind="title">{words.title}</Text>
+            <Text inBar kind="title">
+              {words.title}
+            </Text>
             <Button
               kind="link"
               label={hasAll ? words.none : words.all}
@@ -96,10 +98,10 @@ function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
       <CodeNumber number={number} colours={colours} />
       <Image source={{ uri: read.thumbnail }} resizeMode="contain" style={styles.thumbnail} />
       <View style={styles.words}>
-        <Text kind="code" numberOfLines={2}>
+        <Text inBar kind="code" numberOfLines={3}>
           {read.value}
         </Text>
-        <Text kind="detail" muted>
+        <Text inBar kind="detail" muted>
           {symbologyLabel(read.symbology)}
         </Text>
       </View>

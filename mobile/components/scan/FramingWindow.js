@@ -4,10 +4,8 @@ import { heights } from '../../constants/metrics.js';
 import { overCamera } from '../../constants/overCamera.js';
 import { strings } from '../../locales/index.js';
 import { centredIn } from '../../scanning/boxes.js';
-import { WINDOW_SHAPES } from '../../scanning/modes.js';
 import { Icon } from '../Icon.js';
 import { Cutout } from './Cutout.js';
-import { Segments } from './Segments.js';
 
 const SMALLEST_SIDE = 64;
 /** Keeps the handle clear of the screen's edge and of the bars above and below. */
@@ -26,17 +24,10 @@ export function FramingWindow({ view, size, onResize }) {
         height: limited(before.height - 2 * changeY, view.height * LARGEST_SHARE.height),
       })),
     );
-  const shapes = Object.entries(WINDOW_SHAPES).map(([name, shape]) => ({
-    value: shape,
-    label: strings.scan.window[name],
-  }));
 
   return (
     <>
       <Cutout view={view} size={size} />
-      <View style={[styles.shapes, { top: y }]}>
-        <Segments options={shapes} value={size} onChange={(shape) => onResize(() => shape)} />
-      </View>
       <GestureDetector gesture={drag}>
         <View
           aria-label={strings.scan.window.resize}
@@ -56,7 +47,6 @@ function limited(side, largest) {
 }
 
 const styles = StyleSheet.create({
-  shapes: { position: 'absolute', alignSelf: 'center', marginTop: -heights.twoLineRow },
   handle: {
     position: 'absolute',
     width: heights.touch,

@@ -40,7 +40,7 @@ export function ManyCodes() {
       <View style={[styles.fill, page]}>
         <View style={[styles.fill, columns.page]}>
           <View style={styles.heading}>
-            <Text kind="title" role="heading" style={styles.fill}>
+            <Text inBar kind="title" role="heading" style={styles.fill}>
               {strings.scan.batch.title(batch.reads.length)}
             </Text>
             <IconButton icon="close" label={strings.common.close} onPress={close} />

@@ -1,3 +1,4 @@
+import { ScrollView, StyleSheet } from 'react-native';
 import { useScanState } from '../../contexts/ScanSessionContext.js';
 import { strings } from '../../locales/index.js';
 import { captureTypeOf } from '../../scanning/session/selectors.js';
@@ -13,10 +14,22 @@ export function ReaderState() {
   const hasCard = useScanState(({ outcome }) => outcome !== null);
   if (hasCard) return null;
   const words = captureType === 'nfc' ? tagWords : keyboard;
-  return <EmptyState icon={CAPTURE_ICONS[captureType]} {...words} />;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.fill}
+    >
+      <EmptyState icon={CAPTURE_ICONS[captureType]} {...words} />
+    </ScrollView>
+  );
 }
 
 function wordsForTags({ tagReader, tagsNeedPress }) {
   if (tagReader === 'off') return nfc.off;
   return tagsNeedPress && tagReader === 'idle' ? nfc.idle : nfc.waiting;
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+});

@@ -19,7 +19,7 @@ import { Button, IconButton } from '../Button.js';
 import { Card } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { Tappable } from '../Tappable.js';
-import { Text } from '../Text.js';
+import { FullSizeText, Text } from '../Text.js';
 import { UseCaseCardBody } from '../useCases/UseCaseCardBody.js';
 import { RefusalDetails, ScanDetails } from './ResultDetails.js';
 
@@ -46,13 +46,15 @@ export function ResultCard({ outcome: asDecided }) {
         onClose={kiosk ? null : close}
       />
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
-        {scan ? (
-          <ScanDetails service={service} scan={scan}>
-            <UseCaseCardBody key={scan.id} service={service} scan={scan} />
-          </ScanDetails>
-        ) : (
-          <RefusalDetails read={outcome.read} refusal={outcome.refusal} />
-        )}
+        <FullSizeText>
+          {scan ? (
+            <ScanDetails service={service} scan={scan}>
+              <UseCaseCardBody key={scan.id} service={service} scan={scan} />
+            </ScanDetails>
+          ) : (
+            <RefusalDetails read={outcome.read} refusal={outcome.refusal} />
+          )}
+        </FullSizeText>
       </ScrollView>
       {!kiosk && offersRecordAnyway(service, outcome) ? (
         <Choice

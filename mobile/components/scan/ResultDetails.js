@@ -1,14 +1,16 @@
+import { columnLabel } from '@scanstead/client/columnLabel.js';
 import { earlierScanText, marksOf } from '@scanstead/client/scanFacts.js';
 import { describeGs1Fields } from '@scanstead/core/barcodes/gs1Display.js';
+import { cardCellsOf } from '@scanstead/core/checks/copiedCells.js';
 import { QUOTA_REFUSAL } from '@scanstead/core/intake/quota.js';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/metrics.js';
 import { useTimeZone } from '../../contexts/PhoneContext.js';
 import { strings } from '../../locales/index.js';
 import { remarksOn } from '../../scanning/outcomeFacts.js';
-import { Tag } from '../Tag.js';
+import { TagRow } from '../TagRow.js';
 import { Text } from '../Text.js';
-import { CardCells } from './CardCells.js';
+import { CardFacts } from './CardFacts.js';
 
 /** The body of a saved scan's card, with what its use case adds as `children`. */
 export function ScanDetails({ service, scan, children }) {
@@ -17,6 +19,10 @@ export function ScanDetails({ service, scan, children }) {
   const remarks = remarksOn({ scan: service.use ? { ...scan, response: '' } : scan });
   const earlierScan = earlierScanText(scan, timeZone, { withAccount: !service.kiosk });
   const [lead, ...others] = [...remarks, earlierScan].filter(Boolean);
+  const cells = cardCellsOf(service, scan).map((cell) => ({
+    ...cell,
+    label: columnLabel(cell.label),
+  }));
   const marks = marksOf(scan).filter(({ id }) => id !== 'voided');
 
   return (
@@ -30,7 +36,7 @@ export function ScanDetails({ service, scan, children }) {
         <Text key={index}>{remark}</Text>
       ))}
       {children}
-      <CardCells service={service} scan={scan} />
+      <CardFacts facts={cells} />
       <Value value={scan.value} muted={Boolean(lead || service.use)} />
       {describeGs1Fields(scan.gs1, scan.scannedAt).map(({ id, label, text }) => (
         <View key={id} style={styles.field}>
@@ -42,13 +48,7 @@ export function ScanDetails({ service, scan, children }) {
           </Text>
         </View>
       ))}
-      {marks.length > 0 ? (
-        <View style={styles.marks}>
-          {marks.map(({ id, label, tone, icon }) => (
-            <Tag key={id} label={label} tone={tone} icon={icon} />
-          ))}
-        </View>
-      ) : null}
+      <TagRow tags={marks} />
     </>
   );
 }
@@ -65,7 +65,7 @@ export function RefusalDetails({ read, refusal }) {
 
 function Value({ value, muted }) {
   return (
-    <Text kind="code" muted={muted} numberOfLines={2}>
+    <Text kind="code" muted={muted} numberOfLines={3}>
       {value}
     </Text>
   );
@@ -75,5 +75,4 @@ const styles = StyleSheet.create({
   field: { flexDirection: 'row', gap: spacing.gutter },
   label: { maxWidth: '55%' },
   fieldText: { flex: 1, textAlign: 'right' },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 2 },
 });

@@ -14,6 +14,7 @@ import { strings } from '../../locales/index.js';
 import { isRunning } from '../../scanning/camera.js';
 import { usesCamera } from '../../scanning/session/selectors.js';
 import { openSheet } from '../../scanning/session/sheets.js';
+import { PHASE } from '../../scanning/session/state.js';
 import { Icon } from '../Icon.js';
 import { goBack } from '../Screen.js';
 import { Tappable } from '../Tappable.js';
@@ -27,7 +28,13 @@ const OUT_OF_KIOSK = {
   go: () => router.dismissTo('/settings'),
 };
 
-/** The service, which is also the way out, and the camera's controls. */
+/** About how wide each character makes a name that runs over two lines. */
+const POINTS_PER_CHARACTER = 6;
+
+/**
+ * The service, which is also the way out, and the camera's controls. A long name pushes these to a
+ * second row, unless a card needs the room.
+ */
 export function ScanTopBar({ torch, onTorch }) {
   const session = useScanSession();
   const { name, kiosk } = useScanService();
@@ -35,20 +42,30 @@ export function ScanTopBar({ torch, onTorch }) {
   const { isFront } = useLens();
   const hasTorch = useCameraState(isRunning) && !isFront;
   const hasRoom = useHasRoomInBar();
+  const hasCard = useScanState(
+    ({ outcome, phase }) => outcome !== null || phase === PHASE.checking,
+  );
 
   return (
-    <View style={styles.bar}>
-      <Tappable
-        aria-label={wayOut.label}
-        accessibilityHint={name}
-        onPress={wayOut.go}
-        style={[styles.service, darkBackground]}
-      >
-        <Icon name={wayOut.icon} size={18} color={overCamera.ink} />
-        <Text inBar kind={hasRoom ? 'strong' : 'section'} numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-      </Tappable>
+    <View style={[styles.bar, !hasCard && styles.wrapping]}>
+      <View style={[styles.roomForName, { flexBasis: name.length * POINTS_PER_CHARACTER }]}>
+        <Tappable
+          aria-label={wayOut.label}
+          accessibilityHint={name}
+          onPress={wayOut.go}
+          style={[styles.service, darkBackground]}
+        >
+          <Icon name={wayOut.icon} size={18} color={overCamera.ink} />
+          <Text
+            inBar
+            kind={hasRoom ? 'strong' : 'section'}
+            numberOfLines={hasCard ? 2 : 3}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+        </Tappable>
+      </View>
       <View style={styles.buttons}>
         {kiosk ? (
           <RoundButton
@@ -117,7 +134,9 @@ function RoundButton({ icon, sign, isOn, ...button }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.gap },
+  bar: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.gap },
+  wrapping: { flexWrap: 'wrap' },
+  roomForName: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
   service: {
     flexDirection: 'row',
     flexShrink: 1,

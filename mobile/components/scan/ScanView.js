@@ -27,6 +27,7 @@ import { ScanSheet } from './ScanSheet.js';
 import { ScanTopBar } from './ScanTopBar.js';
 import { StatusPills } from './StatusPills.js';
 import { Viewfinder } from './Viewfinder.js';
+import { WindowShapes } from './WindowShapes.js';
 
 const SHEETS_WITH_A_FIELD = ['text', 'find'];
 
@@ -64,7 +65,7 @@ export function ScanView() {
             />
             <KeyboardScanner />
             {service.kiosk ? <KioskWelcome /> : null}
-            <View style={styles.middle}>{needsCamera ? null : <ReaderState />}</View>
+            <View style={styles.middle}>{needsCamera ? <WindowShapes /> : <ReaderState />}</View>
             <ScanPrompt />
             <UseCasePanel />
           </View>
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
   withoutDock: { borderRadius: 0 },
   stack: { flex: 1, gap: spacing.gap, pointerEvents: 'box-none' },
   edges: { padding: spacing.betweenSections },
-  middle: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  middle: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import { formatCount } from '@scanstead/core/common/text.js';
 import { StyleSheet, View } from 'react-native';
 import { useStatus } from '../../contexts/PhoneContext.js';
 import { useScanService, useScanState } from '../../contexts/ScanSessionContext.js';
+import { useIsShortWindow } from '../../hooks/useRoom.js';
 import { strings } from '../../locales/index.js';
 import { Pill } from './Pill.js';
 
@@ -10,8 +11,11 @@ const words = strings.scan.pills;
 /** What the operator should know about this phone's sync, and the running tally of auto-next. */
 export function StatusPills() {
   const service = useScanService();
-  const tally = useScanState((state) => (service.autoNext && !service.kiosk ? state.tally : null));
   const isOffline = useStatus(({ connected, reachable }) => !connected || !reachable);
+  // A second row of pills would leave a small phone's card no room.
+  const isCrowded = useIsShortWindow() && isOffline;
+  const showsTally = service.autoNext && !service.kiosk && !isCrowded;
+  const tally = useScanState((state) => (showsTally ? state.tally : null));
   const unsent = useStatus((status) => status.unsent.scans);
   const failed = useStatus((status) => status.unsent.failed);
   const percent = useStatus(({ feeds }) => percentDownloaded(service, feeds));

@@ -25,6 +25,11 @@ export function TextEntrySheet({ firstText, captureType, onClose }) {
     (phone) => rowsToOffer(phone, service, text.trim(), captureType),
   );
 
+  function edit(typed) {
+    setText(typed);
+    setError(null);
+  }
+
   function scan(value) {
     const read = readOfText(value.trim(), captureType);
     if (!read.value) setError(words.empty);
@@ -48,7 +53,7 @@ export function TextEntrySheet({ firstText, captureType, onClose }) {
         hint={hint}
         error={error}
         value={text}
-        onChangeText={setText}
+        onChangeText={edit}
         onSubmitEditing={() => scan(text)}
       />
       {offered.length > 0 ? (

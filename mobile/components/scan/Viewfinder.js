@@ -8,6 +8,7 @@ import { usePalette } from '../../contexts/PaletteContext.js';
 import { useDevice } from '../../contexts/PhoneContext.js';
 import { useLens } from '../../hooks/scan/useLens.js';
 import { isRunning } from '../../scanning/camera.js';
+import { FittedText } from '../Text.js';
 
 /**
  * The camera's picture with a box on each code in view, under `children`. The camera runs only while
@@ -42,7 +43,7 @@ export function Viewfinder(props) {
         />
       ) : null}
       <Highlights codesInView={liveReader.codesInView} />
-      {children}
+      <FittedText>{children}</FittedText>
     </View>
   );
 }

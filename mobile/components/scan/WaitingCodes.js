@@ -26,5 +26,5 @@ export function WaitingCodes({ lines, onAccept }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: spacing.gutter },
+  card: { gap: 6, padding: spacing.betweenSections },
 });

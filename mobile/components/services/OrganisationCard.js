@@ -31,10 +31,10 @@ export function OrganisationCard() {
       <View style={styles.row}>
         <Logo key={brand?.logoUrl} brand={brand} />
         <View style={styles.fill}>
-          <Text kind="title" numberOfLines={2}>
+          <Text inBar kind="title">
             {brand?.name ?? name}
           </Text>
-          <Text kind="detail" muted>
+          <Text inBar kind="detail" muted>
             {hasLimit ? PLAN_LABELS[plan] : `${PLAN_LABELS[plan]} · ${words.unlimitedUsage(used)}`}
           </Text>
         </View>

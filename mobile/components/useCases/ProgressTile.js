@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
+import { useHasRoomInBar } from '../../hooks/useRoom.js';
 import { strings } from '../../locales/index.js';
 import { Icon } from '../Icon.js';
 import { darkBackground } from '../scan/Pill.js';
@@ -30,7 +31,7 @@ export function ProgressTile({ controls: { useCase, run, contents, progress, ope
 
   return (
     <Frame onPress={progress.rowsLeft ? () => openSheet({ kind: 'left' }) : null}>
-      <Text inBar kind="strong" numberOfLines={1} style={styles.aboveBar}>
+      <Text inBar kind="strong" style={styles.aboveBar}>
         {words.progress(progress)}
       </Text>
       <FoundBar progress={progress} />
@@ -40,13 +41,14 @@ export function ProgressTile({ controls: { useCase, run, contents, progress, ope
 
 function InsideTile({ progress }) {
   const { inside, capacity } = progress;
+  const hasRoom = useHasRoomInBar();
   const isFull = capacity > 0 && inside >= capacity;
   return (
     <Frame>
       <Text inBar kind="caption" muted numberOfLines={1}>
         {words.progress(progress)}
       </Text>
-      <Text inBar kind="strong" numberOfLines={1} tone={isFull ? 'warning' : undefined}>
+      <Text inBar kind={hasRoom ? 'strong' : 'section'} tone={isFull ? 'warning' : undefined}>
         {isFull ? words.full(inside) : words.inside(progress)}
       </Text>
     </Frame>

@@ -94,7 +94,7 @@ function Line({ run, line, onChangeQuantity, onRemove }) {
   );
 
   return (
-    <ListRow label={name} description={describe(line, run)} trailing={buttons}>
+    <ListRow label={name} description={describe(line, run)} aside={buttons}>
       {line.warning ? <Tag tone="warning" icon="warning" label={line.warning} /> : null}
     </ListRow>
   );

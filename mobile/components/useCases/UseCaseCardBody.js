@@ -11,6 +11,7 @@ import { useOpenRun, useRunContents } from '../../hooks/useCases/useUseCaseContr
 import { strings } from '../../locales/index.js';
 import { openSheet } from '../../scanning/session/sheets.js';
 import { Button } from '../Button.js';
+import { CardFacts } from '../scan/CardFacts.js';
 import { Text } from '../Text.js';
 
 const words = strings.useCases;
@@ -41,9 +42,9 @@ function Facts({ card: { title, headline, facts }, scan }) {
   const isSaidAlready = [scan.value, scan.reason].includes(title);
   return (
     <View style={styles.facts}>
-      <View style={[styles.wrapping, styles.apart]}>
+      <View style={styles.headings}>
         {isSaidAlready ? null : (
-          <Text kind="heading" numberOfLines={2} style={styles.shrinks}>
+          <Text kind="heading" numberOfLines={5} style={styles.shrinks}>
             {title}
           </Text>
         )}
@@ -53,13 +54,7 @@ function Facts({ card: { title, headline, facts }, scan }) {
           </Text>
         ) : null}
       </View>
-      <View style={styles.wrapping}>
-        {facts.map(({ label, value }) => (
-          <Text key={label} kind="strong" style={styles.shrinks}>
-            <Text muted>{label}</Text> {value}
-          </Text>
-        ))}
-      </View>
+      <CardFacts facts={facts} />
     </View>
   );
 }
@@ -113,8 +108,13 @@ function buttonsFor(service, scan, { session, run, contents }) {
 
 const styles = StyleSheet.create({
   facts: { gap: 4 },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: 2 },
-  apart: { justifyContent: 'space-between' },
+  headings: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+    rowGap: 2,
+  },
   shrinks: { flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: spacing.gap, marginTop: 2 },
   button: { flex: 1, minHeight: heights.touch },

@@ -97,7 +97,8 @@ const styles = StyleSheet.create({
   find: {
     ...darkBackground,
     width: heights.mainButton,
-    height: heights.mainButton,
+    height: 'auto',
+    minHeight: heights.mainButton,
     borderRadius: corners.button,
   },
 });
