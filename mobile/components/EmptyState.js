@@ -13,7 +13,7 @@ import { Text } from './Text.js';
 export function EmptyState({ icon, title, message, action }) {
   const hasRoom = useHasRoomInRow();
   return (
-    <View style={[styles.centred, !hasRoom && styles.toTheEdges]}>
+    <View style={styles.centred}>
       {hasRoom ? <Icon name={icon} size={52} /> : null}
       <Text kind="heading" role="heading" style={styles.words}>
         {title}
@@ -73,9 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gap,
-    padding: spacing.inCard,
+    paddingVertical: spacing.inCard,
   },
-  toTheEdges: { paddingHorizontal: 0 },
   words: { textAlign: 'center', maxWidth: 320 },
   action: { marginTop: spacing.betweenSections, paddingHorizontal: 24 },
 });

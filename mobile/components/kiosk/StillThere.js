@@ -13,6 +13,7 @@ import { noteActivity, STILL_THERE_MS } from '../../scanning/session/kioskVisit.
 import { Banner } from '../Banner.js';
 import { Button } from '../Button.js';
 import { IconTile } from '../Icon.js';
+import { useShieldOnClose } from '../TapShield.js';
 import { FittedText, Text } from '../Text.js';
 
 const words = strings.kiosk.stillThere;
@@ -50,6 +51,7 @@ function StillThere() {
   const now = useNow(SECOND_MS);
   const [endsAt] = useState(now + STILL_THERE_MS);
   useKeyboardPutAway(true);
+  useShieldOnClose(true);
 
   return (
     <View role="alertdialog" aria-modal style={[styles.cover, { backgroundColor }]}>

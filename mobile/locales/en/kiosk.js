@@ -20,6 +20,7 @@ export default {
   stillThere: {
     title: 'Still there?',
     clearsIn: (seconds) => `This screen clears in ${countOf(seconds, 'second')}.`,
+    notSaved: 'That code was not saved. If you have just arrived, wait for the screen to clear.',
     confirm: "I'm still here",
   },
   setUp: {

@@ -69,9 +69,10 @@ function ignoresRepeats({ service, tagsNeedPress }, captureType) {
 }
 
 function reasonNotToSave(state, read) {
+  // The open run may be somebody else's.
+  if (state.isAskingStillThere && hasVisitorRuns(state)) return strings.kiosk.stillThere.notSaved;
   // On a kiosk, whatever covers Scan was left open by the last visitor.
   const isBusy = isCovered(state) && !state.service.kiosk;
-  const mayBeOthersRun = state.isAskingStillThere && hasVisitorRuns(state);
-  if (isBusy || mayBeOthersRun || needsSetUp(state)) return strings.scan.problems.notReady;
+  if (isBusy || needsSetUp(state)) return strings.scan.problems.notReady;
   return passesRules(state.service, read) ? null : strings.scan.skipReasons.filtered;
 }
