@@ -6,9 +6,6 @@ import { decideScan } from '../verdict/decideScan.js';
 import { NO_CONFLICT } from './flagConflicts.js';
 import { verdictFieldsOf } from './scanFields.js';
 
-/** Fields that an upload has and a stored scan does not. */
-const NOT_STORED = { shown: undefined, clock: undefined, onlineAnswer: undefined };
-
 /**
  * What the server should hold once it has seen this upload. `stored` is what it holds now, if
  * anything, and `facts` are those of `decideScan`. Applying the same upload again changes nothing.
@@ -16,7 +13,7 @@ const NOT_STORED = { shown: undefined, clock: undefined, onlineAnswer: undefined
  * @returns {{ scan } | { error }} an error if a script's answers are refused
  */
 export function applyUpload(upload, stored, facts) {
-  const scan = stored ? { ...stored } : { ...upload, ...NOT_STORED };
+  const scan = stored ? { ...stored } : asNewScan(upload);
   if (bringsVerdict(upload, stored)) {
     Object.assign(scan, verdictFor(upload, stored, facts), NO_CONFLICT);
   }
@@ -25,6 +22,11 @@ export function applyUpload(upload, stored, facts) {
   const { service, timeZone } = facts;
   scan.unanswered = !scan.missed && isUnanswered(service, scan, timeZone);
   return receiveAnswers(scan, { upload, before: stored, service, timeZone });
+}
+
+/** Leaves out the fields that only an upload has. */
+function asNewScan(upload) {
+  return { ...upload, shown: undefined, clock: undefined, onlineAnswer: undefined };
 }
 
 /** Whether the upload gives the scan its verdict, or a new one. */

@@ -10,7 +10,7 @@ import { hasChanged } from './scanFields.js';
 /**
  * @typedef {object} IncomingScan
  * @property {object} user who sent it
- * @property {object} upload as `withServerFields` gives it, with its `code`
+ * @property {object} upload as `addServerFields` gives it, with its `code`
  * @property {object} service
  * @property {object[]} formerServices the service's versions that were replaced after the scan
  * @property {object | null} row with `refusedSince` and `cellsChangedAt`, if it has changed

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@scanstead/core/common/days.js';
+import sql from 'sql-template-tag';
 import { createPool } from './pool.js';
 import { shareAmongOrganisations } from './sharedPool.js';
 
@@ -32,7 +33,7 @@ export function openPools({ DATABASE_URL, DATABASE_POOL_SIZE }) {
     createPool(DATABASE_URL, { ...settings, firstStatement: 'call note_postgres_start()' });
   const jobPool = open(JOBS);
   const endSession = ({ processID }) =>
-    jobPool.query('select pg_terminate_backend($1)', [processID]);
+    jobPool.query(sql`select pg_terminate_backend(${processID})`);
   const shared = (settings, options) => shareAmongOrganisations(open(settings), options);
   return {
     pool: shared({ ...QUICK, max: DATABASE_POOL_SIZE }),

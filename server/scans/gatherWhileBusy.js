@@ -26,9 +26,11 @@ export function gatherWhileBusy(work, largest, longestWaitMs = USUAL_LONGEST_WAI
     });
 }
 
-function settledOrLate(promise, longestWaitMs) {
-  return new Promise((resolve) => {
-    setTimeout(resolve, longestWaitMs).unref();
+async function settledOrLate(promise, longestWaitMs) {
+  let timer;
+  await new Promise((resolve) => {
+    timer = setTimeout(resolve, longestWaitMs);
     promise.then(resolve, resolve);
   });
+  clearTimeout(timer);
 }

@@ -1,5 +1,5 @@
 import { isAdmin } from '@scanstead/core/common/roles.js';
-import { withServerFields } from '@scanstead/core/intake/withServerFields.js';
+import { addServerFields } from '@scanstead/core/intake/addServerFields.js';
 import { SERVICE_UNAVAILABLE } from '@scanstead/core/intake/refusals.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
 import { idOfItem, scanUploadSchema } from '@scanstead/core/schemas/scan.js';
@@ -43,7 +43,7 @@ export async function loadIncomingScans(db, orgId, parsedPosts, now) {
     return {
       user,
       service,
-      upload: withServerFields(upload, { user, author, receivedAt, missed }),
+      upload: addServerFields(upload, { user, author, receivedAt, missed }),
     };
   }
 

@@ -24,7 +24,10 @@ export async function scanRoutes(app, parts) {
   const receive = createScanQueue(parts);
 
   app.post('/scans', {
-    config: MEMBERS,
+    // A copy, because helmet writes the route's option into it.
+    config: { ...MEMBERS },
+    // Helmet builds a page's headers anew for each request, and this busiest reply is never a page.
+    helmet: false,
     schema: {
       tags: ['Scans'],
       summary: 'Validate and store scans, or add answers or a void to stored ones',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { withServerFields } from '@scanstead/core/intake/withServerFields.js';
+import { addServerFields } from '@scanstead/core/intake/addServerFields.js';
 import { monthlyLimit } from '@scanstead/core/intake/quota.js';
 import { takeInScans } from '@scanstead/core/intake/takeInScans.js';
 import { describeIssues } from '@scanstead/core/schemas/common.js';
@@ -17,7 +17,7 @@ async function incomingScan(data, user, parsed) {
   const loadRows = () => rowsOf(data, service.databaseId);
   const [{ code, ...rows }] = await identifyScans([parsed], service, loadRows);
   const receivedAt = new Date().toISOString();
-  const upload = { ...withServerFields(parsed, { user, author, receivedAt }), code };
+  const upload = { ...addServerFields(parsed, { user, author, receivedAt }), code };
   return { user, upload, service, formerServices: [], ...rows };
 }
 

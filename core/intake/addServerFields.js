@@ -15,10 +15,9 @@ const NO_FLAGS = {
  * is the value until its row has been looked up. It is `shown` if an operator has already seen its
  * result, which then stands. Any other upload is live, and the server decides it.
  */
-export function withServerFields(parsed, { user, author, receivedAt, missed = false }) {
-  const upload = { ...parsed, shown: parsed.shown || parsed.offline };
-  // Node 20 is slow to add fields after a spread. Doing so here costs a third of an upload's speed.
-  return Object.assign({}, upload, NO_FLAGS, timeOfUpload(upload, user, receivedAt), {
+export function addServerFields(upload, { user, author, receivedAt, missed = false }) {
+  upload.shown ||= upload.offline;
+  return Object.assign(upload, NO_FLAGS, timeOfUpload(upload, user, receivedAt), {
     orgId: author.orgId,
     userId: author.id,
     username: author.username,
