@@ -11,9 +11,9 @@ const NO_FLAGS = {
 };
 
 /**
- * Adds to a parsed upload what the server never takes from a request's body. `user` sent it. Its `code`
- * is the value until its row has been looked up. It is `shown` if an operator has already seen its
- * result, which then stands. Any other upload is live, and the server decides it.
+ * Adds to a parsed upload what the server never takes from a request's body. `user` sent it. It is
+ * `shown` if an operator has already seen its result, which then stands. Any other upload is live, and
+ * the server decides it.
  */
 export function addServerFields(upload, { user, author, receivedAt, missed = false }) {
   upload.shown ||= upload.offline;
@@ -21,7 +21,6 @@ export function addServerFields(upload, { user, author, receivedAt, missed = fal
     orgId: author.orgId,
     userId: author.id,
     username: author.username,
-    code: upload.value,
     receivedAt,
     missed,
     unchecked: upload.uncheckedReason !== '',

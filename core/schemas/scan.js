@@ -58,6 +58,7 @@ const uploadFields = z.object({
 
   shown: z.boolean().default(false).describe('The result was already shown, so it is kept.'),
   offline: z.boolean().default(false).describe('Shown while the server could not be asked.'),
+  code: words.default('').describe('What the device matched the value to, if it showed a result.'),
   result: z.enum(RESULTS).optional(),
   reason: words.default(''),
   response: words.default(''),

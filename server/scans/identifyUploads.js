@@ -1,4 +1,4 @@
-import { serviceAt } from '@scanstead/core/intake/factsAtTheTime.js';
+import { factsAt, serviceAt } from '@scanstead/core/intake/factsAtTheTime.js';
 import { REASONS } from '@scanstead/core/verdict/results.js';
 import { findRowsWithHistory } from '../databases/rowQueries.js';
 import { listFormerServices } from './formerServices.js';
@@ -10,6 +10,16 @@ import { identifyWithoutStalling } from './slowPatterns.js';
  */
 export async function identifyUploads(db, service, uploads) {
   const identities = await identifyWithoutStalling(db, service, uploads);
+
+  const differing = uploads.filter(
+    ({ shown, code }, index) => shown && code && code !== identities[index].code,
+  );
+  const relinked = await findRelinked(db, service, differing);
+  if (relinked.length > 0) {
+    const asMatched = (one) =>
+      relinked.includes(one) ? { ...one, value: one.code, code: '' } : one;
+    return identifyUploads(db, service, uploads.map(asMatched));
+  }
 
   const shown = uploads.filter((upload) => upload.shown);
   const [earliest] = shown.map(({ scannedAt }) => scannedAt).sort();
@@ -35,6 +45,23 @@ export async function identifyUploads(db, service, uploads) {
     rowInOtherCase,
     formerServices,
   }));
+}
+
+/**
+ * Those of the scans whose own row was valid, and has been edited or deleted since. Its `sameAs` may
+ * have named another row then, which only the phone's `code` can still tell.
+ */
+async function findRelinked(db, service, scans) {
+  const own = await identifyWithoutStalling(db, service, scans, findRowsWithoutLinks);
+  return scans.filter(({ scannedAt }, index) => {
+    const then = factsAt(scannedAt, { service, formerServices: [], row: own[index].row });
+    return then.cellsHaveChanged && then.row.status === 'valid';
+  });
+}
+
+async function findRowsWithoutLinks(db, databaseId, codes) {
+  const rows = await findFormerRows(db, databaseId, codes);
+  return rows.map((row) => ({ ...row, columns: {} }));
 }
 
 async function findFormerRows(db, databaseId, codes) {

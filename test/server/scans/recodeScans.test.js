@@ -55,6 +55,45 @@ test('a badge that is handed on leaves its scans with its last holder', async ()
   expect((await admin.get(`/scans/${id}`)).code).toBe('E1');
 });
 
+describe('an offline scan of a badge', () => {
+  async function offlineGate() {
+    const event = await eventWithTickets(server, ['E1', 'E2', sameAs('FOB', 'E1')]);
+    const { admin, service, north } = event;
+    await north.goOffline();
+    return {
+      ...event,
+      deleteBadge: () =>
+        admin.post(`/databases/${service.databaseId}/values/delete`, { values: ['FOB'] }),
+      /** Sends the scan as one that was made this many seconds from now. */
+      async upload(scan, seconds) {
+        const scannedAt = new Date(Date.now() + seconds * 1_000).toISOString();
+        return (await admin.postScans([{ ...scan, scannedAt, clock: null }]))[0];
+      },
+    };
+  }
+  const [BEFORE_THE_EDIT, AFTER_THE_EDIT] = [-3_600, 1];
+
+  test.each([
+    ['before', 'E1', BEFORE_THE_EDIT],
+    ['after', 'E2', AFTER_THE_EDIT],
+  ])('%s it was handed on counts for %s', async (name, code, seconds) => {
+    const { service, north, saveRows, upload } = await offlineGate();
+    const scan = await north.scan(service, 'FOB');
+    await saveRows([sameAs('FOB', 'E2')]);
+
+    expect(await upload(scan, seconds)).toMatchObject({ code, conflict: false });
+  });
+
+  test('is flagged as a second entry although the badge is deleted after it', async () => {
+    const { service, north, deleteBadge, upload } = await offlineGate();
+    const [badge, card] = [await north.scan(service, 'FOB'), await north.scan(service, 'E1')];
+    await upload({ ...card, result: 'valid' }, 2 * BEFORE_THE_EDIT);
+    await deleteBadge();
+
+    expect((await upload(badge, BEFORE_THE_EDIT)).conflictReason).toBe('Already scanned');
+  });
+});
+
 test('a used code is still used once its service matches on a pattern', async () => {
   const { admin, service } = await adminWithService(server, { duplicates: 'reject' });
   await admin.scan(service, LINK);
