@@ -3,7 +3,8 @@ import { MAX_NAME_LENGTH, MAX_VALUE_LENGTH } from '../common/limits.js';
 import { text } from './common.js';
 import { ROW_STATUSES, rowSchema } from './database.js';
 
-const LAST_HEADER_LINE = 51;
+/** The header, and up to 50 lines above it. */
+export const TOP_LINES = 51;
 const MOST_RESPONSE_COLUMNS = 10;
 
 const heading = text(MAX_VALUE_LENGTH).min(1);
@@ -15,7 +16,7 @@ const mappingSchema = z.object({
   headerLine: z
     .int()
     .min(0)
-    .max(LAST_HEADER_LINE)
+    .max(TOP_LINES)
     .describe('0 for a file without a header, whose columns are "Column 1" and so on.'),
   valueColumn: heading,
   secondValueColumn: heading.nullable().describe('Gives the code where the first is empty.'),

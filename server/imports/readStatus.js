@@ -8,6 +8,10 @@ const MOST_REMEMBERED_CELLS = 200;
 /** A quick way past the numbers, codes and long texts in a column that is no status. */
 const FEW_WORDS = /^[^\d@]{4,30}$/;
 
+const refuses = ({ status }) => status === 'invalid';
+const isUnknown = ({ status }) => !status;
+const isOfChosenColumn = ({ isChosen }) => isChosen;
+
 /**
  * Makes the function that gives a line's `{ statusWords, status, reason }`. One refusal makes it
  * invalid. It is valid when the chosen column says so, and no word of it is unknown.
@@ -17,11 +21,15 @@ export function createStatusReader(file) {
   const readers = layout.statuses.map((column) => createCellReader(column, file));
 
   return (cells) => {
-    const statusWords = readers.map((read) => read(cells)).filter(Boolean);
+    const statusWords = [];
+    for (const read of readers) {
+      const word = read(cells);
+      if (word) statusWords.push(word);
+    }
     const deciding =
-      statusWords.find(({ status }) => status === 'invalid') ??
-      statusWords.find(({ status }) => !status) ??
-      statusWords.find(({ isChosen }) => isChosen);
+      statusWords.find(refuses) ??
+      statusWords.find(isUnknown) ??
+      statusWords.find(isOfChosenColumn);
     const reason = layout.reason
       ? shortened(table.textOf(cells[layout.reason.at])) || (deciding?.reason ?? '')
       : deciding?.reason;
@@ -44,7 +52,8 @@ function createCellReader(column, { table, layout, mapping }) {
   return (cells) => {
     const cell = cells[at] ?? '';
     if (!isStatus && !yesMeans && !FEW_WORDS.test(cell)) return null;
-    if (remembered.has(cell)) return remembered.get(cell);
+    const known = remembered.get(cell);
+    if (known !== undefined) return known;
     const described = describe(shortened(table.textOf(cell).trim()));
     if (remembered.size < MOST_REMEMBERED_CELLS) remembered.set(cell, described);
     return described;

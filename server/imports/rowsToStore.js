@@ -1,3 +1,4 @@
+import { MAX_RESPONSE_LENGTH } from '@scanstead/core/common/limits.js';
 import { indexKeyOfValue } from '../databases/rowQueries.js';
 import { batchesOfLines, readResponse } from './readRows.js';
 
@@ -22,15 +23,19 @@ export function* rowsToStore(file, { lines, otherLines }) {
   }
 }
 
-function mainRow({ key, line, value, status, reason, useCaseCells, isOnlyStatus }, cells, file) {
-  if (isOnlyStatus) return { key, line, value, status, reason };
-  const { table, layout, mapping } = file;
+function mainRow({ key, line, value, status, reason, useCaseCells, hasBadCell }, cells, file) {
+  const text = readResponse(cells, file);
+  const response = text?.length > MAX_RESPONSE_LENGTH ? undefined : text;
+  const columns = hasBadCell ? {} : furtherCells(cells, useCaseCells, file);
+  return { key, line, value, status, reason, response, columns };
+}
 
+function furtherCells(cells, useCaseCells, { table, layout, mapping }) {
   // A code that was another row's second one, and now has its own line, stops pointing there.
   const hasOtherCodes = layout.secondValue && mapping.secondValueUse === 'anotherCode';
   const columns = hasOtherCodes ? { sameAs: '' } : {};
   for (const { name, at, type } of layout.further) {
     columns[name] = type ? useCaseCells[name] : table.textOf(cells[at]);
   }
-  return { key, line, value, status, reason, response: readResponse(cells, file), columns };
+  return columns;
 }

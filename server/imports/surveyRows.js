@@ -65,11 +65,11 @@ function noteRow(survey, row, file) {
     return;
   }
   if (ofCells) {
-    skipped.push({ line, reason: `Stored as invalid, without its other cells. ${ofCells}` });
+    skipped.push({ line, reason: `Stored as invalid, without its further columns. ${ofCells}` });
   }
 
-  const isOnlyStatus = Boolean(ofCells);
-  const later = { key, line, value, otherValue, status, reason, useCaseCells, isOnlyStatus };
+  const hasBadCell = Boolean(ofCells);
+  const later = { key, line, value, otherValue, status, reason, useCaseCells, hasBadCell };
   lines.set(key, lines.has(key) ? settleRepeat(lines.get(key), later, skipped, file) : later);
 }
 

@@ -1,9 +1,9 @@
 import { on } from 'node:events';
 import { promisify } from 'node:util';
 import { MAX_IMPORT_ROWS, MAX_UNPACKED_WORKBOOK_BYTES } from '@scanstead/core/common/limits.js';
+import { TOP_LINES } from '@scanstead/core/schemas/import.js';
 import yauzl from 'yauzl';
 import { Refusal, tooLarge } from '../../errors.js';
-import { TOP_LINES } from './findHeader.js';
 import { tooManyRows, unreadableWorkbook } from './refusals.js';
 
 const END_OF_FILLED_ROW = '</c></row>';

@@ -1,7 +1,5 @@
 import { isKnownHeading, isSameHeading, namesACode } from '../mapping/headings.js';
 
-/** The header, and up to 50 lines above it. */
-export const TOP_LINES = 51;
 /** A header is told from other lines by its first cells. */
 const CELLS_LOOKED_AT = 100;
 /** A number, a code or an e-mail address. */

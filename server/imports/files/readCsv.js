@@ -1,9 +1,9 @@
 import { isUtf8 } from 'node:buffer';
 import { KB, MB } from '@scanstead/core/common/limits.js';
 import { describeByteLimit, formatCount } from '@scanstead/core/common/text.js';
+import { TOP_LINES } from '@scanstead/core/schemas/import.js';
 import Papa from 'papaparse';
 import { withoutFormulaGuards } from '../../exports/formulaGuards.js';
-import { TOP_LINES } from './findHeader.js';
 import { badFile } from './refusals.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -27,7 +27,8 @@ export function readCsv(bytes) {
       'This file is not UTF-8 text. In your spreadsheet, save it as XLSX or "CSV UTF-8".',
     );
   }
-  const topLines = decode(bytes, 0, LONGEST_ROW_BYTES).split(/\r\n|\r|\n/, TOP_LINES);
+  const topEnd = Math.min(endOfLines(bytes, TOP_LINES), LONGEST_ROW_BYTES);
+  const topLines = decode(bytes, 0, topEnd).split(/\r\n|\r|\n/, TOP_LINES);
   return DELIMITERS.map((delimiter) => {
     const top = topLines.map((_, index) => rowStartingAt(topLines, index, delimiter));
     function piecesAfter(line, isDownload) {
@@ -53,9 +54,7 @@ function countLines(cells) {
 }
 
 function* readPieces(bytes, headerLine, dialect) {
-  let start = 0;
-  for (let skipped = 0; skipped < headerLine; skipped += 1) start = nextLineStart(bytes, start);
-
+  let start = endOfLines(bytes, headerLine);
   let line = headerLine + 1;
   while (start < bytes.length) {
     const { data, errors, end, hasQuotes } = parseWholeRows(bytes, start, dialect);
@@ -81,6 +80,12 @@ function parseWholeRows(bytes, start, dialect, size = PIECE_BYTES) {
     return parseWholeRows(bytes, start, dialect, size * 2);
   }
   return { data, errors, end, hasQuotes: text.includes('"') };
+}
+
+function endOfLines(bytes, count) {
+  let end = 0;
+  for (let passed = 0; passed < count; passed += 1) end = nextLineStart(bytes, end);
+  return end;
 }
 
 function nextLineStart(bytes, from) {

@@ -1,8 +1,8 @@
 import { fork } from 'node:child_process';
 import { MINUTE_MS } from '@scanstead/core/common/days.js';
+import { TOP_LINES } from '@scanstead/core/schemas/import.js';
 import pLimit from 'p-limit';
 import { checkWorkbookSize, tooLargeUnpacked } from './checkWorkbookSize.js';
-import { TOP_LINES } from './findHeader.js';
 import { unreadableWorkbook } from './refusals.js';
 
 const ZIP_START = Buffer.from('PK\x03\x04');

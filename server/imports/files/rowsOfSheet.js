@@ -32,7 +32,8 @@ function readRow(row, line, calendar) {
   let numbers;
   row.forEach((cell, at) => {
     if (cell?.t !== 'n' || /^\d+$|%/.test(cells[at]) || SSF.is_date(cell.z ?? '')) return;
-    numbers = { ...numbers, [at]: cell.v };
+    numbers ??= {};
+    numbers[at] = cell.v;
   });
   return { line, cells, numbers };
 }

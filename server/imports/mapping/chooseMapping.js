@@ -1,5 +1,5 @@
 import { columnsReadByConditions } from '@scanstead/core/checks/columns.js';
-import { findColumn, isSameHeading } from './headings.js';
+import { findColumn, isOurHeading, isSameHeading } from './headings.js';
 import { proposeForOtherLayout, proposeForOurLayout } from './proposeMapping.js';
 import { proposeValue } from './proposeValue.js';
 import { choicesThatStillFit, findRemembered } from './remembered.js';
@@ -31,9 +31,7 @@ export function chooseMapping(table, given, target) {
     : {};
   const isNew = ({ heading }) => !last?.headings.some((seen) => isSameHeading(seen, heading));
   const candidates = table.columns.filter((column) => column !== value && isNew(column));
-  const propose = isSameHeading(value.heading, 'value')
-    ? proposeForOurLayout
-    : proposeForOtherLayout;
+  const propose = isOurHeading(value.heading) ? proposeForOurLayout : proposeForOtherLayout;
   const chosen = { ...chosenBefore, ...given, valueColumn: value.heading };
   const filledIn = propose(candidates, chosen, { table, ...target });
 
@@ -67,7 +65,7 @@ function questionAbout(table, { sheet, valueColumn }, { isValueSure, lostStatus,
     return 'This file seems to have no header. Is its first line a row like the others?';
   }
   if (!isValueSure) return `Is "${valueColumn}" the column with the codes that are scanned?`;
-  if (isSameHeading(valueColumn, 'value')) return null;
+  if (isOurHeading(valueColumn)) return null;
   if (lostStatus) {
     return `The last file had its statuses under "${lostStatus}". Is it right that this one has none?`;
   }

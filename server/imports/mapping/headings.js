@@ -32,6 +32,11 @@ export function isSameHeading(one, other) {
   return one.trim().toLowerCase() === other.trim().toLowerCase();
 }
 
+/** A file with its codes under this heading is in our own layout. */
+export function isOurHeading(heading) {
+  return isSameHeading(heading, 'value');
+}
+
 export function findColumn(columns, heading) {
   return heading ? columns.find((column) => isSameHeading(column.heading, heading)) : undefined;
 }

@@ -1,4 +1,4 @@
-import { findColumn, isSameHeading } from './headings.js';
+import { findColumn, isOurHeading, isSameHeading } from './headings.js';
 
 const SINGLE_COLUMNS = ['secondValueColumn', 'groupColumn', 'statusColumn', 'reasonColumn'];
 
@@ -10,9 +10,8 @@ export function findRemembered(table, remembered, givenValue, proposedValue) {
   if (table.isDownload) return undefined;
   if (givenValue) return remembered.find((last) => isSameHeading(last.valueColumn, givenValue));
 
-  const isValue = (heading) => isSameHeading(heading, 'value');
   return remembered
-    .filter(({ headings }) => !isValue(proposedValue.heading) || headings.some(isValue))
+    .filter(({ headings }) => !isOurHeading(proposedValue.heading) || headings.some(isOurHeading))
     .find(({ valueColumn }) => findColumn(table.columns, valueColumn));
 }
 

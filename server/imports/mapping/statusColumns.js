@@ -1,4 +1,4 @@
-import { columnsHeaded, isSameHeading, likelyColumns } from './headings.js';
+import { columnsHeaded, isOurHeading, isSameHeading, likelyColumns } from './headings.js';
 import { SAYS_IF_REFUSED, SAYS_IF_VALID, STATUS } from './headingWords.js';
 
 /**
@@ -16,7 +16,7 @@ export function statusColumns(table, layout, { ignoresStatuses }) {
   if (ignoresStatuses) return [];
 
   const named = likelyColumns(table.columns, STATUS);
-  const isOurLayout = isSameHeading(value.heading, 'value');
+  const isOurLayout = isOurHeading(value.heading);
   const hasOurStatus = isOurLayout && chosen && isSameHeading(chosen.heading, 'status');
   const taken = [chosen, value, layout.secondValue, layout.reason, ...layout.response];
   // A download's other columns are old copies, which the admin may have overruled since.

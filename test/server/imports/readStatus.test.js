@@ -118,10 +118,17 @@ test('a refund is stored although another cell of its line cannot be read', asyn
   const database = await newDatabase('tickets');
   await database.import('Barcode,Status,Valid until\nT1,Paid,2027-07-10');
 
-  const { skipped } = await database.import('Barcode,Status,Valid until\nT1,Refunded,never');
+  const { skipped } = await database.import(
+    'Barcode,Name,Status,Valid until\nT1,Fay,Refunded,never',
+  );
 
   expect(await database.rows()).toMatchObject([
-    { status: 'invalid', reason: 'Refunded', columns: { validUntil: '2027-07-10' } },
+    {
+      response: 'Fay',
+      status: 'invalid',
+      reason: 'Refunded',
+      columns: { validUntil: '2027-07-10' },
+    },
   ]);
   expect(skipped).toEqual([{ line: 2, reason: expect.stringContaining('is not a date') }]);
 });
