@@ -1,18 +1,10 @@
-import { fork } from 'node:child_process';
-import { MINUTE_MS } from '@scanstead/core/common/days.js';
 import { TOP_LINES } from '@scanstead/core/schemas/import.js';
 import pLimit from 'p-limit';
 import { checkWorkbookSize, tooLargeUnpacked } from './checkWorkbookSize.js';
+import { readInOwnProcess } from './readInOwnProcess.js';
 import { unreadableWorkbook } from './refusals.js';
 
 const ZIP_START = Buffer.from('PK\x03\x04');
-const READER = new URL('./workbookProcess.js', import.meta.url);
-const READER_OPTIONS = {
-  execArgv: ['--max-old-space-size=1536', '--max-semi-space-size=64'],
-  serialization: 'advanced',
-  stdio: 'ignore',
-  timeout: 3 * MINUTE_MS,
-};
 const READERS_AT_ONCE = 2;
 
 const inTurn = pLimit(READERS_AT_ONCE);
@@ -36,20 +28,4 @@ export async function readWorkbook(bytes) {
     },
     asStored: (cell) => cell,
   }));
-}
-
-/** SheetJS reads a whole workbook in one call, which would hold up every scan and fill our heap. */
-function readInOwnProcess(bytes) {
-  return new Promise((resolve, reject) => {
-    const reader = fork(READER, READER_OPTIONS);
-    reader.once('message', (reply) => {
-      resolve(reply);
-      reader.kill();
-    });
-    reader.once('exit', (code, signal) => {
-      resolve({ error: new Error(`The workbook's reader ended with ${signal ?? code}.`) });
-    });
-    reader.on('error', reject);
-    reader.send(bytes);
-  });
 }

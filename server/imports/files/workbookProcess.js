@@ -1,4 +1,4 @@
-/** The process that readWorkbook.js starts. It is sent a workbook's bytes, and answers with its rows. */
+/** The process that readInOwnProcess.js starts. It is sent a workbook's bytes, and answers with its rows. */
 import zlib from 'node:zlib';
 import { CFB, read } from '@e965/xlsx';
 import { MAX_UNPACKED_WORKBOOK_BYTES, MB } from '@scanstead/core/common/limits.js';
@@ -19,7 +19,7 @@ CFB.utils.use_zlib(zlib);
 
 process.on('message', (bytes) => {
   try {
-    process.send(readSheets(bytes));
+    process.send({ ...readSheets(bytes), usedBytes: process.memoryUsage.rss() });
   } catch (error) {
     process.send({ error });
   }

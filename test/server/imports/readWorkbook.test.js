@@ -101,6 +101,16 @@ describe('cells', () => {
   });
 });
 
+test('workbooks that arrive together each give their own rows', async () => {
+  const list = await newDatabase();
+  const codes = ['T1', 'T2', 'T3', 'T4'];
+  const files = codes.map((code) => workbookOf({ Sheet: [['value'], [code]] }));
+
+  const previews = await Promise.all(files.map((file) => list.preview(file)));
+
+  expect(previews.map(({ sample }) => sample[0].value)).toEqual(codes);
+});
+
 describe('sheets', () => {
   const TWO_DAYS = { Saturday: [['Barcode'], ['T1']], Sunday: [['Barcode'], ['T2']] };
 
