@@ -2,7 +2,8 @@ import { collect, DATABASE_ROWS } from './collect.js';
 import { inAnyCase } from './inAnyCase.js';
 
 const CHOSEN_CELL = "coalesce(body ->> ('$.columns.' || $column), '')";
-const IS_LISTED = "body ->> 'status' = 'valid' and coalesce(body ->> '$.columns.sameAs', '') = ''";
+const IS_LISTED = `body ->> 'status' = 'valid'
+  and coalesce(body ->> '$.columns.sameAs', '') in ('', body ->> 'value')`;
 
 const OWN_SCANS = 'scans indexed by scans_by_code where counts_as_use and service_id = $id';
 const OTHERS_SCANS = 'others_scans where service_id = $id';

@@ -19,6 +19,15 @@ describe('progress', () => {
     });
   });
 
+  test('expects a row whose sameAs is its own value, and no other with a sameAs', async () => {
+    const { progress } = await operatorOf(server, 'tickets', [
+      row('T1', 'Ada', { sameAs: 'T1' }),
+      row('BAND', '', { sameAs: 'T1' }),
+    ]);
+
+    expect((await progress()).expected).toBe(1);
+  });
+
   test('at a gate expects only the tickets that are valid today', async () => {
     const { progress } = await operatorOf(server, 'tickets', [
       row('T1', 'Ada'),
