@@ -18,9 +18,10 @@ import { insertScans, updateConflicts, updateScans } from './writeQueries.js';
  */
 export function receiveScans(pool, organisation, posts, now, lock = takeLocks) {
   const parsedPosts = posts.map(parsePost);
+  const recodingLocks = serviceIdsOf(parsedPosts).map((id) => recodingLock(organisation.id, id));
   return inTransaction(pool, async (db) => {
     // Until the commit, no edit can give these values other codes.
-    await lock(db, serviceIdsOf(parsedPosts).map(recodingLock), { shared: true });
+    await lock(db, recodingLocks, { shared: true });
     const incomingOrRefused = await loadIncomingScans(db, organisation.id, parsedPosts, now);
     const incomingScans = incomingOrRefused.filter(({ error }) => !error);
 

@@ -16,15 +16,15 @@ import { findCodesWithoutStalling, identifyWithoutStalling } from './slowPattern
 const FIELDS_THAT_GIVE_CODES = ['databaseId', 'matchOn', 'matchPattern'];
 
 /** Incoming scans share this lock and an edit takes it alone, so each scan is either moved or waits. */
-export function recodingLock(serviceId) {
-  return `recoding ${serviceId}`;
+export function recodingLock(orgId, serviceId) {
+  return `recoding ${orgId} ${serviceId}`;
 }
 
 /** `values` are those of the rows whose `sameAs` has changed, and what those used to name. */
 export async function recodeScansOfRows(db, database, values) {
   if (values.length === 0) return;
   const services = await listServicesUsing(db, database, { withArchived: true });
-  const locks = services.map(({ id }) => recodingLock(id));
+  const locks = services.map(({ id }) => recodingLock(database.orgId, id));
   await takeLocks(db, locks);
 
   for (const service of services) {
@@ -45,7 +45,7 @@ export async function recodeScansOfService(db, service, before, now) {
     ? [before]
     : await listFormerServices(db, service, wanted.since);
   if (formerServices.every((former) => givesSameCodes(former, service))) return;
-  await takeLocks(db, [recodingLock(service.id)]);
+  await takeLocks(db, [recodingLock(service.orgId, service.id)]);
 
   let page = await listUnvoidedScansAfter(db, service.id, { scannedAt: wanted.since });
   while (page.length > 0) {
