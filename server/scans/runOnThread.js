@@ -1,19 +1,15 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
+import { createFairQueue } from './fairQueue.js';
 
 const PATTERN_THREAD = new URL('./patternThread.js', import.meta.url);
-const MOST_THREADS = 3;
 
-const whenThreadIsFree = pLimit(MOST_THREADS);
+const threadQueue = createFairQueue({ inAll: 3, perOrganisation: 1 });
 const idleThreads = [];
-const queuesByOrganisation = new Map();
 
-/** Calls a function of patternThread.js. An organisation gets one thread at a time, so others find one. */
+/** Calls the function of this name in patternThread.js, with the `given` arguments. */
 export function runOnThread(orgId, name, given) {
-  if (!queuesByOrganisation.has(orgId)) queuesByOrganisation.set(orgId, pLimit(1));
-  const inTurn = queuesByOrganisation.get(orgId);
-  return inTurn(() => whenThreadIsFree(() => askThread({ name, given })));
+  return threadQueue(orgId, () => askThread({ name, given }));
 }
 
 /** An error ends the thread, which is then not used again. */

@@ -1,12 +1,12 @@
 import { API_TIMEOUT_MS, MAX_SCANS_PER_REQUEST } from '@scanstead/core/common/limits.js';
-import pLimit from 'p-limit';
+import { createFairQueue } from './fairQueue.js';
 import { gatherWhileBusy } from './gatherWhileBusy.js';
 import { postedValue, splitByValueLength } from './postedValues.js';
 import { LockIsHeld, takeLocks, takeLocksIfFree } from './queries.js';
 import { receiveScans } from './receiveScans.js';
 
 const SMALLEST_BACKLOG = 20;
-const BACKLOGS_AT_ONCE = 2;
+const BACKLOGS_AT_ONCE = { inAll: 3, perOrganisation: 2 };
 
 /**
  * Queues posted scans, so that whoever stands at a gate waits least.
@@ -19,7 +19,7 @@ const BACKLOGS_AT_ONCE = 2;
  * @returns `({ user, organisation }, items) => { scans, usage }`
  */
 export function createScanQueue({ pool, now }) {
-  const backlogQueue = pLimit(BACKLOGS_AT_ONCE);
+  const backlogQueue = createFairQueue(BACKLOGS_AT_ONCE);
   const gatherByOrganisation = gatherWhileBusy(
     (posts) => receiveTogether(posts, takeLocksIfFree),
     MAX_SCANS_PER_REQUEST,
@@ -54,7 +54,8 @@ export function createScanQueue({ pool, now }) {
     if (posts.length === 1) return receiveSingle(posts[0]);
     const receivedAt = now();
     const receive = (part) => receiveScans(pool, organisation, part, receivedAt);
-    return inParts(posts, isBacklog(items) ? (part) => backlogQueue(receive, part) : receive);
+    const receiveInTurn = (part) => backlogQueue(organisation.id, () => receive(part));
+    return inParts(posts, isBacklog(items) ? receiveInTurn : receive);
   };
 }
 

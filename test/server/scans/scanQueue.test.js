@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { newAdmin, scanOf, serviceWithRows } from '../../support/callers.js';
+import { adminWithService, newAdmin, scanOf, serviceWithRows } from '../../support/callers.js';
 import { holdCode, untilWaiting } from '../../support/locks.js';
 import { serverForTests } from '../../support/server.js';
 
@@ -33,6 +33,22 @@ test('of the scans that waited for a locked ticket, one gets in', async () => {
 
   const results = (await waiting).map(({ result }) => result).sort();
   expect(results).toEqual([...Array(11).fill('duplicate'), 'valid']);
+});
+
+test("one organisation's waiting backlogs do not hold up another's", async () => {
+  const [stuck, other] = [await adminWithService(server), await adminWithService(server)];
+  const upload = ({ admin, service }) =>
+    admin.postScans(
+      Array.from({ length: 20 }, () => scanOf(service, 'T1', { offline: true, result: 'recorded' })),
+    );
+  const letGo = await holdCode(server, stuck.service, 'T1');
+  const waiting = [upload(stuck), upload(stuck), upload(stuck)];
+  await untilWaiting(server, 2);
+
+  const [first] = await Promise.race([upload(other), ...waiting]).finally(letGo);
+
+  await Promise.all(waiting);
+  expect(first.serviceId).toBe(other.service.id);
 });
 
 test('a repeat is found across the parts of a request with long values', async () => {
