@@ -137,6 +137,18 @@ describe("editing a lead's contact", () => {
     expect(await screen.findByDisplayValue('Eva Muller')).toBeOnTheScreen();
   });
 
+  test("emptying the badge's company is refused, and not undone in silence", async () => {
+    const [, company] = findUseCase({ use: 'leads' }).service.questions;
+    await openUseCase('leads', { questions: [company] });
+    await scan('MECARD:N:Muller,Eva;ORG:Acme;;');
+    await tap('Edit contact');
+    await typeInto('Company', '');
+
+    await tap('Save');
+
+    expect(screen.getByText('This question needs an answer.')).toBeOnTheScreen();
+  });
+
   test('changes the card', async () => {
     await editContact();
     await typeInto('Full name', 'Eva Müller');
