@@ -62,8 +62,10 @@ export function sharedSources({ service, period, runId, codeKey }) {
 
     main_rows as not materialized (
       select key as code_key, value as code, response as name, columns as cells, version,
-             added_at, added_at >= ${period.to} as is_added_later, refused_since,
-             deleted as is_deleted, not deleted and status = 'valid' as is_listed
+             added_at, added_at >= ${period.to} as is_added_later,
+             deleted as is_deleted, not deleted and status = 'valid' as is_listed,
+             case when deleted or status = 'invalid' then coalesce(refused_since, '-infinity')
+                  else 'infinity' end as listed_until
       from database_values
       where database_id = ${service.databaseId} and coalesce(columns ->> 'sameAs', '') in ('', value)
         and (${codeKey}::text is null or key = ${codeKey})

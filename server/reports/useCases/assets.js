@@ -22,10 +22,10 @@ function withAssets({ period }) {
     assets as (
       select code_key, scan_id, run_id, time, holder, due, condition, ${IS_FINAL} as is_final,
              coalesce(main_rows.code, hand_overs.code) as code,
-             coalesce(main_rows.name, hand_overs.name) as name,
+             coalesce(nullif(main_rows.name, ''), hand_overs.name, '') as name,
              case when (corrected_at < time) is not true then correction end as correction,
              case when scan_id is null then 'Never seen'
-                  when not is_listed then 'No longer listed'
+                  when listed_until < ${period.to} then 'No longer listed'
                   when due < ${period.asOfDay} then 'Overdue'
                   when direction = 'in' then 'In'
                   when direction = 'out' then 'Out'

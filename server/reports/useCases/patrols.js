@@ -38,7 +38,7 @@ async function withChecks(subject, db) {
     -- A round asks for the checkpoints that were in use at its end.
     due as (
       select round, code_key, code, name from main_rows, rounds
-      where not is_deleted and added_at < ends_at and (is_listed or refused_since >= ends_at)
+      where not is_deleted and added_at < ends_at and listed_until >= ends_at
     ),
     checks as (
       select round, code_key, section, scan_id, time, username, location,
