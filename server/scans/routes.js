@@ -24,10 +24,7 @@ export async function scanRoutes(app, parts) {
   const receive = createScanQueue(parts);
 
   app.post('/scans', {
-    // A copy, because helmet writes the route's option into it.
-    config: { ...MEMBERS },
-    // Helmet builds a page's headers anew for each request, and this busiest reply is never a page.
-    helmet: false,
+    config: MEMBERS,
     schema: {
       tags: ['Scans'],
       summary: 'Validate and store scans, or add answers or a void to stored ones',
