@@ -51,6 +51,14 @@ describe('History', () => {
     expect(await screen.findByText('10L7‹GS›21S')).toBeOnTheScreen();
   });
 
+  test('a contact card is listed by whose it is', async () => {
+    const { scan } = await openTab('/history');
+
+    await scan('BEGIN:VCARD\nVERSION:3.0\nN:Müller;Eva\nORG:Acme\nEND:VCARD');
+
+    expect(await screen.findByText('Eva Müller, Acme')).toBeOnTheScreen();
+  });
+
   test('a refused scan shows why, and Retry sends it again', async () => {
     const { server, scan } = await openTab('/history', { duplicates: 'allow' });
     const takeScans = server.calls['POST /scans'];

@@ -1,4 +1,5 @@
 import { notableMarksOf } from '@scanstead/client/scanFacts.js';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { clockTime } from '@scanstead/core/common/days.js';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -43,7 +44,7 @@ export const ScanRow = memo(function ScanRow({ scan, serviceName, timeZone, isFi
               ellipsizeMode="middle"
               style={[wide, scan.voided && styles.struck]}
             >
-              {scan.value.slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
+              {valueSummary(scan.value).slice(0, CHARACTERS_SHOWN).replace(/\s+/g, ' ')}
             </Text>
             <Text inBar kind="caption" muted>
               {clockTime(scan.scannedAt, timeZone)}

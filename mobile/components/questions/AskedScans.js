@@ -1,5 +1,6 @@
 import { RESULT_LABELS, toneOfScan } from '@scanstead/client/labels.js';
 import { responseText, RESULT_ICONS } from '@scanstead/client/scanFacts.js';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, spacing } from '../../constants/metrics.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
@@ -28,7 +29,7 @@ export function AskedScans({ scans }) {
           {[RESULT_LABELS[scan.result], name].filter(Boolean).join(' · ')}
         </Text>
         <Text inBar kind="code" numberOfLines={1} ellipsizeMode="middle">
-          {scan.value}
+          {valueSummary(scan.value)}
         </Text>
         {note ? (
           <Text kind="section" tone={tone}>

@@ -1,4 +1,5 @@
 import { earlierScanText } from '@scanstead/client/scanFacts.js';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { isStillAccepted } from '@scanstead/core/verdict/results.js';
 import { StyleSheet, View } from 'react-native';
 import { corners, heights, spacing } from '../../constants/metrics.js';
@@ -32,7 +33,7 @@ export function BatchRow({ row: { read, outcome, verdict, colours }, number, may
         <View style={styles.words}>
           <View style={styles.headline}>
             <Text kind="code" numberOfLines={2} style={styles.value}>
-              {read.value}
+              {valueSummary(read.value)}
             </Text>
             <Tag tone={verdict.tone} icon={verdict.icon} label={verdict.word} />
           </View>

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { symbologyLabel } from '@scanstead/core/barcodes/symbologies.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -90,7 +91,7 @@ function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
   return (
     <Tappable
       role="checkbox"
-      aria-label={read.value}
+      aria-label={valueSummary(read.value)}
       aria-checked={isTicked}
       onPress={onPress}
       style={styles.row}
@@ -99,7 +100,7 @@ function Thumbnail({ row: { read, isTicked, colours }, number, onPress }) {
       <Image source={{ uri: read.thumbnail }} resizeMode="contain" style={styles.thumbnail} />
       <View style={styles.words}>
         <Text inBar kind="code" numberOfLines={3}>
-          {read.value}
+          {valueSummary(read.value)}
         </Text>
         <Text inBar kind="detail" muted>
           {symbologyLabel(read.symbology)}

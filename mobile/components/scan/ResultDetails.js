@@ -1,5 +1,6 @@
 import { columnLabel } from '@scanstead/client/columnLabel.js';
 import { earlierScanText, marksOf } from '@scanstead/client/scanFacts.js';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { describeGs1Fields } from '@scanstead/core/barcodes/gs1Display.js';
 import { cardCellsOf } from '@scanstead/core/checks/copiedCells.js';
 import { QUOTA_REFUSAL } from '@scanstead/core/intake/quota.js';
@@ -66,7 +67,7 @@ export function RefusalDetails({ read, refusal }) {
 function Value({ value, muted }) {
   return (
     <Text kind="code" muted={muted} numberOfLines={3}>
-      {value}
+      {valueSummary(value)}
     </Text>
   );
 }

@@ -2,7 +2,7 @@ import { Group, Table, Text } from '@mantine/core';
 import { useServices } from '@scanstead/client/admin/services.js';
 import { momentText, notableMarksOf, responseText } from '@scanstead/client/scanFacts.js';
 import { shortened } from '@scanstead/client/shortened.js';
-import { valueText } from '@scanstead/client/valueText.js';
+import { valueSummary } from '@scanstead/client/valueText.js';
 import { IoFlag } from 'react-icons/io5';
 import { DataTable } from '../../components/DataTable.jsx';
 import { ResultTag } from '../../components/ResultTag.jsx';
@@ -22,7 +22,7 @@ export function ScanTable({ scans, onOpen }) {
       {scans.map((scan) => (
         <OpeningRow key={scan.id} onOpen={() => onOpen(scan.id)}>
           <Table.Td>
-            <RowLink code>{valueText(scan.value)}</RowLink>
+            <RowLink code>{valueSummary(scan.value)}</RowLink>
             <Text size="xs" c="dimmed" maw={{ base: 180, md: 320 }} className="wrapping">
               {[responseText(scan), scan.reason, scan.warning]
                 .filter(Boolean)
