@@ -5,6 +5,8 @@ import { MB } from '@scanstead/core/common/limits.js';
 const READER = new URL('./workbookProcess.js', import.meta.url);
 const READER_OPTIONS = {
   execArgv: ['--max-old-space-size=1536', '--max-semi-space-size=64'],
+  // It needs none of our settings, and one from `node --watch` would make it send other messages.
+  env: {},
   serialization: 'advanced',
   stdio: 'ignore',
 };
