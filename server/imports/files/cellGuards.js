@@ -2,6 +2,8 @@
 const AS_FORMULA = /^="([^"]*)"$/;
 const APOSTROPHE_BEFORE_NUMBER = /^'(?=[+-]?\d[\d .,-]*$)/;
 const APOSTROPHE_BEFORE_CODE = /^'(?=\d[^']*$)/;
+/** A Japanese or Chinese keyboard types these, whereas the barcode holds plain ones. */
+const FULL_WIDTH_DIGITS = /^[０-９]+$/;
 /** What people and programs write where they have no code, date or number. */
 const PLACEHOLDER = /^(?:[-–—_.?`]+|n\/a|null)$/i;
 
@@ -14,6 +16,7 @@ export function asTyped(cell) {
 
 /** A code such as '12E5 is guarded too, whereas in other cells '90s is a word. */
 export function asTypedCode(cell) {
+  if (FULL_WIDTH_DIGITS.test(cell)) return cell.normalize('NFKC');
   return withoutPlaceholder(cell).replace(APOSTROPHE_BEFORE_CODE, '');
 }
 

@@ -47,6 +47,10 @@ describe('cells', () => {
     expect(rows.map(({ value }) => value)).toEqual(['00123', '00456', '9520000000011', 'T-007']);
   });
 
+  test('a code typed in full-width digits is stored as a scanner reads it', async () => {
+    expect(await rowsFrom([['value'], ['００１２３']])).toMatchObject([{ value: '00123' }]);
+  });
+
   test('a number that has lost digits, an error and an empty row are reported by their rows', async () => {
     const list = await newDatabase();
     const NOT_AVAILABLE = { t: 'e', v: 0x2a };
