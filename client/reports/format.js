@@ -4,6 +4,7 @@ import { NUMERIC_TYPES } from '@scanstead/core/schemas/report.js';
 import { valueText } from '../valueText.js';
 
 export const MINUTES_IN_HOUR = 60;
+const MOST_PHONES_NAMED = 3;
 const NO_VALUE = '–';
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
 
@@ -47,10 +48,13 @@ export function isNumeric({ type }) {
 /** The warning that these phones may hold more of the period's scans, or '' when there are none. */
 export function describeUnsynced(phones, timeZone) {
   if (phones.length === 0) return '';
-  const named = phones.map(({ username, station, syncedAt, unsent }) => {
+  const mostUnsentFirst = [...phones].sort((one, other) => other.unsent - one.unsent);
+  const named = mostUnsentFirst.slice(0, MOST_PHONES_NAMED).map((phone) => {
+    const { username, station, syncedAt, unsent } = phone;
     const who = station ? `${username} at ${station}` : username;
     const held = unsent > 0 ? `, ${countOf(unsent, 'scan')} unsent` : '';
     return `${who} (last sync ${formatTime(syncedAt, timeZone)}${held})`;
   });
+  if (phones.length > named.length) named.push(`and ${phones.length - named.length} more`);
   return `Scans may still be on ${countOf(phones.length, 'phone')}: ${named.join('; ')}.`;
 }

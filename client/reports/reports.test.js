@@ -33,6 +33,13 @@ test('a phone that has not synced is named with its station and what it held', (
   );
 });
 
+test("of a whole crew's phones, three are named, the one with unsent scans first", () => {
+  const silent = { username: 'crew', station: '', syncedAt: '2027-07-10T16:00:00Z', unsent: 0 };
+  const phones = [...Array(24).fill(silent), { ...silent, username: 'sam', unsent: 3 }];
+
+  expect(describeUnsynced(phones, ZONE)).toMatch(/on 25 phones: sam .*; and 22 more\.$/);
+});
+
 test('the last seven days end today', () => {
   expect(periodsOf({ use: 'orders' }, '2027-03-04')).toContainEqual({
     label: '7 days',
