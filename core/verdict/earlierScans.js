@@ -51,7 +51,8 @@ export function createScanIndex(acceptedScans) {
   };
 }
 
+/** Of two scans with the same time, the one that was flagged for it must go on counting as the later. */
 function oldestFirst(one, other) {
-  if (one.scannedAt === other.scannedAt) return 0;
+  if (one.scannedAt === other.scannedAt) return (one.conflict ? 1 : 0) - (other.conflict ? 1 : 0);
   return one.scannedAt < other.scannedAt ? -1 : 1;
 }

@@ -79,6 +79,19 @@ describe('of two entries', () => {
     expect([await stored(first), second]).toMatchObject([{ conflict: false }, { conflict: true }]);
   });
 
+  test('both with the same time are flagged when an earlier entry arrives', async () => {
+    const { upload, stored } = await eventWith();
+    const first = await upload(4);
+    const second = await upload(0, { scannedAt: first.scannedAt });
+
+    await upload(30);
+
+    expect([await stored(first), await stored(second)]).toMatchObject([
+      { conflict: true },
+      { conflict: true },
+    ]);
+  });
+
   test('neither is flagged if the earlier was undone', async () => {
     const { upload, stored } = await eventWith();
     const later = await upload(4);
