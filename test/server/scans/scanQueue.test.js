@@ -39,7 +39,9 @@ test("one organisation's waiting backlogs do not hold up another's", async () =>
   const [stuck, other] = [await adminWithService(server), await adminWithService(server)];
   const upload = ({ admin, service }) =>
     admin.postScans(
-      Array.from({ length: 20 }, () => scanOf(service, 'T1', { offline: true, result: 'recorded' })),
+      Array.from({ length: 20 }, () =>
+        scanOf(service, 'T1', { offline: true, result: 'recorded' }),
+      ),
     );
   const letGo = await holdCode(server, stuck.service, 'T1');
   const waiting = [upload(stuck), upload(stuck), upload(stuck)];
