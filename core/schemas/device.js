@@ -46,6 +46,7 @@ export const storedWorkSchema = z.object({
       answeredAt: z.string().nullable(),
       recordedAnyway: z.boolean(),
       voided: z.boolean(),
+      conflict: z.boolean(),
       erased: z.boolean(),
     }),
   ),

@@ -1,7 +1,7 @@
 /*
  * Triggers add a receipt whenever the server acknowledges a scan, a run or one of their pictures. A
  * cursor shows the server whether a restore has lost anything written before it. Receipts stand for
- * what was sent after the last cursor, and are dropped when a newer one arrives. After a restart or a
+ * what was sent after the last cursor, and are dropped once a newer one is saved. After a restart or a
  * restore they are "in doubt", until the server has said whether it still has that work.
  */
 
@@ -34,8 +34,9 @@ export function listDoubts(db, orgId, limit) {
   );
 }
 
-export async function dropDoubtsUpTo(db, orgId, seq) {
-  await db.runAsync('delete from receipts where in_doubt and org_id = ? and seq <= ?', [
+/** The server has answered for these. They stay as receipts, until a cursor covers them. */
+export async function clearDoubtsUpTo(db, orgId, seq) {
+  await db.runAsync('update receipts set in_doubt = 0 where in_doubt and org_id = ? and seq <= ?', [
     orgId,
     seq,
   ]);

@@ -51,7 +51,8 @@ export async function noteChanges(phone, changes) {
   if (fromStart || restarted) phone.unsavedReplies = [];
   if (fromStart) await doubtAllSentWork(phone.db);
   else if (restarted) await doubtReceipts(phone.db);
-  else await dropReceiptsUpTo(phone.db, changes.lastReceipt);
 
   await saveFeed(phone, FEED_ID, { cursor: changes.cursor, isPermanent: true });
+  // Last, so that wherever the app is killed, either the cursor or a receipt can show a loss.
+  await dropReceiptsUpTo(phone.db, changes.lastReceipt);
 }

@@ -1,7 +1,7 @@
 import { MAX_IDS_PER_CHECK, storedWorkSchema } from '@scanstead/core/schemas/device.js';
 import { countWaitingAuthors, storageChanged } from '../state/storageChanged.js';
 import { queuePicturesAgain, queueRunsAgain, queueScansAgain } from '../storage/lostWork.js';
-import { dropDoubtsUpTo, listDoubts } from '../storage/receipts.js';
+import { clearDoubtsUpTo, listDoubts } from '../storage/receipts.js';
 import { findScans } from '../storage/scans.js';
 
 /** Asks the server about the work that a restore may have cost it, and queues what it lacks again. */
@@ -12,7 +12,7 @@ export async function queueLostWork(phone, { orgId }) {
   for (let doubts = await nextDoubts(); doubts.length > 0; doubts = await nextDoubts()) {
     const ids = doubts.map(({ id }) => id);
     await queueWhatIsLost(phone, ids);
-    await dropDoubtsUpTo(phone.db, orgId, doubts.at(-1).seq);
+    await clearDoubtsUpTo(phone.db, orgId, doubts.at(-1).seq);
     await storageChanged(phone);
     await countWaitingAuthors(phone);
   }
@@ -22,7 +22,7 @@ async function queueWhatIsLost({ api, db }, ids) {
   const stored = await api.post('/devices/stored-work', { ids }, { schema: storedWorkSchema });
   const storedScans = new Map(stored.scans.map((scan) => [scan.id, scan]));
   const lostIds = (await findScans(db, ids))
-    .filter((scan) => !storedScans.has(scan.id) || lacksChanges(storedScans.get(scan.id), scan))
+    .filter((scan) => mustGoAgain(scan, storedScans.get(scan.id)))
     .map(({ id }) => id);
 
   await queueScansAgain(db, lostIds);
@@ -30,6 +30,11 @@ async function queueWhatIsLost({ api, db }, ids) {
   // Lost answers may have replaced a picture, so the one that the server holds counts for nothing.
   const wholeScans = stored.scans.filter(({ id }) => !lostIds.includes(id));
   await queuePicturesAgain(db, ids, [...wholeScans, ...stored.runs]);
+}
+
+/** Where only the flag differs, the reply to the upload puts the phone's right. */
+function mustGoAgain(scan, stored) {
+  return !stored || lacksChanges(stored, scan) || stored.conflict !== Boolean(scan.conflict);
 }
 
 /** Whether the server's copy of a scan is older than the phone's. None of these changes is ever undone. */

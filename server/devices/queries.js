@@ -36,7 +36,7 @@ export function readRevisedScans(db, user, query) {
 
 export async function findStoredWork(db, orgId, ids) {
   const scanColumns = sql`offline, answered_at as "answeredAt", recorded_anyway as "recordedAnyway",
-                          voided is not null as voided, erased`;
+                          voided is not null as voided, conflict, erased`;
   return {
     scans: await findWithPictures(db, orgId, ids, sql`scans`, scanColumns),
     runs: await findWithPictures(db, orgId, ids, sql`runs`, sql`closed_at as "closedAt"`),

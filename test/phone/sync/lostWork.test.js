@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { undoScan } from '../../../mobile/scanning/changeScans.js';
 import { closeRun } from '../../../mobile/scanning/runs.js';
 import { signOut } from '../../../mobile/state/session.js';
+import { quickSync } from '../../../mobile/sync/runSync.js';
 import { copyFiles, copyRows } from '../../support/backups.js';
 import { newOperator } from '../../support/callers.js';
 import { eventWithTickets, eventWithTwoGates } from '../../support/event.js';
@@ -17,6 +18,16 @@ async function eventThatLostAScan(server) {
   const scan = await event.north.scan(event.service, 'A');
   await server.restore();
   return { ...event, scan };
+}
+
+/** A sync that ends as if the app were killed just before it saved the cursor for changes. */
+async function syncCutShort(handset) {
+  const { db } = handset.phone;
+  await db.execAsync(`create trigger killed before update on feeds when new.id = 'changes'
+                      begin select raise(abort, 'killed'); end`);
+  await handset.sync();
+  await db.execAsync('drop trigger killed');
+  await handset.restart();
 }
 
 describe.each([
@@ -100,6 +111,47 @@ describe('after any restore', () => {
       { station: 'North gate', result: 'valid', conflict: false },
       { station: 'South gate', result: 'valid', conflict: true },
     ]);
+  });
+
+  test('a lost scan is sent again although the sync after it was cut short', async () => {
+    const { service, north } = await eventWithTickets(server, ['A']);
+    await server.backUp();
+    await north.scan(service, 'A');
+    await syncCutShort(north);
+    await server.restore();
+
+    await north.sync();
+
+    expect(await scansOnServer(server, service)).toHaveLength(1);
+  });
+
+  test('a lost scan is sent again although the server still had it after an earlier restore', async () => {
+    const { service, north } = await eventWithTickets(server, ['A']);
+    await server.backUp();
+    await server.restore();
+    await server.backUp();
+    await north.scan(service, 'A');
+    await syncCutShort(north);
+    await quickSync(north.phone);
+    await server.restore();
+
+    await north.sync();
+
+    expect(await scansOnServer(server, service)).toHaveLength(1);
+  });
+
+  test("a phone's flags agree with the server's again", async () => {
+    const { admin, service, north } = await eventWithTickets(server, ['A']);
+    await north.scan(service, 'A');
+    await server.backUp();
+    const earlier = { offline: true, result: 'valid', scannedAt: '2026-01-01T00:00:00Z' };
+    await admin.scan(service, 'A', earlier);
+    await north.sync();
+    await server.restore();
+
+    await north.sync();
+
+    expect(await north.storedScans()).toMatchObject([{ conflict: false }]);
   });
 
   test('a phone sends again the close of a run', async () => {
