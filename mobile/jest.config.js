@@ -14,6 +14,8 @@ export default {
   testTimeout: 120_000,
   // Jest would leave one core idle, which is half of a small machine.
   maxWorkers: '100%',
+  // A worker would grow to 1.6 GB, and then need about all of the half second that Jest gives it to end.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     { displayName: 'ios', preset: 'jest-expo/ios', ...shared },
     { displayName: 'android', preset: 'jest-expo/android', ...shared },
